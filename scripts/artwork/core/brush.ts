@@ -1,0 +1,111 @@
+import type { Color } from './color';
+import { clamp, createRandom, type Random, type Sampler } from './math';
+import { GRAIN_TILE_SIZE, sampleGrain, sampleNoise } from './noise';
+import { PixelBuffer, type Context, type Region } from './raster';
+
+const ANGLE_JITTER = 0.07;
+const PIGMENT_PATCH = { width: 34, height: 22 };
+
+export interface BrushOptions extends Region {
+  length: number;
+  thickness: number;
+  getAngle: Sampler;
+  /** Mean number of strokes over a pixel. */
+  coverage?: number;
+  /** Largest summed RGB difference that a stroke paints over. */
+  tolerance?: number;
+  /** Relative brightness variation between strokes. */
+  jitter?: number;
+  opacity?: number;
+  seed?: number;
+  isInside?: (x: number, y: number) => boolean;
+}
+
+function paintStroke(
+  source: PixelBuffer,
+  target: PixelBuffer,
+  options: BrushOptions,
+  random: Random,
+): void {
+  const {
+    length,
+    thickness,
+    getAngle,
+    isInside,
+    tolerance = 36,
+    jitter = 0.03,
+    opacity = 0.8,
+  } = options;
+  const centerX = Math.floor(random(source.left, source.right));
+  const centerY = Math.floor(random(source.top, source.bottom));
+  if (isInside && !isInside(centerX, centerY)) return;
+  const [red, green, blue, centerAlpha] = source.getColor(centerX, centerY);
+  if (centerAlpha === 0) return;
+
+  const halfLength = (length / 2) * random(0.5, 1.5);
+  const halfWidth = (thickness / 2) * random(0.5, 1.5);
+  const angle = getAngle(centerX, centerY) + random(-ANGLE_JITTER, ANGLE_JITTER);
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  const gain = 1 + random(-jitter, jitter);
+  const hueShift = random(-jitter, jitter) / 2;
+  const color: Color = [red * (gain + hueShift), green * gain, blue * (gain - hueShift)];
+  const bristleRow = random(0, GRAIN_TILE_SIZE);
+  const extentX = Math.ceil(Math.abs(cos) * halfLength + Math.abs(sin) * halfWidth);
+  const extentY = Math.ceil(Math.abs(sin) * halfLength + Math.abs(cos) * halfWidth);
+  const right = Math.min(source.right, centerX + extentX);
+  const bottom = Math.min(source.bottom, centerY + extentY);
+
+  for (let y = Math.max(source.top, centerY - extentY); y < bottom; y++) {
+    for (let x = Math.max(source.left, centerX - extentX); x < right; x++) {
+      const u = ((x - centerX) * cos + (y - centerY) * sin) / halfLength;
+      const v = ((y - centerY) * cos - (x - centerX) * sin) / halfWidth;
+      const pressure = 1 - u * u * u * u - v * v;
+      if (pressure <= 0) continue;
+      const pixel = source.getColor(x, y);
+      const difference =
+        Math.abs(pixel[0] - red) + Math.abs(pixel[1] - green) + Math.abs(pixel[2] - blue);
+      if (difference >= tolerance) continue;
+      const bristle = sampleGrain(v * halfWidth + GRAIN_TILE_SIZE, bristleRow);
+      const load = clamp(pressure * 2 - 0.5 - u * 0.5 + bristle * 0.7 + sampleGrain(x, y) * 0.6);
+      target.tintPixel(x, y, color, opacity * load * clamp(2 - (2 * difference) / tolerance));
+    }
+  }
+}
+
+/**
+ * Repaints a region with bristle strokes. Each stroke takes the colour under its centre and skips
+ * pixels beyond `tolerance`, so gradients become strokes and silhouettes stay sharp.
+ */
+export function applyBrushStrokes(context: Context, options: BrushOptions): void {
+  const { length, thickness, coverage = 1.5, seed = 1 } = options;
+  const source = new PixelBuffer(context, options);
+  const target = new PixelBuffer(context, options);
+  const random = createRandom(seed);
+  const regionArea = (source.right - source.left) * (source.bottom - source.top);
+  const strokeArea = length * thickness * 0.7;
+  for (let index = 0; index < (coverage * regionArea) / strokeArea; index++) {
+    paintStroke(source, target, options, random);
+  }
+  target.writeToCanvas();
+}
+
+/** Adds embossed paper grain and low-frequency pigment variation to the whole canvas. */
+export function applyPaperTexture(context: Context, { strength = 1 } = {}): void {
+  const pixels = new PixelBuffer(context);
+  for (let y = pixels.top; y < pixels.bottom; y++) {
+    for (let x = pixels.left; x < pixels.right; x++) {
+      const pigment = sampleNoise(x / PIGMENT_PATCH.width, y / PIGMENT_PATCH.height);
+      const relief = strength * (sampleGrain(x, y) - sampleGrain(x + 1, y + 2) + pigment / 4);
+      const gain = 1 + relief * 0.011;
+      const lift = relief * 1.2;
+      const color = pixels.getColor(x, y);
+      pixels.tintPixel(
+        x,
+        y,
+        [color[0] * gain + lift, color[1] * gain + lift, color[2] * gain + lift],
+        1,
+      );
+    }
+  }
+  pixels.writeToCanvas();
+}

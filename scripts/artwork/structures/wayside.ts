@@ -1,0 +1,66 @@
+import { parseHex, sampleRamp } from '../core/color';
+import { parsePoints, resamplePoints, sampleSpline, type Point } from '../core/geometry';
+import { createRandom } from '../core/math';
+import type { Palette } from '../core/palette';
+import { fillPolygon, type Context } from '../core/raster';
+import { getSeed, type Placement, type SceneObject } from '../core/scene-object';
+import { paintGlow } from '../sky/atmosphere';
+import { paintStone } from '../terrain/stone';
+import { paintPost } from './timber';
+import { LAMPLIGHT } from './wall';
+
+const FIELD_WALL = { stoneSpacing: 17, courseCount: 4, courseHeight: 9 };
+const PENNANT = { color: parseHex('#c8553d'), outline: parsePoints('0,0 14,5 32,7 16,14 0,19') };
+const LANTERN = {
+  glass: parsePoints('-5,0 -8,-19 8,-19 5,0'),
+  cap: parsePoints('-11,-18 0,-28 11,-18'),
+};
+
+/** A dry-stone wall along the spline through `pointList`, as one object per stack of stones. */
+export function createFieldWall(pointList: string): SceneObject[] {
+  const { stoneSpacing, courseCount, courseHeight } = FIELD_WALL;
+  return resamplePoints(sampleSpline(parsePoints(pointList), 120), stoneSpacing).map(({ x, y }) => {
+    const paint = (context: Context, palette: Palette): void => {
+      const random = createRandom(getSeed({ x, y }));
+      for (let course = 0; course < courseCount; course++) {
+        paintStone(context, palette, {
+          x: x + random(-6, 6),
+          y: y - course * courseHeight + random(-2, 2),
+          radiusX: random(12, 18),
+          radiusY: random(7, 10),
+          seed: Math.floor(random(0, 999)),
+          toneOffset: random(-0.3, -0.14) + course * 0.08,
+          planeCount: 16,
+        });
+      }
+    };
+    return { x, y, height: courseCount * courseHeight, halfWidth: stoneSpacing, paint };
+  });
+}
+
+/** A pole with a pennant, which marks the route over snow and ice. */
+export function createRoutePole(pole: Placement): SceneObject {
+  const paint = (context: Context, palette: Palette): void => {
+    paintPost(context, palette, { ...pole, width: 4 });
+    fillPolygon(
+      context,
+      PENNANT.outline.map(({ x, y }) => ({ x: pole.x + x, y: pole.y - pole.height + y })),
+      PENNANT.color,
+    );
+  };
+  return { ...pole, halfWidth: 9, paint };
+}
+
+export function createStreetLamp(lamp: Placement): SceneObject {
+  const { x, y, height } = lamp;
+  const paint = (context: Context, palette: Palette): void => {
+    const color = sampleRamp(LAMPLIGHT, 0.45);
+    const moveToTop = (point: Point): Point => ({ x: x + point.x, y: y - height + point.y });
+    paintGlow(context, { x, y, radiusX: height, radiusY: height * 0.4, color, opacity: 0.38 });
+    paintPost(context, palette, { ...lamp, width: 5 });
+    paintGlow(context, { x, y: y - height - 10, radiusX: 38, radiusY: 38, color, opacity: 0.6 });
+    fillPolygon(context, LANTERN.glass.map(moveToTop), sampleRamp(LAMPLIGHT, 1));
+    fillPolygon(context, LANTERN.cap.map(moveToTop), sampleRamp(palette.wood, 0.2));
+  };
+  return { x, y, height, halfWidth: 4, paint };
+}

@@ -1,0 +1,34 @@
+import { sampleRamp, withAlpha } from '../core/color';
+import type { Point } from '../core/geometry';
+import { createRandom, FULL_TURN } from '../core/math';
+import type { Palette, RampName } from '../core/palette';
+import { fillPolygon, type Context } from '../core/raster';
+import { getSeed } from '../core/scene-object';
+
+const CORNER_COUNT = 6;
+
+interface PebbleOptions extends Point {
+  radius: number;
+  tone: number;
+  rampName: RampName;
+}
+
+/** Paints a flat polygon with a drop shadow, for stones too small to ray-cast. */
+export function paintPebble(context: Context, palette: Palette, pebble: PebbleOptions): void {
+  const { radius, tone } = pebble;
+  const random = createRandom(getSeed(pebble));
+  const ramp = palette[pebble.rampName];
+  const outline = Array.from({ length: CORNER_COUNT }, (_, index) => {
+    const angle = (index / CORNER_COUNT) * FULL_TURN;
+    return {
+      x: pebble.x + Math.cos(angle) * radius * random(0.7, 1.25),
+      y: pebble.y + Math.sin(angle) * radius * random(0.35, 0.75),
+    };
+  });
+  const shadow = outline.map(({ x, y }) => ({
+    x: x - palette.light.x * radius * 0.35,
+    y: y + radius * 0.3,
+  }));
+  fillPolygon(context, shadow, withAlpha(sampleRamp(ramp, tone - 0.32), 0.85));
+  fillPolygon(context, outline, sampleRamp(ramp, tone + 0.12));
+}

@@ -1,0 +1,61 @@
+import { sampleRamp, withAlpha } from '../core/color';
+import { resamplePoints, type RowRange } from '../core/geometry';
+import { smoothstep } from '../core/math';
+import { createNoise } from '../core/noise';
+import type { Painter, SceneObject } from '../core/scene-object';
+import { createRoutePole } from '../structures/wayside';
+import { paintFootprints } from '../terrain/path';
+import type { Slope } from './slopes';
+import type { StageScene } from './stage';
+
+const POLE = { spacing: 520, offsetY: -62, height: 84 };
+const FOOTPRINT_OPACITY = 0.6;
+const TRACK_DARKNESS = 0.08;
+const DRIFT = { spacing: 120, slant: 0.22, warp: 80, darkness: 0.36 };
+
+const sampleDriftWarp = createNoise({ width: 460, height: 420 });
+const sampleDriftStrength = createNoise({ width: 520, height: 100, octaveCount: 1 });
+const sampleWindRipples = createNoise({ width: 130, height: 12, octaveCount: 2 });
+
+/** Returns a painter of footprints along the route between `top` and `bottom`. */
+export function createTrackPainter(scene: StageScene, { top, bottom }: RowRange): Painter {
+  const samples = scene.route.filter(({ y }) => y > top && y < bottom);
+  return (context, palette) =>
+    paintFootprints(context, samples, withAlpha(sampleRamp(palette.rock, 0.35), FOOTPRINT_OPACITY));
+}
+
+/** Returns poles beside the route between `top` and `bottom`. */
+export function createRoutePoles(scene: StageScene, { top, bottom }: RowRange): SceneObject[] {
+  const samples = scene.route.filter(({ y }) => y > top && y < bottom);
+  return resamplePoints(samples, POLE.spacing)
+    .map(({ x, y }) => createRoutePole({ x, y: y + POLE.offsetY, height: POLE.height }))
+    .filter(({ x, y }) => scene.getPath(x, y) === 0);
+}
+
+/** Returns the options of a wind-carved snow slope. The snow takes `palette.grass`. */
+export function createSnowSlope(scene: StageScene): Omit<Slope, 'crest'> {
+  const adjustTone = (x: number, y: number, tone: number): number => {
+    const phase = (y + x * DRIFT.slant + DRIFT.warp * sampleDriftWarp(x, y)) / DRIFT.spacing;
+    const position = phase - Math.floor(phase);
+    const leeShadow = smoothstep(0, 0.03, position) * (1 - position) ** 2;
+    const strength = smoothstep(
+      -0.15,
+      0.4,
+      sampleDriftStrength(x, Math.floor(phase) * DRIFT.spacing),
+    );
+    const ripples = sampleWindRipples(x, y + x * DRIFT.slant) * 0.05;
+    return (
+      tone - leeShadow * strength * DRIFT.darkness + ripples - scene.getPath(x, y) * TRACK_DARKNESS
+    );
+  };
+  return {
+    crestTone: 1.1,
+    hollowTone: 0.4,
+    falloff: 640,
+    roughness: 4,
+    grassDensity: 0,
+    haze: 0,
+    mistOpacity: 0.12,
+    ground: { adjustTone, isBare: (x, y) => scene.getPath(x, y) > 0, getPathOpacity: () => 0 },
+  };
+}

@@ -1,0 +1,172 @@
+import { mixColors, parseRamp, sampleRamp, type Color } from '../../core/color';
+import { buildCurveField } from '../../core/curve-field';
+import { parsePoints, sampleSpline } from '../../core/geometry';
+import { clamp, getClampedItem, hashCell, lerp, smoothstep } from '../../core/math';
+import { createNoise, sampleGrain, sampleVoronoi } from '../../core/noise';
+import { mixPalettes, PALETTES, type Palette } from '../../core/palette';
+import { scatterObjects } from '../../core/scene-object';
+import { createGoldenShrub } from '../../plants/broadleaf';
+import { scatterConifers } from '../../plants/conifer';
+import { paintFogBank } from '../../sky/atmosphere';
+import { paintSuspensionBridge, type Deck } from '../../structures/timber';
+import type { Ground } from '../../terrain/hill-types';
+import { quantizeAltitude } from '../../terrain/relief';
+import { WATER_RAMP } from '../../terrain/river';
+import { createBoulder } from '../../terrain/stone';
+import { addUndulation, buildStageRelief, paintSlopes } from '../slopes';
+import { LAYER_ROWS, WIDTH, type Stage, type StageScene } from '../stage';
+
+const PALETTE: Palette = {
+  ...mixPalettes(PALETTES.day, PALETTES.dawn, 0.55),
+  light: { x: -0.72, y: 0.55, z: -0.42 },
+  grass: parseRamp('#232e36 #434c44 #73744f #a89c64 #d4bc80 #f6dea6'),
+  stone: parseRamp('#2c2a44 #5e4a60 #b47c66 #f4c898'),
+};
+const STRATA = [
+  '#2a2640 #5c4058 #b46a52 #f0ac78',
+  '#302c48 #6a5468 #cc9670 #fcdcaa',
+  '#26243c #4e3a54 #96564e #d88e68',
+  '#302c48 #665064 #c4845e #f8c890',
+].map(parseRamp);
+/** `x,y,halfWidth` along the middle of the gorge, at the level of its rims. */
+const COURSE =
+  '-400,760,400 -20,980,390 300,1280,340 560,1600,310 860,1980,350 1200,2260,400 1600,2400,400';
+const DEPTH = 480;
+/** The floor takes this fraction of the half width. */
+const FLOOR_RATIO = 0.26;
+const LEDGES = { stepHeight: 96, riserRatio: 0.55 };
+const BED_THICKNESS = 21;
+const BRIDGE: Deck = {
+  start: { x: 250, y: 1725 },
+  end: { x: 850, y: 1425 },
+  halfSpan: { x: 15, y: 23 },
+  sag: 26,
+};
+
+const sampleButtresses = createNoise({ width: 190, height: 210, octaveCount: 4 });
+const sampleBedding = createNoise({ width: 520, height: 70 });
+const sampleFoam = createNoise({ width: 90, height: 16 });
+
+function createGorgeGround(scene: StageScene): Ground {
+  const course = buildCurveField(sampleSpline(parsePoints(COURSE)), WIDTH, LAYER_ROWS);
+  const getAltitude = (x: number, groundY: number): number => {
+    const distance = course.getDistance(x, groundY) / course.getHalfWidth(x, groundY);
+    if (distance > 1.3) return 0;
+    const block = sampleVoronoi(x / 64, groundY / 64).cellValue - 0.5;
+    const rise = clamp(
+      (distance + 0.16 * sampleButtresses(x, groundY) + 0.035 * block - FLOOR_RATIO) /
+        (1 - FLOOR_RATIO),
+    );
+    return quantizeAltitude(DEPTH * (rise - 1), LEDGES);
+  };
+  const relief = buildStageRelief(scene, {
+    getAltitude,
+    minAltitude: 0,
+    maxAltitude: 0,
+    shadowDescent: 0.8,
+  });
+  return {
+    isBare: (x, y) => relief(x, y).altitude < -3,
+    getPathOpacity: (x, y) => smoothstep(-8, -2, relief(x, y).altitude),
+    adjustTone: addUndulation,
+    getColor: (palette, x, y, tone): Color => {
+      const { altitude, steepness, diffuse, exposure } = relief(x, y);
+      if (altitude > -3) return sampleRamp(palette.grass, tone);
+      if (altitude < 2 - DEPTH) {
+        const foam = sampleFoam(x, y - x * 0.8);
+        return sampleRamp(WATER_RAMP, 0.36 + foam * 0.15 + 0.4 * smoothstep(0.2, 0.5, foam));
+      }
+      const bed = (altitude + 16 * sampleBedding(x, altitude)) / BED_THICKNESS;
+      const seam = smoothstep(0.75, 1, bed - Math.floor(bed)) * hashCell(bed, 1);
+      const sunlight = exposure * smoothstep(0.1, 0.3, diffuse);
+      const rockTone =
+        lerp(0.28 + diffuse * 0.16, 0.46 + diffuse * 0.5, sunlight) -
+        seam * 0.2 +
+        sampleGrain(x, y) * 0.025;
+      const rock = sampleRamp(getClampedItem(STRATA, hashCell(bed, 0) * STRATA.length), rockTone);
+      const turf =
+        smoothstep(0.25, 0.05, steepness) * smoothstep(-0.3, 0.1, sampleButtresses(y, x));
+      const color = mixColors(rock, sampleRamp(palette.grass, rockTone * 0.85), turf);
+      return mixColors(color, palette.haze, 0.42 * smoothstep(-DEPTH * 0.3, -DEPTH, altitude));
+    },
+  };
+}
+
+function paintGorge(scene: StageScene): void {
+  const wholeStage = { x: WIDTH / 2, y: 1500, radiusX: 900, radiusY: 1500 };
+  paintSlopes(scene, [
+    {
+      crest: '0,40 300,30 650,110 950,150 1170,110',
+      roughness: 14,
+      hollowTone: 0.6,
+      grassDensity: 0.6,
+      pebbleDensity: 0.12,
+      ground: createGorgeGround(scene),
+      scenery: [
+        ...scatterObjects(createBoulder, { ...wholeStage, count: 90, height: 36 }),
+        ...scatterObjects(createGoldenShrub, { ...wholeStage, y: 1501, count: 70, height: 34 }),
+        ...scatterConifers({
+          x: 400,
+          y: 560,
+          radiusX: 330,
+          radiusY: 170,
+          count: 26,
+          height: 210,
+          larchRatio: 0.4,
+        }),
+        ...scatterConifers({
+          x: 1110,
+          y: 1660,
+          radiusX: 150,
+          radiusY: 170,
+          count: 14,
+          height: 220,
+          larchRatio: 0.4,
+        }),
+        ...scatterConifers({
+          x: 760,
+          y: 2620,
+          radiusX: 260,
+          radiusY: 90,
+          count: 14,
+          height: 240,
+          larchRatio: 0.4,
+        }),
+      ],
+      paintOverlay: (context, palette): void => {
+        paintFogBank(context, palette, {
+          x: 60,
+          y: 1400,
+          radiusX: 240,
+          radiusY: 60,
+          opacity: 0.35,
+        });
+        paintSuspensionBridge(context, palette, BRIDGE);
+      },
+    },
+    {
+      crest: '0,2760 300,2740 650,2760 950,2800 1170,2780',
+      roughness: 14,
+      pebbleDensity: 0.08,
+      scenery: scatterConifers({
+        x: 200,
+        y: 3180,
+        radiusX: 360,
+        radiusY: 90,
+        count: 22,
+        height: 230,
+        larchRatio: 0.5,
+      }),
+    },
+  ]);
+}
+
+export const GORGE: Stage = {
+  series: 'main',
+  stepCount: 28,
+  palette: PALETTE,
+  route: `920,3170 960,2990 680,2890 320,2860 160,2710 300,2550 420,2400 300,2230 150,2060 130,1860
+    250,1730 550,1600 850,1425 1010,1280 990,1060 800,880 770,690 970,540 1000,340 720,230 380,150`,
+  landmark: { x: 560, y: 1560, size: 800 },
+  paint: paintGorge,
+};

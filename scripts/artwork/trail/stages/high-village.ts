@@ -1,0 +1,142 @@
+import { parsePoints } from '../../core/geometry';
+import { createRandom, getClampedItem, smoothstep } from '../../core/math';
+import { sampleVoronoi } from '../../core/noise';
+import { mixPalettes, PALETTES, type Palette } from '../../core/palette';
+import { getSeed, type SceneObject } from '../../core/scene-object';
+import { createBeech, createOak, createPoplar, createShrub } from '../../plants/broadleaf';
+import { scatterConifers } from '../../plants/conifer';
+import { paintBirds } from '../../sky/sky';
+import { createHouse, createTower } from '../../structures/building';
+import { LIMEWASHED_HOUSE, STONE_HOUSE, TILED_HOUSE } from '../../structures/styles';
+import { createFieldWall } from '../../structures/wayside';
+import { paintSlopes } from '../slopes';
+import type { Stage, StageScene } from '../stage';
+
+const PALETTE: Palette = mixPalettes(PALETTES.day, PALETTES.dawn, 0.55);
+const HOUSE_STYLES = [STONE_HOUSE, STONE_HOUSE, LIMEWASHED_HOUSE, TILED_HOUSE];
+const COBBLE = { width: 15, height: 9 };
+
+/** `pointList` holds `x,y,gableWidth` for each house. Each gets a shrub at its corner. */
+function createHouses(pointList: string): SceneObject[] {
+  return parsePoints(pointList).flatMap(({ x, y, z: gableWidth }) => {
+    const random = createRandom(getSeed({ x, y }));
+    const house = createHouse({
+      x,
+      y,
+      gableWidth,
+      wallHeight: gableWidth > 108 ? random(104, 120) : random(62, 74),
+      style: getClampedItem(HOUSE_STYLES, random(0, HOUSE_STYLES.length)),
+      gableSide: random() < 0.55 ? 'left' : 'right',
+      yaw: random(0.5, 0.95),
+      pitch: random(0.36, 0.48),
+      chimney: random() < 0.35 ? 'smoking' : 'cold',
+    });
+    return [
+      house,
+      createShrub({
+        x: x + gableWidth * random(0.4, 0.9),
+        y: y + 1,
+        height: random(28, 44),
+        toneOffset: -0.08,
+      }),
+    ];
+  });
+}
+
+function paintHighVillage(scene: StageScene): void {
+  const addCobbles = (x: number, y: number, tone: number): number => {
+    if (scene.getPath(x, y) === 0) return tone;
+    const cobble = sampleVoronoi(x / COBBLE.width, y / COBBLE.height);
+    return tone - 0.14 * cobble.cellValue - 0.14 * smoothstep(0.18, 0, cobble.edgeDistance);
+  };
+  const street = {
+    ground: { adjustTone: addCobbles },
+    flowerDensity: 0.8,
+    hollowTone: 0.44,
+    mistOpacity: 0.42,
+  };
+  paintSlopes(scene, [
+    {
+      crest: '0,120 300,90 650,10 950,-10 1170,50',
+      objects: createHouses('700,420,96 900,380,104'),
+      scenery: scatterConifers({
+        x: 1100,
+        y: 340,
+        radiusX: 160,
+        radiusY: 110,
+        count: 12,
+        height: 240,
+        larchRatio: 0.6,
+      }),
+    },
+    {
+      ...street,
+      crest: '0,560 300,600 650,640 950,570 1170,540',
+      objects: createHouses('130,880,120 370,860,112 640,850,100'),
+      scenery: [createBeech({ x: 810, y: 830, height: 190 })],
+    },
+    {
+      ...street,
+      crest: '0,1180 300,1160 650,1130 950,1150 1170,1220',
+      falloff: 800,
+      objects: [
+        createTower({
+          x: 520,
+          y: 1600,
+          gableWidth: 88,
+          wallHeight: 340,
+          pitch: 1.7,
+          yaw: 0.7,
+          style: STONE_HOUSE,
+        }),
+        createHouse({
+          x: 690,
+          y: 1630,
+          gableWidth: 150,
+          length: 230,
+          wallHeight: 128,
+          pitch: 0.55,
+          yaw: 0.7,
+          chimney: 'none',
+          style: { ...LIMEWASHED_HOUSE, hasTimberGable: false, storeyHeight: 82, windowRatio: 1 },
+        }),
+        ...createHouses('900,1370,116 1090,1460,124 1040,1640,100 360,1440,96'),
+      ],
+      scenery: [
+        createPoplar({ x: 390, y: 1640, height: 220 }),
+        createOak({ x: 730, y: 1370, height: 240 }),
+      ],
+    },
+    {
+      ...street,
+      crest: '0,1830 300,1850 650,1860 950,1800 1170,1760',
+      objects: createHouses('90,2080,118 300,2050,112 540,2110,128 780,2130,114 130,2260,100'),
+    },
+    {
+      ...street,
+      crest: '0,2380 300,2370 650,2350 950,2320 1170,2300',
+      objects: createHouses('450,2580,116 700,2600,126 930,2560,112 1120,2660,122'),
+    },
+    {
+      ...street,
+      crest: '0,2780 300,2800 650,2840 950,2860 1170,2830',
+      objects: createHouses('150,3060,124 400,3040,102'),
+      scenery: [
+        ...createFieldWall('480,3030 650,2990 850,2950'),
+        createOak({ x: 640, y: 2970, height: 180 }),
+      ],
+    },
+  ]);
+  paintBirds(scene.context, PALETTE, '640,1130,11 690,1100,9 720,1150,8');
+}
+
+export const HIGH_VILLAGE: Stage = {
+  series: 'main',
+  stepCount: 35,
+  palette: PALETTE,
+  route: `700,3120 980,3000 960,2810 600,2730 240,2670 160,2460 360,2310 760,2260 1000,2130 990,1890
+    720,1770 330,1740 150,1570 160,1290 270,1070 600,990 920,930 1000,730 780,580 400,530 200,390
+    320,200 650,110`,
+  landmark: { x: 660, y: 1400, size: 680 },
+  paint: paintHighVillage,
+};

@@ -1,0 +1,175 @@
+import { parseHex, parseRamp } from '../../core/color';
+import type { Ellipse } from '../../core/geometry';
+import { mixPalettes, PALETTES, type Palette } from '../../core/palette';
+import { scatterObjects, type SceneObject } from '../../core/scene-object';
+import { createBirch } from '../../plants/broadleaf';
+import { scatterConifers } from '../../plants/conifer';
+import { createHeather } from '../../plants/undergrowth';
+import { paintFogBank } from '../../sky/atmosphere';
+import { createBoulder, createCairn } from '../../terrain/stone';
+import { paintSlopes } from '../slopes';
+import type { Stage, StageScene } from '../stage';
+
+const PALETTE: Palette = {
+  ...mixPalettes(PALETTES.day, PALETTES.dawn, 0.35),
+  grass: parseRamp('#222f3c #3a4c52 #5c6e66 #899280 #b6b59c #e0d8bc'),
+  flower: parseRamp('#ecd0dc #b888b0 #6c5484'),
+  mist: parseHex('#dfe2e4'),
+  haze: parseHex('#aab8c4'),
+};
+const MOOR = {
+  crestTone: 0.82,
+  hollowTone: 0.36,
+  mistOpacity: 0.95,
+  haze: 0.1,
+  pebbleDensity: 0.03,
+};
+const FOG_BANKS: readonly Ellipse[] = [
+  { x: 1130, y: 1760, radiusX: 300, radiusY: 130 },
+  { x: 20, y: 2330, radiusX: 280, radiusY: 110 },
+  { x: 40, y: 1250, radiusX: 330, radiusY: 120 },
+  { x: 1150, y: 830, radiusX: 300, radiusY: 120 },
+];
+
+function createHeath(x: number, y: number): SceneObject[] {
+  return [
+    ...scatterObjects(createHeather, { x, y, radiusX: 330, radiusY: 100, count: 70, height: 28 }),
+    ...scatterObjects(createBoulder, {
+      x,
+      y: y + 1,
+      radiusX: 300,
+      radiusY: 90,
+      count: 5,
+      height: 40,
+      toneOffset: -0.08,
+    }),
+  ];
+}
+
+function paintMistyFork(scene: StageScene): void {
+  paintSlopes(scene, [
+    {
+      ...MOOR,
+      crest: '0,20 280,10 600,100 900,160 1170,120',
+      mistOpacity: 0.6,
+      scenery: [
+        ...createHeath(300, 400),
+        ...scatterObjects(createBirch, {
+          x: 180,
+          y: 480,
+          radiusX: 240,
+          radiusY: 50,
+          count: 7,
+          height: 260,
+        }),
+      ],
+    },
+    {
+      ...MOOR,
+      crest: '0,640 300,590 650,500 950,470 1170,520',
+      scenery: [
+        ...createHeath(720, 830),
+        createCairn({ x: 450, y: 860, height: 84 }),
+        ...scatterConifers({
+          x: 1050,
+          y: 980,
+          radiusX: 220,
+          radiusY: 50,
+          count: 12,
+          height: 280,
+          larchRatio: 0,
+        }),
+      ],
+    },
+    {
+      ...MOOR,
+      crest: '0,1040 250,1080 600,1130 900,1090 1170,1040',
+      scenery: [
+        ...createHeath(560, 1270),
+        createCairn({ x: 830, y: 1260, height: 76 }),
+        ...scatterConifers({
+          x: 90,
+          y: 1440,
+          radiusX: 260,
+          radiusY: 70,
+          count: 16,
+          height: 300,
+          larchRatio: 0,
+        }),
+        ...scatterConifers({
+          x: 980,
+          y: 1700,
+          radiusX: 260,
+          radiusY: 50,
+          count: 14,
+          height: 250,
+          larchRatio: 0,
+        }),
+      ],
+    },
+    {
+      ...MOOR,
+      crest: '0,1780 280,1770 580,1750 880,1790 1170,1760',
+      haze: 0,
+      falloff: 700,
+      mistOpacity: 1.1,
+      clearings: [{ x: 585, y: 1960, radiusX: 150, radiusY: 40 }],
+      objects: [
+        createCairn({ x: 585, y: 1930, height: 260 }),
+        createCairn({ x: 770, y: 2130, height: 76, seed: 21 }),
+        createCairn({ x: 380, y: 2140, height: 96, seed: 33 }),
+      ],
+      scenery: [...createHeath(1000, 2150), ...createHeath(110, 2130)],
+    },
+    {
+      ...MOOR,
+      crest: '0,2520 300,2490 650,2410 950,2350 1170,2380',
+      mistOpacity: 0.7,
+      scenery: [
+        ...createHeath(400, 2620),
+        createCairn({ x: 740, y: 2590, height: 80 }),
+        ...scatterObjects(createBirch, {
+          x: 80,
+          y: 2720,
+          radiusX: 140,
+          radiusY: 50,
+          count: 4,
+          height: 300,
+        }),
+      ],
+    },
+    {
+      ...MOOR,
+      crest: '0,2860 300,2880 650,2920 950,2900 1170,2840',
+      mistOpacity: 0.65,
+      scenery: [
+        ...createHeath(800, 3020),
+        ...scatterObjects(createBirch, {
+          x: 1080,
+          y: 3080,
+          radiusX: 140,
+          radiusY: 50,
+          count: 5,
+          height: 280,
+        }),
+      ],
+    },
+  ]);
+  for (const fog of FOG_BANKS) paintFogBank(scene.context, PALETTE, { ...fog, opacity: 0.85 });
+}
+
+export const MISTY_FORK: Stage = {
+  series: 'main',
+  stepCount: 35,
+  palette: PALETTE,
+  route: `760,3190 400,3130 170,2990 280,2810 650,2750 940,2630 900,2430 620,2310 560,2090 330,1950
+    160,1760 250,1540 600,1450 930,1370 1000,1180 760,1060 400,1000 200,860 300,680 660,610 950,490
+    900,300 580,200 280,90`,
+  branches: [
+    '590,2260,34 610,2090,34 830,1960,32 1000,1860,26 1220,1810,20',
+    '620,2310,26 400,2330,24 200,2300,20 -40,2340,14',
+    '1000,1180,24 1080,1060,20 1060,900,16 1200,780,12',
+  ],
+  landmark: { x: 585, y: 1950, size: 700 },
+  paint: paintMistyFork,
+};

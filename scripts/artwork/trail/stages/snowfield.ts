@@ -1,0 +1,93 @@
+import { parseHex, parseRamp, sampleRamp } from '../../core/color';
+import { PALETTES, type Palette } from '../../core/palette';
+import { scatterObjects, type SceneObject } from '../../core/scene-object';
+import { paintGlow } from '../../sky/atmosphere';
+import { createHouse } from '../../structures/building';
+import { REFUGE } from '../../structures/styles';
+import { LAMPLIGHT } from '../../structures/wall';
+import { createBoulder } from '../../terrain/stone';
+import { paintSlopes } from '../slopes';
+import { createRoutePoles, createSnowSlope, createTrackPainter } from '../snow';
+import { LAYER_ROWS, type Stage, type StageScene } from '../stage';
+
+const SNOW = parseRamp('#5666a0 #7886bc #a4acd6 #dcd6e6 #fbeae2 #fffaf0');
+const PALETTE: Palette = {
+  ...PALETTES.dawn,
+  grass: SNOW,
+  mist: parseHex('#e6dcea'),
+  haze: parseHex('#a4acd6'),
+};
+
+function createOutcrop(x: number, y: number): SceneObject[] {
+  return scatterObjects(
+    (placement, variant) =>
+      createBoulder({
+        ...placement,
+        height: placement.height * (0.25 + variant ** 2),
+        capRampName: 'grass',
+        capLevel: 0.66,
+      }),
+    { x, y, radiusX: 150, radiusY: 40, count: 7, height: 76 },
+  );
+}
+
+function paintSnowfield(scene: StageScene): void {
+  const snow = createSnowSlope(scene);
+  paintSlopes(scene, [
+    { ...snow, crest: '0,170 300,150 650,60 950,10 1170,50', scenery: createOutcrop(1020, 560) },
+    { ...snow, crest: '0,520 250,540 600,660 900,740 1170,700', scenery: createOutcrop(170, 1010) },
+    {
+      ...snow,
+      crest: '0,1330 300,1290 600,1330 850,1260 1170,1130',
+      falloff: 760,
+      objects: [
+        createHouse({
+          x: 690,
+          y: 1640,
+          gableWidth: 140,
+          length: 190,
+          wallHeight: 74,
+          pitch: 0.5,
+          gableSide: 'right',
+          yaw: 0.85,
+          style: REFUGE,
+          chimney: 'smoking',
+        }),
+      ],
+      scenery: createOutcrop(960, 1650),
+      paintOverlay: (context): void =>
+        paintGlow(context, {
+          x: 660,
+          y: 1650,
+          radiusX: 130,
+          radiusY: 36,
+          color: sampleRamp(LAMPLIGHT, 0.6),
+          opacity: 0.45,
+        }),
+    },
+    {
+      ...snow,
+      crest: '0,1930 250,1980 600,2090 900,2110 1170,2040',
+      scenery: createOutcrop(130, 2260),
+    },
+    {
+      ...snow,
+      crest: '0,2680 300,2630 650,2540 950,2520 1170,2580',
+      scenery: createOutcrop(250, 3050),
+    },
+  ]);
+  const rows = { top: 20, bottom: LAYER_ROWS.bottom };
+  createTrackPainter(scene, rows)(scene.context, PALETTE);
+  for (const pole of createRoutePoles(scene, rows)) pole.paint(scene.context, PALETTE);
+}
+
+export const SNOWFIELD: Stage = {
+  series: 'main',
+  stepCount: 35,
+  palette: PALETTE,
+  route: `680,3230 960,3100 940,2900 600,2820 240,2740 170,2540 420,2420 820,2360 1010,2180 890,1980
+    540,1900 220,1800 140,1540 230,1290 560,1170 900,1110 1000,920 760,790 400,740 210,580 350,410
+    720,340 960,200`,
+  landmark: { x: 700, y: 1560, size: 620 },
+  paint: paintSnowfield,
+};

@@ -1,0 +1,129 @@
+import { applyBrushStrokes } from '../../core/brush';
+import { parseRamp } from '../../core/color';
+import { parsePoints, type Point } from '../../core/geometry';
+import { PALETTES, type Palette } from '../../core/palette';
+import type { SceneObject } from '../../core/scene-object';
+import { paintGlow } from '../../sky/atmosphere';
+import { paintCumulus, paintStratus } from '../../sky/clouds';
+import { paintSky, paintStars } from '../../sky/sky';
+import { createPinnacle } from '../../terrain/cliff';
+import { paintMountain } from '../../terrain/mountain';
+import { buildMountain } from '../../terrain/mountain-geometry';
+import { createCairn } from '../../terrain/stone';
+import { paintSlopes } from '../slopes';
+import { createSnowSlope, createTrackPainter } from '../snow';
+import { LAYER_ROWS, WIDTH, type Stage, type StageScene } from '../stage';
+
+const PALETTE: Palette = {
+  ...PALETTES.dawn,
+  sky: parseRamp('#56649a #6c70a4 #9484ae #c898ac #eeb0a2 #fccca2 #ffe6b4'),
+  grass: parseRamp('#56629c #7880b4 #a8a2c8 #e8c0c0 #fcdcc6 #fff2dc'),
+};
+const PEAK: Point = { x: 610, y: 760 };
+const RIDGES = [
+  '610,760,0 540,820,0 450,880,10 350,1040,30 270,1090,20 190,1060,0 80,1220,0 -80,1340,-20',
+  '610,760,0 680,815,10 760,950,30 850,990,30 970,1160,60 1060,1190,50 1250,1380,0',
+  '610,760,0 640,900,-130 740,1080,-290 790,1290,-470 880,1520,-680 900,1900,-950',
+  '350,1040,30 300,1250,-190 200,1480,-420 170,1850,-700',
+];
+const DISTANT_RIDGES = [
+  '-80,1190 40,1110 150,1180 330,1260',
+  '860,1230 1010,1110 1090,1060 1160,1120 1260,1150',
+];
+/** `x,y,height` of each cloud around the foot of the peak, from far to near. */
+const CLOUDS =
+  '1130,1640,150 20,1680,150 1090,1850,160 100,1900,140 960,2040,140 -20,2120,160 1150,2230,170';
+
+function paintPeak({ context }: StageScene): void {
+  paintSky(context, PALETTE, {
+    top: -420,
+    bottom: 2500,
+    fadeHeight: 420,
+    stopRows: [-100, 180, 420, 640, 850, 1040, 1250],
+  });
+  paintStratus(context, PALETTE, { x: 960, y: 620, width: 760, height: 40, opacity: 0.55 });
+  paintStratus(context, PALETTE, { x: 150, y: 800, width: 760, height: 38, opacity: 0.7 });
+  applyBrushStrokes(context, {
+    top: 0,
+    bottom: 1400,
+    length: 190,
+    thickness: 24,
+    tolerance: 26,
+    opacity: 0.5,
+    jitter: 0.02,
+    getAngle: () => -0.08,
+  });
+  paintStars(context, { count: 50, bottom: 420 });
+  paintGlow(context, { ...PEAK, radiusX: 300, radiusY: 240, color: PALETTE.glow, opacity: 0.45 });
+  paintMountain(
+    context,
+    PALETTE,
+    buildMountain({
+      ridges: DISTANT_RIDGES,
+      baseY: 1340,
+      seed: 2,
+      canvasWidth: WIDTH,
+      frontDepth: 240,
+    }),
+    { haze: 0.5 },
+  );
+  paintMountain(
+    context,
+    { ...PALETTE, snow: PALETTE.grass },
+    buildMountain({
+      ridges: RIDGES,
+      baseY: 1900,
+      seed: 4,
+      canvasWidth: WIDTH,
+      frontDepth: 1200,
+      spurRadius: 600,
+      spurProbability: 0.16,
+    }),
+    { snowLine: 0.36, mistLine: 0.26, snowBias: 0.05 },
+  );
+  applyBrushStrokes(context, {
+    top: PEAK.y,
+    bottom: 2100,
+    length: 44,
+    thickness: 10,
+    jitter: 0.025,
+    getAngle: (x) => (x < PEAK.x ? -0.9 : 0.9),
+    isInside: (x, y) => y > PEAK.y + 30 + Math.abs(x - PEAK.x),
+  });
+  for (const { x, y, z: height } of parsePoints(CLOUDS)) {
+    paintCumulus(context, PALETTE, { x, y, width: 720, height, fade: 0.75, opacity: 0.9 });
+  }
+}
+
+function paintSummit(scene: StageScene): void {
+  const { context } = scene;
+  const snow = createSnowSlope(scene);
+  const createCrag = (x: number, y: number, height: number): SceneObject =>
+    createPinnacle({ x, y, height, capRampName: 'grass', capLevel: 1.05 });
+  paintPeak(scene);
+  createCairn({ x: PEAK.x, y: PEAK.y + 22, height: 104 }).paint(context, PALETTE);
+  paintSlopes(scene, [
+    {
+      ...snow,
+      crest: '0,2260 250,2030 520,1860 760,1770 950,1930 1170,2200',
+      roughness: 12,
+      mistOpacity: 0,
+    },
+    {
+      ...snow,
+      crest: '0,2480 300,2520 650,2470 950,2380 1170,2400',
+      objects: [createCrag(90, 2660, 210), createCrag(1090, 2960, 240)],
+    },
+  ]);
+  createTrackPainter(scene, { top: PEAK.y, bottom: LAYER_ROWS.bottom })(context, PALETTE);
+}
+
+export const SUMMIT: Stage = {
+  series: 'main',
+  stepCount: 29,
+  palette: PALETTE,
+  route: `940,3200 600,3100 230,3020 160,2830 470,2720 870,2650 1010,2470 720,2340 400,2280 320,2100
+    550,1980 780,1860 740,1680 470,1570 440,1400 670,1280 690,1120 550,1000 600,860`,
+  landmark: { x: 610, y: 940, size: 720 },
+  paint: paintSummit,
+};
