@@ -1,0 +1,8 @@
+import en from './en';
+import type { StepLanguage } from '../src/constants/languages';
+import type { StageText } from '../src/types/course';
+
+/** For each language, one function for each stage, which evaluates its file when first called. */
+export type StageLoaders = Partial<Record<StepLanguage, (() => StageText)[]>>;
+
+export const STAGE_LOADERS: StageLoaders = { en };

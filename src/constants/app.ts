@@ -1,0 +1,4 @@
+import packageJson from '../../package.json';
+
+export const APP_NAME = 'Daycairn';
+export const APP_VERSION = packageJson.version;
