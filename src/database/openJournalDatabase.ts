@@ -1,0 +1,20 @@
+import { openEncryptedConnection } from './cipher';
+import { createDatabase, type Database } from './database';
+import { migrateDatabase } from './migrate';
+import type { SqliteService } from '../types/services/storage';
+
+/** Opens or creates the encrypted journal at `path`, and brings its schema up to date. */
+export async function openJournalDatabase(
+  sqlite: SqliteService,
+  path: string,
+  key: string,
+): Promise<Database> {
+  const database = createDatabase(await openEncryptedConnection(sqlite, path, key));
+  try {
+    await migrateDatabase(database);
+    return database;
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}

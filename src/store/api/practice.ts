@@ -1,0 +1,22 @@
+import { api } from './baseApis';
+import { defineMutation, defineQuery } from './defineEndpoint';
+import { getPracticeTotal, savePracticeSession } from '../../database/practiceSessions';
+import type { PracticeSession } from '../../types/records';
+import type { LocalDate } from '../../types/time';
+
+export const practiceApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getPracticeTotal: build.query(
+      defineQuery(['Practice'], ({ database }, date: LocalDate) =>
+        database.read((sql) => getPracticeTotal(sql, date)),
+      ),
+    ),
+    savePracticeSession: build.mutation(
+      defineMutation(['Practice'], ({ database }, session: PracticeSession) =>
+        database.write((sql) => savePracticeSession(sql, session)),
+      ),
+    ),
+  }),
+});
+
+export const { useGetPracticeTotalQuery, useSavePracticeSessionMutation } = practiceApi;

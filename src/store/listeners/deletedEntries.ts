@@ -1,0 +1,4 @@
+// SCAFFOLD
+import type { ListenerContext } from '../types';
+
+export function registerDeletedEntryListeners(_context: ListenerContext): void {}
