@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from './IconButton';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+
+export function BackButton(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+
+  return <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />;
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { Modal, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { LanguageScope } from './LanguageScope';
+import { ToastHost } from './ToastHost';
+import { useAppSelector } from '../../store/hooks';
+import { selectUiLanguage } from '../../store/selectors';
+import { PrivacyCover } from '../privacy/PrivacyCover';
+
+interface ModalLayerProps {
+  label: string;
+  onRequestClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A modal is a native window of its own, so it repeats the root's direction, toast and cover.
+ * iOS presents one modal for each parent: render a second one inside the first, not beside it.
+ */
+export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps): ReactNode {
+  const language = useAppSelector(selectUiLanguage);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onRequestClose}
+    >
+      <GestureHandlerRootView style={styles.fill}>
+        <LanguageScope
+          language={language}
+          onAccessibilityEscape={onRequestClose}
+          style={styles.fill}
+        >
+          {children}
+          <ToastHost />
+          <PrivacyCover />
+        </LanguageScope>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

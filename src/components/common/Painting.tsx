@@ -1,0 +1,69 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { useAppSelector } from '../../store/hooks';
+import { selectSkyPhase } from '../../store/selectors';
+import { applyOpacity, durationsMs, ZENITH_COLORS } from '../../theme';
+import { PAINTINGS } from '../../theme/paintings';
+
+const HEIGHT_TO_WIDTH_RATIO = 2532 / 1170;
+
+const SLIDE_TIMING = { duration: durationsMs.paintingSlide, easing: Easing.out(Easing.cubic) };
+
+interface PaintingProps {
+  /** Slides the painting down, or up when negative. The sky's colour fills the gap above it. */
+  offsetY?: number;
+}
+
+/** The mountain trail under the sky of the current hour, filling its parent. */
+export function Painting({ offsetY = 0 }: PaintingProps): ReactNode {
+  const skyPhase = useAppSelector(selectSkyPhase);
+  const { width, height } = useWindowDimensions();
+  const zenithColor = ZENITH_COLORS[skyPhase];
+  const animatedOffsetY = useSharedValue(offsetY);
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: animatedOffsetY.get() }],
+  }));
+
+  useEffect(
+    () => animatedOffsetY.set(withTiming(offsetY, SLIDE_TIMING)),
+    [animatedOffsetY, offsetY],
+  );
+
+  return (
+    <View
+      aria-hidden
+      testID={`painting-${skyPhase}`}
+      style={[StyleSheet.absoluteFill, { backgroundColor: zenithColor }]}
+    >
+      <Animated.View
+        style={[{ height: Math.max(height, width * HEIGHT_TO_WIDTH_RATIO) }, slideStyle]}
+      >
+        <Image
+          source={PAINTINGS[skyPhase]}
+          contentPosition="top"
+          transition={durationsMs.skyFade}
+          style={StyleSheet.absoluteFill}
+        />
+        <LinearGradient
+          colors={[
+            zenithColor,
+            applyOpacity(zenithColor, 0.12),
+            applyOpacity(zenithColor, 0.12),
+            applyOpacity(zenithColor, 0),
+          ]}
+          locations={[0, 0.1, 0.28, 0.4]}
+          style={StyleSheet.absoluteFill}
+        />
+      </Animated.View>
+    </View>
+  );
+}

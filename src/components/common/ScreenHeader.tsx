@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BackButton } from './BackButton';
+import { Text } from './Text';
+import { sizes, spacing } from '../../theme';
+
+interface ScreenHeaderProps {
+  title?: string;
+  /** Drawn in the centre, under the title. */
+  children?: ReactNode;
+  /** The back button unless given; a tab passes its own actions or `null`. */
+  start?: ReactNode;
+  end?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  children,
+  start = <BackButton />,
+  end,
+}: ScreenHeaderProps): ReactNode {
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>{start}</View>
+      <View style={styles.center}>
+        {title !== undefined && (
+          <Text role="heading" variant="label" isCentered maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+        )}
+        {children}
+      </View>
+      <View style={[styles.side, styles.end]}>{end}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+  },
+  side: { flex: 1, minWidth: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  end: { justifyContent: 'flex-end' },
+  center: { flexShrink: 1, alignItems: 'center' },
+});

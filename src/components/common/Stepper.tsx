@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, type IconButtonVariant } from './IconButton';
+import { useServices } from '../../contexts/ServicesContext';
+import { sizes, spacing } from '../../theme';
+import { clamp } from '../../utils/numbers';
+
+interface StepperProps {
+  value: number;
+  minimum: number;
+  maximum: number;
+  increment?: number;
+  onChange: (value: number) => void;
+  variant?: IconButtonVariant;
+  /** Shows the value, between the buttons. */
+  children: ReactNode;
+}
+
+export function Stepper({
+  value,
+  minimum,
+  maximum,
+  increment = 1,
+  onChange,
+  variant = 'tonal',
+  children,
+}: StepperProps): ReactNode {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+
+  function changeValue(difference: number): void {
+    haptics.play('selection');
+    onChange(clamp(value + difference, minimum, maximum));
+  }
+
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon="remove"
+        label={t('common.decrease')}
+        variant={variant}
+        size={sizes.input}
+        isDisabled={value <= minimum}
+        onPress={() => changeValue(-increment)}
+      />
+      <View aria-live="polite" style={styles.value}>
+        {children}
+      </View>
+      <IconButton
+        icon="add"
+        label={t('common.increase')}
+        variant={variant}
+        size={sizes.input}
+        isDisabled={value >= maximum}
+        onPress={() => changeValue(increment)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+  },
+  value: { flexShrink: 1, minWidth: 116 },
+});

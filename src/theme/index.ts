@@ -1,0 +1,4 @@
+export * from './colors';
+export * from './fonts';
+export * from './motion';
+export * from './spacing';
