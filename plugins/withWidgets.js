@@ -1,0 +1,2 @@
+// SCAFFOLD
+module.exports = (config) => config;

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { useTheme } from '../../contexts/ThemeContext';
+import { radii, sizes, spacing } from '../../theme';
+import { Icon, type IconName } from '../common/Icon';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+
+interface SideActionProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
+export function SideAction({ icon, label, onPress }: SideActionProps): ReactNode {
+  const { colors } = useTheme();
+  const isNarrow = useWindowDimensions().width < sizes.regularScreenWidth;
+
+  return (
+    <Touchable
+      label={label}
+      onPress={() => onPress()}
+      style={[
+        styles.action,
+        !isNarrow && styles.regular,
+        { backgroundColor: colors.primaryContainer },
+      ]}
+    >
+      <Icon name={icon} color="primary" />
+      <Text variant="captionStrong" color="primary" isCentered maxFontSizeMultiplier={1.4}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    padding: spacing.xs,
+    borderRadius: radii.control,
+  },
+  regular: { minWidth: 80, paddingHorizontal: spacing.sm },
+});

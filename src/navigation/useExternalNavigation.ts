@@ -1,0 +1,3 @@
+// SCAFFOLD
+/** Follows taps on notifications and widgets. */
+export function useExternalNavigation(): void {}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { Painting } from '../components/common/Painting';
+import { Screen } from '../components/common/Screen';
+import { CourseComplete } from '../components/today/CourseComplete';
+import { TodayStep } from '../components/today/TodayStep';
+import { getStepIndex } from '../domain/course';
+import { useProgress } from '../hooks/useProgress';
+import { useStepLookup } from '../hooks/useStepLookup';
+
+export function TodayScreen(): ReactNode {
+  const { displayedStep } = useProgress();
+  const lookUpStep = useStepLookup();
+
+  return (
+    <Screen painting={<Painting />}>
+      {displayedStep ? (
+        <TodayStep key={getStepIndex(displayedStep)} step={lookUpStep(displayedStep)} />
+      ) : (
+        <CourseComplete />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,13 @@
+// SCAFFOLD
+import type { ReactNode } from 'react';
+
+import { Screen } from '../components/common/Screen';
+import { ScreenHeader } from '../components/common/ScreenHeader';
+
+export function TrailScreen(): ReactNode {
+  return (
+    <Screen>
+      <ScreenHeader />
+    </Screen>
+  );
+}

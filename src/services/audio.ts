@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { AudioService } from '../types/services/audio';
+
+export function createAudio(): AudioService {
+  return {};
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { EditorService } from '../types/services/editor';
+
+export function createEditor(): EditorService {
+  return {};
+}

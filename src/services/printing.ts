@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { PrintService } from '../types/services/printing';
+
+export function createPrinting(): PrintService {
+  return {};
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { ReminderScheduler } from '../types/services/reminderScheduler';
+
+export function createReminderScheduler(): ReminderScheduler {
+  return {} as ReminderScheduler;
+}
