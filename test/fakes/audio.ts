@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { FakeSystem } from './system';
+
+export function createFakeAudio(_system: FakeSystem) {
+  return { handleProcessExit() {} };
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function createFakeEditor() {
+  return { handleProcessExit() {} };
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { FakeSystem } from './system';
+
+export function createFakeWidgets(_system: FakeSystem) {
+  return { handleProcessExit() {} };
+}
