@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { AudioService } from '../../src/types/services/audio';
+
+export function createPreviewAudio(): AudioService {
+  return {};
+}

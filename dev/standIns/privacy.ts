@@ -1,0 +1,8 @@
+import type { PreviewSystem } from './system';
+import type { PrivacyServices } from '../../src/types/services/privacy';
+
+export function createPreviewPrivacyServices(system: PreviewSystem): PrivacyServices {
+  return {
+    authenticator: { getEnrolledLevel: async () => 'biometric', authenticate: system.showPrompt },
+  };
+}

@@ -1,0 +1,36 @@
+import type { SqliteService, SqlValue } from '../../src/types/services/storage';
+
+let worker: Worker | undefined;
+
+/** Calls one of the methods in dev/public/sqliteWorker.js. */
+export function callSqliteWorker<Result>(
+  method: string,
+  ...parameters: unknown[]
+): Promise<Result> {
+  const { port1, port2 } = new MessageChannel();
+  worker ??= new window.Worker('/sqliteWorker.js', { type: 'module' });
+  worker.postMessage({ method, parameters }, [port2]);
+  return new Promise((resolve, reject) => {
+    port1.onmessage = ({ data }) => {
+      port1.close();
+      if ('result' in data) resolve(data.result);
+      else reject(new Error(data.errorMessage));
+    };
+  });
+}
+
+/** Real SQLite without a cipher: it answers SQLCipher's own statements itself. */
+export const sqlite: SqliteService = {
+  async open(path) {
+    const connectionId = await callSqliteWorker<number>('open', path);
+    return {
+      execute: (source) => callSqliteWorker('run', connectionId, source),
+      run: (source, parameters) => callSqliteWorker('run', connectionId, source, parameters),
+      getAll: async <Row>(source: string, parameters?: SqlValue[]) =>
+        source === 'PRAGMA cipher_version'
+          ? [{ cipher_version: 'none' } as Row]
+          : callSqliteWorker<Row[]>('getAll', connectionId, source, parameters),
+      close: () => callSqliteWorker('close', connectionId),
+    };
+  },
+};

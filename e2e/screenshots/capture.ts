@@ -1,0 +1,16 @@
+import { test } from '@playwright/test';
+
+import type { UiLanguage } from '../../src/constants/languages';
+import { SCREEN_STATES } from '../states';
+import { openScreenState } from '../states/screenState';
+
+const language = (process.env.SCREENSHOT_LANGUAGE ?? 'en') as UiLanguage;
+
+test.use({ locale: language === 'en' ? 'en-GB' : language });
+
+for (const state of SCREEN_STATES) {
+  test(state.name, async ({ page }, { project }) => {
+    await openScreenState(page, state, language);
+    await page.screenshot({ path: `screenshots/${language}/${project.name}/${state.name}.png` });
+  });
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+import type { ScreenState } from './screenState';
+
+export const PRIVACY_STATES: ScreenState[] = [];

@@ -1,0 +1,4 @@
+// SCAFFOLD
+import type { ScreenState } from './screenState';
+
+export const SEARCH_STATES: ScreenState[] = [];

@@ -1,0 +1,39 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const BROWSER_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+const port = Number(process.env.PREVIEW_PORT ?? 8093);
+
+function findChromium(): string {
+  const paths = BROWSER_COMMANDS.map((command) => which.sync(command, { nothrow: true }));
+  const path = process.env.CHROMIUM_PATH ?? paths.find(Boolean);
+  if (!path) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  return path;
+}
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '*.spec.ts',
+  globalSetup: require.resolve('./e2e/support/buildBundle.ts'),
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    actionTimeout: 30_000,
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: {
+    command: `npm run dev -- --port ${port}`,
+    cwd: __dirname,
+    port,
+    reuseExistingServer: !process.env.CI,
+    timeout: 180_000,
+  },
+});
