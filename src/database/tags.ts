@@ -1,5 +1,6 @@
 import { findRow, insertRowIfAbsent } from './rows';
 import { normalizeTagName, validateTagName } from '../domain/tagName';
+import type { TagSummary } from '../types/journal';
 import type { Tag } from '../types/records';
 import type { SqlConnection } from '../types/services/storage';
 
@@ -22,4 +23,13 @@ export async function findOrCreateTag(
 
 export async function attachTag(sql: SqlConnection, entryId: string, tagId: string): Promise<void> {
   await insertRowIfAbsent(sql, 'entryTag', { entryId, tagId });
+}
+
+/** Every tag, the most used first. */
+export function listTags(sql: SqlConnection): Promise<TagSummary[]> {
+  return sql.getAll(
+    `SELECT id, name,
+       (SELECT count(*) FROM entryTag WHERE tagId = tag.id AND entryDate IS NOT NULL) AS entryCount
+     FROM tag ORDER BY entryCount DESC, normalizedName`,
+  );
 }

@@ -55,9 +55,11 @@ CREATE TABLE journalEntry (
 ) STRICT;
 CREATE INDEX journalEntryByDate ON journalEntry (localDate, createdAt, id)
   WHERE deletedAt IS NULL;
+CREATE INDEX journalEntryByMonthDay ON journalEntry (substr(localDate, 6), localDate, createdAt)
+  WHERE deletedAt IS NULL;
 CREATE INDEX journalEntryByStep ON journalEntry (series, stepNumber, cycleNumber)
   WHERE deletedAt IS NULL AND series IS NOT NULL;
-CREATE INDEX journalEntryByDeletion ON journalEntry (deletedAt) WHERE deletedAt IS NOT NULL;
+CREATE INDEX journalEntryByDeletion ON journalEntry (deletedAt, id) WHERE deletedAt IS NOT NULL;
 CREATE UNIQUE INDEX journalEntryByImportSource ON journalEntry (importSourceId)
   WHERE importSourceId IS NOT NULL;
 
@@ -71,9 +73,28 @@ CREATE TABLE tag (
 CREATE TABLE entryTag (
   entryId TEXT NOT NULL REFERENCES journalEntry (id) ON DELETE CASCADE,
   tagId TEXT NOT NULL REFERENCES tag (id) ON DELETE CASCADE,
+  -- The entry's sort key, copied by the triggers below so that one index pages and counts a tag.
+  -- entryDate is NULL while the entry is deleted.
+  entryDate TEXT,
+  entryCreatedAt INTEGER,
   PRIMARY KEY (entryId, tagId)
 ) STRICT, WITHOUT ROWID;
-CREATE INDEX entryTagByTag ON entryTag (tagId);
+CREATE INDEX entryTagByTag ON entryTag (tagId, entryDate, entryCreatedAt, entryId);
+
+CREATE TRIGGER entryTagCopySortKey AFTER INSERT ON entryTag BEGIN
+  UPDATE entryTag SET (entryDate, entryCreatedAt) = (
+    SELECT iif(deletedAt IS NULL, localDate, NULL), createdAt
+    FROM journalEntry WHERE id = NEW.entryId)
+  WHERE entryId = NEW.entryId AND tagId = NEW.tagId;
+END;
+
+CREATE TRIGGER entryTagUpdateSortKey AFTER UPDATE ON journalEntry
+WHEN (NEW.localDate, NEW.createdAt, NEW.deletedAt) IS NOT (OLD.localDate, OLD.createdAt, OLD.deletedAt)
+BEGIN
+  UPDATE entryTag
+  SET entryDate = iif(NEW.deletedAt IS NULL, NEW.localDate, NULL), entryCreatedAt = NEW.createdAt
+  WHERE entryId = NEW.id;
+END;
 
 CREATE TABLE highlight (
   id TEXT PRIMARY KEY,
