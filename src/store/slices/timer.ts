@@ -1,17 +1,24 @@
-// SCAFFOLD
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { DEFAULT_TIMER_PREFERENCES, parseTimerPreferences } from '../../domain/timerPreferences';
+import type { TimerPreferences } from '../../types/timer';
 
 export interface TimerState {
   /** The remembered bells, sound and volume. A backup file carries them. */
-  preferences: object;
+  preferences: TimerPreferences;
 }
 
-const initialState: TimerState = { preferences: {} };
+const initialState: TimerState = { preferences: DEFAULT_TIMER_PREFERENCES };
 
 export const timerSlice = createSlice({
   name: 'timer',
   initialState,
-  reducers: {},
+  reducers: {
+    /** Replaces all preferences. Missing or invalid fields get their defaults. */
+    timerPreferencesRestored(state, action: PayloadAction<unknown>) {
+      state.preferences = parseTimerPreferences(action.payload);
+    },
+  },
   selectors: {
     selectIsPracticeActive: (_state): boolean => false,
     /** Until when no reminder may sound because of a practice, or `null` without a practice. */
@@ -19,4 +26,5 @@ export const timerSlice = createSlice({
   },
 });
 
+export const { timerPreferencesRestored } = timerSlice.actions;
 export const { selectIsPracticeActive, selectPracticeEndMs } = timerSlice.selectors;
