@@ -1,12 +1,86 @@
-// SCAFFOLD
+import { Mutex } from 'async-mutex';
+
 import type { JournalStorage } from './journalStorage';
+import { applyChanges, buildIndex } from './searchIndexing';
+import { openEncryptedConnection } from '../database/cipher';
+import { createDatabase, type Database } from '../database/database';
+import { purgeErasedText } from '../database/search';
 import type { Services } from '../types/services';
 
+/**
+ * Owns the index file, which has the journal's key and lies in the cache directory, outside any
+ * backup. It holds only derived data, so a missing, stale or damaged file is built again.
+ */
 export interface SearchIndex {
+  /** Runs a task on the index once it agrees with the journal. */
+  read: Database['read'];
+  /** Brings the index up to date, and removes what remains of erased text. */
+  synchronize(): Promise<void>;
+  /** From 0 to 1 while the index is being rebuilt, otherwise `null`. */
+  getRebuildRatio(): number | null;
   /** Closes the index and deletes its files. The next use rebuilds it from the open journal. */
   deleteIndex(): Promise<void>;
 }
 
-export function createSearchIndex(_services: Services, _journal: JournalStorage): SearchIndex {
-  return { deleteIndex: async () => undefined };
+export function createSearchIndex(
+  { files, sqlite }: Services,
+  journal: JournalStorage,
+): SearchIndex {
+  const directory = `${files.cacheDirectory}/search`;
+  const mutex = new Mutex();
+  let openIndex: Database | null = null;
+  let rebuildRatio: number | null = null;
+  let isDeletionPending = false;
+
+  async function getOpenIndex(): Promise<Database> {
+    const { key } = journal.getOpenJournal();
+    openIndex ??= createDatabase(
+      await openEncryptedConnection(sqlite, `${directory}/index.db`, key),
+    );
+    return openIndex;
+  }
+
+  async function deleteFiles(): Promise<void> {
+    const closingIndex = openIndex;
+    openIndex = null;
+    await closingIndex?.close();
+    await files.deletePath(directory);
+  }
+
+  async function rebuildIndex(): Promise<void> {
+    rebuildRatio = 0;
+    try {
+      await deleteFiles();
+      await buildIndex(journal.getOpenJournal().database, await getOpenIndex(), (ratio) => {
+        if (isDeletionPending) throw new Error('The rebuild was cancelled by deleteIndex');
+        rebuildRatio = ratio;
+      });
+    } finally {
+      rebuildRatio = null;
+    }
+  }
+
+  /** Any failure is answered with one rebuild; a failure after that reaches the caller. */
+  function runOnCurrentIndex<Result>(task: (index: Database) => Promise<Result>): Promise<Result> {
+    async function attemptTask(): Promise<Result> {
+      const index = await getOpenIndex();
+      await applyChanges(journal.getOpenJournal().database, index);
+      return task(index);
+    }
+
+    return mutex.runExclusive(() => attemptTask().catch(() => rebuildIndex().then(attemptTask)));
+  }
+
+  return {
+    read: (task) => runOnCurrentIndex((index) => index.read(task)),
+    synchronize: () => runOnCurrentIndex((index) => index.write(purgeErasedText)),
+    getRebuildRatio: () => rebuildRatio,
+    deleteIndex() {
+      isDeletionPending = true;
+      return mutex.runExclusive(() => {
+        isDeletionPending = false;
+        return deleteFiles();
+      });
+    },
+  };
 }

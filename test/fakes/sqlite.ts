@@ -20,6 +20,8 @@ export function createFakeSqlite() {
       mkdirSync(dirname(path), { recursive: true });
       const database = new Database(path);
       openDatabases.add(database);
+      // Otherwise every test with a wrong key prints SQLCipher's log.
+      database.exec('PRAGMA cipher_log_level = NONE');
 
       function runStatement<Result>(
         source: string,

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import type { SearchResultList } from '../../hooks/useSearchResults';
+import { Button } from '../common/Button';
+import { Section } from '../common/Section';
+
+interface SearchSectionProps {
+  title: string;
+  list: SearchResultList;
+  children: ReactNode;
+}
+
+/** Each kind of result pages on its own, so that a long list never buries the one after it. */
+export function SearchSection({ title, list, children }: SearchSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { results, hasNextPage, fetchNextPage } = list;
+  if (results.length === 0) return null;
+
+  return (
+    <Section title={`${title} · ${formatNumber(results.length)}${hasNextPage ? '+' : ''}`}>
+      {children}
+      {hasNextPage && (
+        <Button label={t('search.showMore')} variant="text" onPress={fetchNextPage} />
+      )}
+    </Section>
+  );
+}
