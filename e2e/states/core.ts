@@ -68,5 +68,16 @@ export const CORE_STATES: ScreenState[] = [
   createSettingsState('settings-target', (t) => t('settings.target')),
   createSettingsState('settings-day-start', (t) => t('settings.dayStart')),
   createSettingsState('settings-reading-size', (t) => t('settings.readingSize')),
+  createSettingsState('settings-language', (t) => t('settings.uiLanguage')),
+  createSettingsState('settings-about', (t) => t('about.title')),
+  {
+    name: 'settings-licences',
+    scenario: 'empty-journal',
+    async open(page, t) {
+      await press(page, t('settings.title'));
+      await pressRow(page, t('about.title'));
+      await pressRow(page, t('about.licences'));
+    },
+  },
   createSettingsState('settings-restart', (t) => t('settings.restart')),
 ];

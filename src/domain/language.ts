@@ -1,4 +1,8 @@
+import { normalizeSearchText } from './searchText';
+import { ENGLISH_LANGUAGE_NAMES } from '../constants/englishLanguageNames';
 import {
+  LANGUAGE_NAMES,
+  UI_LANGUAGES,
   RIGHT_TO_LEFT_LANGUAGES,
   type TextDirection,
   type UiLanguage,
@@ -37,6 +41,16 @@ export function matchLanguage<Language extends UiLanguage>(
     if (match) return match;
   }
   return 'en';
+}
+
+/** The interface languages whose own or English name contains `query`. */
+export function findLanguages(query: string): UiLanguage[] {
+  const normalizedQuery = normalizeSearchText(query.trim());
+  return UI_LANGUAGES.filter((language) =>
+    [LANGUAGE_NAMES[language], ENGLISH_LANGUAGE_NAMES[language]].some((name) =>
+      normalizeSearchText(name).includes(normalizedQuery),
+    ),
+  );
 }
 
 export function getTextDirection(language: UiLanguage): TextDirection {

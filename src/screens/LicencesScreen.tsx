@@ -1,13 +1,33 @@
-// SCAFFOLD
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import licences from '../../assets/licences.json';
+import { LanguageScope } from '../components/common/LanguageScope';
+import { ListGroup } from '../components/common/ListGroup';
+import { RowContent } from '../components/common/RowContent';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
+import { ScrollContent } from '../components/common/ScrollContent';
 
 export function LicencesScreen(): ReactNode {
+  const { t } = useTranslation();
+
   return (
     <Screen>
-      <ScreenHeader />
+      <ScreenHeader title={t('about.licences')} />
+      <ScrollContent>
+        <LanguageScope language="en">
+          <ListGroup hasIcons={false}>
+            {licences.map(({ name, licence, copyright }) => (
+              <RowContent
+                key={name}
+                title={name}
+                subtitle={copyright ? `${licence} · ${copyright}` : licence}
+              />
+            ))}
+          </ListGroup>
+        </LanguageScope>
+      </ScrollContent>
     </Screen>
   );
 }
