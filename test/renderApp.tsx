@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
 import { App } from '../App';
 import { exitProcess, type FakeDevice } from './fakes/device';
@@ -12,6 +12,9 @@ import { settingsChanged } from '../src/store/slices/settings';
 import type { Progress } from '../src/types/records';
 import type { SqlConnection } from '../src/types/services/storage';
 import type { Settings } from '../src/types/settings';
+
+/** redux-persist writes on a timer. */
+const PERSIST_DELAY_MS = 50;
 
 interface RenderAppOptions {
   device?: FakeDevice;
@@ -58,8 +61,8 @@ export async function renderApp(options: RenderAppOptions = {}) {
   }
   const app = await launchApp(device);
   if (settings) {
-    await act(async () => void app.store.dispatch(settingsChanged(settings)));
-    await flushUpdates();
+    await flushUpdates(() => app.store.dispatch(settingsChanged(settings)));
+    await flushUpdates(() => jest.advanceTimersByTimeAsync(PERSIST_DELAY_MS));
   }
   return app;
 }

@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native';
+
+import { seedEntry } from '../../fixtures/records';
+import { relaunchApp, renderApp } from '../../renderApp';
+import { readTable } from '../../testDevice';
+import { press, setAppStatus } from '../../userActions';
+
+test('a new daily target survives a kill in the background', async () => {
+  const { device } = await renderApp();
+  await press('Settings');
+  await press(/^Daily target/);
+  await press('20 minutes', 'radio');
+  await setAppStatus(device, 'background');
+  await relaunchApp(device);
+
+  expect(screen.getByLabelText('0 of 20 minutes today')).toBeOnTheScreen();
+});
+
+test('the daily target cannot go under 5 minutes', async () => {
+  await renderApp({ settings: { targetMinutes: 5 } });
+  await press('Settings');
+  await press(/^Daily target/);
+
+  expect(screen.getByRole('button', { name: 'Decrease' })).toBeDisabled();
+});
+
+test('a restart shows step 1 and keeps the journal', async () => {
+  const { device } = await renderApp({ seed: seedEntry });
+  await press('Settings');
+  await press(/^Restart from Step 1/);
+  await press('Begin again');
+
+  expect(screen.getByText('STEP 1 · VALLEY MEADOW')).toBeOnTheScreen();
+  expect(await readTable(device, 'journalEntry')).toHaveLength(1);
+});
+
+test('a cancelled restart changes nothing', async () => {
+  const { device } = await renderApp();
+  await press('Settings');
+  await press(/^Restart from Step 1/);
+  await press('Cancel');
+
+  expect(await readTable(device, 'progress')).toMatchObject([{ currentNumber: 40 }]);
+});
