@@ -1,6 +1,10 @@
 import { getExcerpt } from '../domain/entryHtml';
+import type { EntryCursor, EntryPage } from '../types/journal';
 import type { EntrySummary } from '../types/records';
 import type { SqlConnection, SqlValue } from '../types/services/storage';
+import type { LocalDate } from '../types/time';
+
+const PAGE_SIZE = 20;
 
 /** Enough HTML for an excerpt, so that a list never transfers or parses a whole entry. */
 const EXCERPT_HTML_LENGTH = 600;
@@ -31,4 +35,69 @@ export async function selectEntrySummaries(
     excerpt: getExcerpt(excerptHtml),
     tagNames: JSON.parse(tagNamesJson) as string[],
   }));
+}
+
+async function selectEntryPage(
+  sql: SqlConnection,
+  clauses: string,
+  parameters: SqlValue[],
+): Promise<EntryPage> {
+  const entries = await selectEntrySummaries(sql, `${clauses} LIMIT ${PAGE_SIZE}`, parameters);
+  const lastEntry = entries[PAGE_SIZE - 1];
+  if (!lastEntry) return { entries, nextCursor: null };
+  const { id, localDate, createdAt, deletedAt } = lastEntry;
+  return { entries, nextCursor: { id, localDate, createdAt, deletedAt } };
+}
+
+/** The entries after `cursor`, newest first. A `null` cursor gives the first page. */
+export function getEntryPage(sql: SqlConnection, cursor: EntryCursor | null): Promise<EntryPage> {
+  return selectEntryPage(
+    sql,
+    `WHERE entry.deletedAt IS NULL
+       ${cursor ? 'AND (entry.localDate, entry.createdAt, entry.id) < (?, ?, ?)' : ''}
+     ORDER BY entry.localDate DESC, entry.createdAt DESC, entry.id DESC`,
+    cursor ? [cursor.localDate, cursor.createdAt, cursor.id] : [],
+  );
+}
+
+export function getEntryPageByTag(
+  sql: SqlConnection,
+  tagId: string,
+  cursor: EntryCursor | null,
+): Promise<EntryPage> {
+  return selectEntryPage(
+    sql,
+    `JOIN entryTag AS link ON link.entryId = entry.id
+     WHERE link.tagId = ? AND link.entryDate IS NOT NULL
+       ${cursor ? 'AND (link.entryDate, link.entryCreatedAt, link.entryId) < (?, ?, ?)' : ''}
+     ORDER BY link.entryDate DESC, link.entryCreatedAt DESC, link.entryId DESC`,
+    cursor ? [tagId, cursor.localDate, cursor.createdAt, cursor.id] : [tagId],
+  );
+}
+
+/** The most recently deleted first. */
+export function getDeletedEntryPage(
+  sql: SqlConnection,
+  cursor: EntryCursor | null,
+): Promise<EntryPage> {
+  return selectEntryPage(
+    sql,
+    `WHERE entry.deletedAt IS NOT NULL ${cursor ? 'AND (entry.deletedAt, entry.id) < (?, ?)' : ''}
+     ORDER BY entry.deletedAt DESC, entry.id DESC`,
+    cursor ? [cursor.deletedAt, cursor.id] : [],
+  );
+}
+
+/** The entries with the month and day of `today` in earlier years, newest first. */
+export function listEntriesOnThisDay(
+  sql: SqlConnection,
+  today: LocalDate,
+): Promise<EntrySummary[]> {
+  return selectEntrySummaries(
+    sql,
+    `WHERE entry.deletedAt IS NULL
+       AND substr(entry.localDate, 6) = substr(?, 6) AND entry.localDate < ?
+     ORDER BY entry.localDate DESC, entry.createdAt DESC`,
+    [today, today],
+  );
 }

@@ -1,4 +1,61 @@
-// SCAFFOLD
+import { escapeText } from 'entities/escape';
+import { createElement, useImperativeHandle, useState } from 'react';
+
+import { getPlainText } from '../../src/domain/entryHtml';
+import type { RichTextEditorProps } from '../../src/types/services/editor';
+
+function toParagraphs(text: string) {
+  return text
+    .split('\n')
+    .map((line) => `<p>${escapeText(line)}</p>`)
+    .join('');
+}
+
+/** A text input: `typeText(label, text)` replaces its content, with a paragraph for each line. */
 export function createFakeEditor() {
-  return { handleProcessExit() {} };
+  const editor = {
+    /** The formats that were toggled, and `undo` and `blur`, in order. */
+    commands: [] as string[],
+    /** While `false`, the page has not loaded and nothing can be typed. */
+    isPageLoaded: true,
+    /** Thrown by every render while it is set. */
+    renderError: null as Error | null,
+    RichTextEditor,
+  };
+
+  function RichTextEditor({ ref, ...props }: RichTextEditorProps) {
+    const [text, setText] = useState(() => getPlainText(props.initialHtml));
+
+    useImperativeHandle(ref, () => ({
+      toggleFormat: (format) => editor.commands.push(format),
+      undo: () => editor.commands.push('undo'),
+      blur: () => editor.commands.push('blur'),
+    }));
+
+    function changeText(nextText: string) {
+      if (nextText.length > Math.max(props.maxLength, text.length)) return props.onLengthExceeded();
+      setText(nextText);
+      props.onChangeHtml(toParagraphs(nextText));
+      props.onChangeState({
+        bold: false,
+        italic: false,
+        bulletList: false,
+        orderedList: false,
+        canUndo: true,
+        isEmpty: nextText === '',
+        isFocused: true,
+      });
+    }
+
+    if (editor.renderError) throw editor.renderError;
+    if (!editor.isPageLoaded) return null;
+    return createElement('TextInput', {
+      'aria-label': props.label,
+      value: text,
+      appearance: props.appearance,
+      onChangeText: changeText,
+    });
+  }
+
+  return editor;
 }

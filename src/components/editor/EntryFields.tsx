@@ -1,0 +1,82 @@
+import { useState, type ReactNode, type RefObject } from 'react';
+import { useWatch } from 'react-hook-form';
+import { shallowEqual } from 'react-redux';
+
+import { EditorToolbar } from './EditorToolbar';
+import { EntryBodyField } from './EntryBodyField';
+import { EntryTagChips } from './EntryTagChips';
+import { StepLinkField } from './StepLinkField';
+import { getLinkedStep } from '../../domain/course';
+import type { EntryForm } from '../../hooks/useEntryForm';
+import type { EditorState, RichTextEditorHandle } from '../../types/services/editor';
+import { TagPickerSheet } from '../tags/TagPickerSheet';
+
+const IDLE_EDITOR_STATE: Omit<EditorState, 'isEmpty'> = {
+  bold: false,
+  italic: false,
+  bulletList: false,
+  orderedList: false,
+  canUndo: false,
+  isFocused: false,
+};
+
+interface EntryFieldsProps {
+  form: EntryForm;
+  editorRef: RefObject<RichTextEditorHandle | null>;
+}
+
+export function EntryFields({ form, editorRef }: EntryFieldsProps): ReactNode {
+  const { control, getDraft, updateDraft } = form;
+  const [series, stepNumber, tagNames] = useWatch({
+    control,
+    name: ['series', 'stepNumber', 'tagNames'],
+  });
+  const [initialHtml] = useState(() => getDraft().bodyHtml);
+  const [editorState, setEditorState] = useState({
+    ...IDLE_EDITOR_STATE,
+    isEmpty: initialHtml === '',
+  });
+  const [isTagPickerOpen, setIsTagPickerOpen] = useState(false);
+  const blurEditor = (): void => editorRef.current?.blur();
+
+  function openTagPicker(): void {
+    blurEditor();
+    setIsTagPickerOpen(true);
+  }
+
+  return (
+    <>
+      <StepLinkField
+        step={getLinkedStep({ series, stepNumber })}
+        onChange={(step) =>
+          updateDraft({ series: step?.series ?? null, stepNumber: step?.number ?? null })
+        }
+        onOpenModal={blurEditor}
+      />
+      <EntryBodyField
+        ref={editorRef}
+        initialHtml={initialHtml}
+        isEmpty={editorState.isEmpty}
+        onChangeHtml={(bodyHtml) => updateDraft({ bodyHtml })}
+        onChangeState={(state) =>
+          setEditorState((previous) => (shallowEqual(previous, state) ? previous : state))
+        }
+      />
+      <EntryTagChips tagNames={tagNames} onPress={openTagPicker} />
+      <EditorToolbar
+        state={editorState}
+        onToggleFormat={(format) => editorRef.current?.toggleFormat(format)}
+        onEditTags={openTagPicker}
+        onUndo={() => editorRef.current?.undo()}
+        onHideKeyboard={blurEditor}
+      />
+      {isTagPickerOpen && (
+        <TagPickerSheet
+          selectedNames={tagNames}
+          onChange={(names) => updateDraft({ tagNames: names })}
+          onClose={() => setIsTagPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { JournalMenuButton } from './JournalMenuButton';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useGetHasWritingQuery } from '../../store/api/entries';
+import { IconButton } from '../common/IconButton';
+import { ScreenHeader } from '../common/ScreenHeader';
+import { SettingsButton } from '../common/SettingsButton';
+
+interface JournalHeaderProps {
+  isLocked: boolean;
+}
+
+export function JournalHeader({ isLocked }: JournalHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { currentData: hasWriting = false } = useGetHasWritingQuery(undefined, { skip: isLocked });
+
+  return (
+    <ScreenHeader
+      title={t('tabs.Journal')}
+      start={
+        hasWriting && (
+          <>
+            <IconButton
+              icon="pricetags-outline"
+              label={t('tags.title')}
+              onPress={() => navigation.navigate('Tags')}
+            />
+            <IconButton
+              icon="share-outline"
+              label={t('export.title')}
+              onPress={() => navigation.navigate('Export')}
+            />
+          </>
+        )
+      }
+      end={
+        <>
+          {!isLocked && <JournalMenuButton />}
+          <SettingsButton />
+        </>
+      }
+    />
+  );
+}

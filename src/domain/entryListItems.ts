@@ -1,0 +1,19 @@
+import type { EntrySummary } from '../types/records';
+import type { LocalDate } from '../types/time';
+
+export type EntryListItem =
+  | { type: 'month'; key: string; firstDate: LocalDate }
+  | { type: 'entry'; key: string; entry: EntrySummary };
+
+/** Inserts a heading before the first entry of each month. `entries` must be sorted by date. */
+export function buildEntryListItems(entries: EntrySummary[]): EntryListItem[] {
+  const items: EntryListItem[] = [];
+  let previousMonth: string | undefined;
+  for (const entry of entries) {
+    const month = entry.localDate.slice(0, 'yyyy-MM'.length);
+    if (month !== previousMonth) items.push({ type: 'month', key: month, firstDate: `${month}-01` });
+    items.push({ type: 'entry', key: entry.id, entry });
+    previousMonth = month;
+  }
+  return items;
+}

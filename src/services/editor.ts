@@ -1,6 +1,0 @@
-// SCAFFOLD
-import type { EditorService } from '../types/services/editor';
-
-export function createEditor(): EditorService {
-  return {};
-}

@@ -1,0 +1,22 @@
+import { Asset } from 'expo-asset';
+import { File } from 'expo-file-system';
+
+import { createFontCssLoader } from './pageStyles';
+import { TentapEditor } from './TentapEditor';
+import { WebViewHost } from './WebViewHost';
+import type { EditorService } from '../../types/services/editor';
+
+async function readAssetBase64(moduleId: number): Promise<string> {
+  const { localUri, name } = await Asset.fromModule(moduleId).downloadAsync();
+  if (localUri === null) throw new Error(`Asset ${name} has no localUri`);
+  return new File(localUri).base64();
+}
+
+export function createEditor(): EditorService {
+  const loadFontCss = createFontCssLoader(readAssetBase64);
+  return {
+    RichTextEditor: (props) => (
+      <TentapEditor {...props} PageHost={WebViewHost} loadFontCss={loadFontCss} />
+    ),
+  };
+}
