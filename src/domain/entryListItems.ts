@@ -11,7 +11,8 @@ export function buildEntryListItems(entries: EntrySummary[]): EntryListItem[] {
   let previousMonth: string | undefined;
   for (const entry of entries) {
     const month = entry.localDate.slice(0, 'yyyy-MM'.length);
-    if (month !== previousMonth) items.push({ type: 'month', key: month, firstDate: `${month}-01` });
+    if (month !== previousMonth)
+      items.push({ type: 'month', key: month, firstDate: `${month}-01` });
     items.push({ type: 'entry', key: entry.id, entry });
     previousMonth = month;
   }

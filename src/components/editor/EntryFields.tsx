@@ -27,9 +27,9 @@ interface EntryFieldsProps {
 
 export function EntryFields({ form, editorRef }: EntryFieldsProps): ReactNode {
   const { control, getDraft, updateDraft } = form;
-  const [series, stepNumber, tagNames] = useWatch({
+  const { step, tagNames } = useWatch({
     control,
-    name: ['series', 'stepNumber', 'tagNames'],
+    compute: (draft) => ({ step: getLinkedStep(draft), tagNames: draft.tagNames }),
   });
   const [initialHtml] = useState(() => getDraft().bodyHtml);
   const [editorState, setEditorState] = useState({
@@ -47,9 +47,12 @@ export function EntryFields({ form, editorRef }: EntryFieldsProps): ReactNode {
   return (
     <>
       <StepLinkField
-        step={getLinkedStep({ series, stepNumber })}
-        onChange={(step) =>
-          updateDraft({ series: step?.series ?? null, stepNumber: step?.number ?? null })
+        step={step}
+        onChange={(linkedStep) =>
+          updateDraft({
+            series: linkedStep?.series ?? null,
+            stepNumber: linkedStep?.number ?? null,
+          })
         }
         onOpenModal={blurEditor}
       />

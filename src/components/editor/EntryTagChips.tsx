@@ -22,7 +22,13 @@ export function EntryTagChips({ tagNames, onPress }: EntryTagChipsProps): ReactN
       contentContainerStyle={styles.chips}
     >
       {tagNames.map((name) => (
-        <Chip key={name} text={name} variant="tonal" startIcon="pricetag-outline" onPress={onPress} />
+        <Chip
+          key={name}
+          text={name}
+          variant="tonal"
+          startIcon="pricetag-outline"
+          onPress={onPress}
+        />
       ))}
       <Chip text={t('editor.addTag')} startIcon="add" onPress={onPress} />
     </ScrollView>

@@ -52,13 +52,22 @@ export function StepLinkField({
             {step ? formatStepLabel(t, step) : t('editor.linkStep')}
           </Text>
           {step && (
-            <Text variant="bodySmall" language={step.language} numberOfLines={1} style={styles.title}>
+            <Text
+              variant="bodySmall"
+              language={step.language}
+              numberOfLines={1}
+              style={styles.title}
+            >
               {step.title}
             </Text>
           )}
         </Touchable>
         {step && (
-          <IconButton icon="close-outline" label={t('editor.unlinkStep')} onPress={() => onChange(null)} />
+          <IconButton
+            icon="close-outline"
+            label={t('editor.unlinkStep')}
+            onPress={() => onChange(null)}
+          />
         )}
       </View>
       {sheetName === 'text' && step && <LinkedStepSheet step={step} onClose={closeSheet} />}

@@ -92,7 +92,9 @@ export function DeletedEntryList(): ReactNode {
           </Footer>
         </>
       )}
-      {openedEntry && <DeletedEntrySheet entry={openedEntry} onClose={() => setOpenedEntry(null)} />}
+      {openedEntry && (
+        <DeletedEntrySheet entry={openedEntry} onClose={() => setOpenedEntry(null)} />
+      )}
     </>
   );
 }

@@ -94,7 +94,12 @@ export function EntryList({ tagId, onWrite }: EntryListProps): ReactNode {
         ListFooterComponent={error ? <RetryBanner onRetry={refetch} /> : null}
         contentContainerStyle={styles.content}
       />
-      <Button label={t('common.write')} icon="create-outline" onPress={onWrite} style={styles.write} />
+      <Button
+        label={t('common.write')}
+        icon="create-outline"
+        onPress={onWrite}
+        style={styles.write}
+      />
     </View>
   );
 }

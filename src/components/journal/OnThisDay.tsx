@@ -33,7 +33,10 @@ export function OnThisDay({ onOpenEntry }: OnThisDayProps): ReactNode {
   if (entries.length === 0) return null;
 
   return (
-    <View testID="on-this-day" style={[styles.panel, { backgroundColor: colors.secondaryContainer }]}>
+    <View
+      testID="on-this-day"
+      style={[styles.panel, { backgroundColor: colors.secondaryContainer }]}
+    >
       {entries.slice(0, visibleCount).map((entry) => (
         <View key={entry.id}>
           <Text role="heading" variant="overline" color="secondary" style={styles.heading}>

@@ -54,7 +54,11 @@ export function TagActionsSheet({ tag, otherTags, onClose }: TagActionsSheetProp
     <Sheet controller={sheet} title={tag.name}>
       {pageName === 'menu' && (
         <ListGroup isNested>
-          <ListRow icon="text-outline" title={t('tags.rename')} onPress={() => setPageName('rename')} />
+          <ListRow
+            icon="text-outline"
+            title={t('tags.rename')}
+            onPress={() => setPageName('rename')}
+          />
           {otherTags.length > 0 && (
             <ListRow
               icon="git-merge-outline"

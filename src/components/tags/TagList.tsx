@@ -37,7 +37,9 @@ export function TagList(): ReactNode {
             title={tag.name}
             value={t('units.entries', { count: tag.entryCount })}
             accessory={null}
-            onPress={() => navigation.popTo('Tabs', { screen: 'Journal', params: { tagId: tag.id } })}
+            onPress={() =>
+              navigation.popTo('Tabs', { screen: 'Journal', params: { tagId: tag.id } })
+            }
           />
         </View>
         <IconButton
