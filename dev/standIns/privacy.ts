@@ -1,8 +1,11 @@
-import type { PreviewSystem } from './system';
+import { createBrowserStorage, type PreviewSystem } from './system';
 import type { PrivacyServices } from '../../src/types/services/privacy';
 
 export function createPreviewPrivacyServices(system: PreviewSystem): PrivacyServices {
   return {
     authenticator: { getEnrolledLevel: async () => 'biometric', authenticate: system.showPrompt },
+    clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
+    keyBackup: { ...createBrowserStorage('key-backup'), fileQuotaByteCount: null },
+    screenProtection: { setEnabled: async () => undefined },
   };
 }

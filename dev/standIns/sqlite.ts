@@ -1,4 +1,5 @@
-import type { SqliteService, SqlValue } from '../../src/types/services/storage';
+import { simulateCipher } from './cipher';
+import type { SqliteService } from '../../src/types/services/storage';
 
 let worker: Worker | undefined;
 
@@ -19,18 +20,15 @@ export function callSqliteWorker<Result>(
   });
 }
 
-/** Real SQLite without a cipher: it answers SQLCipher's own statements itself. */
+/** Real SQLite without a cipher. */
 export const sqlite: SqliteService = {
   async open(path) {
     const connectionId = await callSqliteWorker<number>('open', path);
-    return {
+    return simulateCipher({
       execute: (source) => callSqliteWorker('run', connectionId, source),
       run: (source, parameters) => callSqliteWorker('run', connectionId, source, parameters),
-      getAll: async <Row>(source: string, parameters?: SqlValue[]) =>
-        source === 'PRAGMA cipher_version'
-          ? [{ cipher_version: 'none' } as Row]
-          : callSqliteWorker<Row[]>('getAll', connectionId, source, parameters),
+      getAll: (source, parameters) => callSqliteWorker('getAll', connectionId, source, parameters),
       close: () => callSqliteWorker('close', connectionId),
-    };
+    });
   },
 };

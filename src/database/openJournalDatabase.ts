@@ -1,4 +1,4 @@
-import { openEncryptedConnection } from './cipher';
+import { isWrongKeyError, openEncryptedConnection } from './cipher';
 import { createDatabase, type Database } from './database';
 import { migrateDatabase } from './migrate';
 import type { SqliteService } from '../types/services/storage';
@@ -15,6 +15,20 @@ export async function openJournalDatabase(
     return database;
   } catch (error) {
     await database.close();
+    throw error;
+  }
+}
+
+/** `openJournalDatabase` that resolves `null` when `key` does not decrypt the file. */
+export async function openIfKeyMatches(
+  sqlite: SqliteService,
+  path: string,
+  key: string,
+): Promise<Database | null> {
+  try {
+    return await openJournalDatabase(sqlite, path, key);
+  } catch (error) {
+    if (isWrongKeyError(error)) return null;
     throw error;
   }
 }

@@ -1,25 +1,24 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../contexts/ServicesContext';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { journalUnlocked, selectIsLocked } from '../store/slices/lock';
+import { useAuthentication } from './useAuthentication';
+import { useAppSelector } from '../store/hooks';
+import { selectIsLocked } from '../store/slices/lock';
 
 interface Lock {
   isLocked: boolean;
-  /** Prompts, and resolves whether the journal is unlocked. */
+  /** Prompts if the journal is locked, and resolves whether it is unlocked. */
   unlockJournal: () => Promise<boolean>;
 }
 
 export function useLock(): Lock {
   const { t } = useTranslation();
-  const { authenticator } = useServices();
-  const dispatch = useAppDispatch();
-  const unlockJournal = useCallback(async () => {
-    const isAuthenticated = await authenticator.authenticate(t('lock.prompt'));
-    if (isAuthenticated) dispatch(journalUnlocked());
-    return isAuthenticated;
-  }, [authenticator, dispatch, t]);
+  const authenticate = useAuthentication();
+  const isLocked = useAppSelector(selectIsLocked);
+  const unlockJournal = useCallback(
+    async () => !isLocked || authenticate(t('lock.prompt')),
+    [authenticate, isLocked, t],
+  );
 
-  return { isLocked: useAppSelector(selectIsLocked), unlockJournal };
+  return { isLocked, unlockJournal };
 }

@@ -1,31 +1,66 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useLock } from '../../hooks/useLock';
+import { useGetBackupStatusQuery } from '../../store/api/backup';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsKeyBackupFailing } from '../../store/slices/startup';
+import { Banner } from '../common/Banner';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
+import { EarlierJournalSheet } from '../privacy/EarlierJournalSheet';
 import { LockSwitchRow } from '../privacy/LockSwitchRow';
 
 export function JournalSettings(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const { formatDate } = useFormatters();
+  const { isLocked, unlockJournal } = useLock();
+  const { navigate } = useAppNavigation();
+  const isKeyBackupFailing = useAppSelector(selectIsKeyBackupFailing);
+  const { lastBackupDate, isNearQuota, hasEarlierJournal } = useGetBackupStatusQuery().data ?? {};
+  const [isRecovering, setIsRecovering] = useState(false);
 
   return (
     <Section title={t('tabs.Journal')}>
       <ListGroup>
         <LockSwitchRow title={t('lock.setting')} />
+        <ListRow icon="key-outline" title={t('recoveryCode.title')} onPress={() => navigate('RecoveryCode')} />
         <ListRow
-          icon="share-outline"
-          title={t('export.title')}
-          onPress={() => navigation.navigate('Export')}
+          icon="archive-outline"
+          title={t('backup.title')}
+          value={lastBackupDate ? formatDate(lastBackupDate, 'medium') : undefined}
+          onPress={() => navigate('Backup')}
         />
-        <ListRow
-          icon="download-outline"
-          title={t('import.title')}
-          onPress={() => navigation.navigate('Import')}
-        />
+        {hasEarlierJournal && (
+          <ListRow
+            icon="time-outline"
+            title={t('restore.earlierTitle')}
+            onPress={() => unlockJournal().then(setIsRecovering)}
+          />
+        )}
+        <ListRow icon="share-outline" title={t('export.title')} onPress={() => navigate('Export')} />
+        <ListRow icon="download-outline" title={t('import.title')} onPress={() => navigate('Import')} />
       </ListGroup>
+      {isKeyBackupFailing && (
+        <Banner
+          icon="key-outline"
+          tone="secondary"
+          message={t('recoveryCode.keyBackupWarning')}
+          action={{ label: t('recoveryCode.show'), onPress: () => navigate('RecoveryCode') }}
+        />
+      )}
+      {isNearQuota && (
+        <Banner
+          icon="cloud-offline-outline"
+          tone="secondary"
+          message={t('backup.quotaWarning')}
+          action={{ label: t('backup.create'), onPress: () => navigate('Backup') }}
+        />
+      )}
+      {isRecovering && !isLocked && <EarlierJournalSheet onClose={() => setIsRecovering(false)} />}
     </Section>
   );
 }

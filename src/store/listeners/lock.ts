@@ -1,24 +1,75 @@
-import { appStatusChanged } from '../slices/device';
-import { journalLocked } from '../slices/lock';
+import { shouldRelock, type ClockReading } from '../../domain/relock';
+import { deleteTemporaryBackups } from '../../usecases/backupFile';
+import { saveKeyCopies } from '../../usecases/journalKey';
+import { getErrorDetails } from '../../utils/errors';
+import { journalOpened } from '../events';
+import { appStatusChanged, isAppActivation } from '../slices/device';
+import { journalLocked, journalUnlocked, selectNeedsScreenProtection } from '../slices/lock';
+import { keyBackupFailed } from '../slices/startup';
 import type { ListenerContext } from '../types';
 
-const RELOCK_TIMEOUT_MS = 60_000;
+function registerRelockListeners({ startListening, dispatch, services }: ListenerContext): void {
+  let backgroundedAt: ClockReading | null = null;
 
-export function registerLockListeners({
-  startListening,
-  dispatch,
-  services,
-}: ListenerContext): void {
-  let backgroundedAtMs: number | null = null;
+  const readClocks = (): ClockReading => ({
+    wallMs: services.clock.getNowMs(),
+    monotonicMs: services.clock.getMonotonicMs(),
+  });
 
+  // Synchronous, so that no frame is drawn between the activation and the lock.
   startListening({
     actionCreator: appStatusChanged,
     effect: ({ payload: status }) => {
-      const nowMs = services.clock.getNowMs();
-      if (status === 'background') backgroundedAtMs ??= nowMs;
-      if (status !== 'active' || backgroundedAtMs === null) return;
-      if (nowMs - backgroundedAtMs >= RELOCK_TIMEOUT_MS) dispatch(journalLocked());
-      backgroundedAtMs = null;
+      if (status === 'background') backgroundedAt ??= readClocks();
+      if (status !== 'active' || backgroundedAt === null) return;
+      if (shouldRelock(backgroundedAt, readClocks())) dispatch(journalLocked());
+      backgroundedAt = null;
     },
   });
+
+  // Android's passcode screen backgrounds the app, and the time spent there must not relock it.
+  startListening({
+    actionCreator: journalUnlocked,
+    effect: () => {
+      if (backgroundedAt !== null) backgroundedAt = readClocks();
+    },
+  });
+}
+
+function registerScreenProtectionListener({ startListening, services }: ListenerContext): void {
+  // Runs on each activation, because Android may have replaced the activity and its window.
+  startListening({
+    predicate: (action, state, previousState) =>
+      isAppActivation(action) ||
+      selectNeedsScreenProtection(state) !== selectNeedsScreenProtection(previousState),
+    effect: (_action, { getState }) =>
+      services.screenProtection.setEnabled(selectNeedsScreenProtection(getState())),
+  });
+}
+
+function registerBackupListeners(context: ListenerContext): void {
+  const { startListening, dispatch, services, journal } = context;
+
+  startListening({
+    actionCreator: journalOpened,
+    effect: async () => {
+      const { keyId, key } = journal.getOpenJournal();
+      try {
+        await saveKeyCopies(services, keyId, key);
+      } catch (error) {
+        dispatch(keyBackupFailed(getErrorDetails(error)));
+      }
+    },
+  });
+
+  startListening({
+    actionCreator: journalOpened,
+    effect: () => deleteTemporaryBackups(services.files),
+  });
+}
+
+export function registerLockListeners(context: ListenerContext): void {
+  registerRelockListeners(context);
+  registerScreenProtectionListener(context);
+  registerBackupListeners(context);
 }

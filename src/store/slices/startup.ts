@@ -7,7 +7,9 @@ import { journalOpened } from '../events';
 import type { AppThunk } from '../types';
 
 export type StartupState =
-  { status: 'opening' } | { status: 'open' } | { status: 'failed'; error: ErrorDetails };
+  | { status: 'opening' }
+  | { status: 'open'; keyBackupError?: ErrorDetails }
+  | { status: 'failed'; error: ErrorDetails };
 
 export const startupSlice = createSlice({
   name: 'startup',
@@ -17,17 +19,30 @@ export const startupSlice = createSlice({
       status: 'failed',
       error: action.payload,
     }),
+    keyBackupFailed(state, action: PayloadAction<ErrorDetails>) {
+      if (state.status === 'open') state.keyBackupError = action.payload;
+    },
+    journalClosed: (): StartupState => ({ status: 'opening' }),
   },
   extraReducers: (builder) => builder.addCase(journalOpened, () => ({ status: 'open' })),
+  selectors: {
+    selectIsKeyBackupFailing: (state) => state.status === 'open' && !!state.keyBackupError,
+  },
 });
 
-export function openJournal(): AppThunk<Promise<void>> {
+export const { keyBackupFailed, journalClosed } = startupSlice.actions;
+export const { selectIsKeyBackupFailing } = startupSlice.selectors;
+
+/** Resolves whether the journal is open. A failure is recorded in the slice. */
+export function openJournal(): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, { journal }) => {
     try {
       const { database } = await journal.open();
       dispatch(journalOpened({ lockOn: await database.read(getLockOn) }));
+      return true;
     } catch (error) {
       dispatch(startupSlice.actions.startupFailed(getErrorDetails(error)));
+      return false;
     }
   };
 }
