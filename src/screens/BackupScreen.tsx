@@ -35,7 +35,9 @@ export function BackupScreen(): ReactNode {
           />
           <BackupForm />
           {!!lastBackupDate && (
-            <PrivacyNote text={t('backup.lastMade', { date: formatDate(lastBackupDate, 'medium') })} />
+            <PrivacyNote
+              text={t('backup.lastMade', { date: formatDate(lastBackupDate, 'medium') })}
+            />
           )}
           <Card>
             <ListRow

@@ -37,7 +37,11 @@ function RecoveryCodeContent(): ReactNode {
           message={t('recoveryCode.message')}
         />
         {code !== undefined && <RecoveryCodeCard code={code} />}
-        <Banner icon="information-circle-outline" tone="secondary" message={t('recoveryCode.advice')} />
+        <Banner
+          icon="information-circle-outline"
+          tone="secondary"
+          message={t('recoveryCode.advice')}
+        />
       </ScrollContent>
       <Footer>
         <Button label={t('recoveryCode.saved')} isBusy={isLoading} onPress={confirmSaved} />

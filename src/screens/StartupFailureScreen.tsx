@@ -40,7 +40,9 @@ export function StartupFailureScreen({ error: { code } }: StartupFailureScreenPr
           title={isUnreadable ? t('startup.unreadableTitle') : t('startup.failedTitle')}
           message={t(`errors.${code}`)}
         />
-        {!isUnreadable && <Button label={t('common.tryAgain')} icon="refresh" onPress={retryOpening} />}
+        {!isUnreadable && (
+          <Button label={t('common.tryAgain')} icon="refresh" onPress={retryOpening} />
+        )}
         {needsKey && <RecoveryCodeForm />}
         {isUnreadable && <StartupOptions onRetry={retryOpening} />}
       </ScrollContent>

@@ -109,7 +109,8 @@ export function createJournalStorage(services: Services): JournalStorage {
   }
 
   return {
-    open: () => openOnce(async () => ((await hasDatabase()) ? openWithStoredKey() : createJournal())),
+    open: () =>
+      openOnce(async () => ((await hasDatabase()) ? openWithStoredKey() : createJournal())),
     openWithKey: (key) => openOnce(() => openWithKey(key)),
     startFresh: () => openOnce(() => archiveJournal(services).then(createJournal)),
     getOpenJournal() {

@@ -16,7 +16,12 @@ interface BackupFileSheetProps {
   onClose: () => void;
 }
 
-export function BackupFileSheet({ file, hasLocalProgress, onRestore, onClose }: BackupFileSheetProps): ReactNode {
+export function BackupFileSheet({
+  file,
+  hasLocalProgress,
+  onRestore,
+  onClose,
+}: BackupFileSheetProps): ReactNode {
   const { t } = useTranslation();
 
   return (

@@ -20,7 +20,9 @@ export function BackupForm(): ReactNode {
   });
   const submitForm = handleSubmit(async ({ passphrase }) => {
     if (isLoading) return;
-    await shareBackup(passphrase).unwrap().then(() => reset(), showError);
+    await shareBackup(passphrase)
+      .unwrap()
+      .then(() => reset(), showError);
   });
 
   return (
@@ -62,7 +64,12 @@ export function BackupForm(): ReactNode {
           />
         )}
       />
-      <Button label={t('backup.create')} icon="share-outline" isBusy={isLoading} onPress={submitForm} />
+      <Button
+        label={t('backup.create')}
+        icon="share-outline"
+        isBusy={isLoading}
+        onPress={submitForm}
+      />
     </FormCard>
   );
 }

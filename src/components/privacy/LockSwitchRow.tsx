@@ -35,7 +35,8 @@ export function LockSwitchRow({ title, subtitle }: LockSwitchRowProps): ReactNod
   }
 
   async function changeLock(isOn: boolean): Promise<void> {
-    if (await authenticate(t('lock.confirmPrompt'))) await setLockOn(isOn).unwrap().catch(showError);
+    if (await authenticate(t('lock.confirmPrompt')))
+      await setLockOn(isOn).unwrap().catch(showError);
   }
 
   return (

@@ -41,14 +41,23 @@ export function RecoveryCodeCard({ code }: RecoveryCodeCardProps): ReactNode {
         {code.split('-').map((group, index) => (
           <View key={index} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
             <View style={[styles.group, { backgroundColor: colors.background }]}>
-              <Text accessibilityLabel={[...group].join(' ')} variant="label" style={styles.characters}>
+              <Text
+                accessibilityLabel={[...group].join(' ')}
+                variant="label"
+                style={styles.characters}
+              >
                 {group}
               </Text>
             </View>
           </View>
         ))}
       </LanguageScope>
-      <Button label={t('recoveryCode.copy')} icon="copy-outline" variant="text" onPress={copyCode} />
+      <Button
+        label={t('recoveryCode.copy')}
+        icon="copy-outline"
+        variant="text"
+        onPress={copyCode}
+      />
     </Card>
   );
 }

@@ -5,7 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useGetShouldOfferRecoveryCodeQuery, useMarkRecoveryCodeOfferedMutation } from '../../store/api/privacy';
+import {
+  useGetShouldOfferRecoveryCodeQuery,
+  useMarkRecoveryCodeOfferedMutation,
+} from '../../store/api/privacy';
 import { radii } from '../../theme';
 import { Banner } from '../common/Banner';
 import { IconButton } from '../common/IconButton';

@@ -101,7 +101,11 @@ export function RestoreSheet({
       />
       {adoptionLabel !== undefined && (
         <Card isNested>
-          <SwitchRow title={adoptionLabel} isOn={shouldAdoptProgress} onChange={setShouldAdoptProgress} />
+          <SwitchRow
+            title={adoptionLabel}
+            isOn={shouldAdoptProgress}
+            onChange={setShouldAdoptProgress}
+          />
         </Card>
       )}
     </Sheet>

@@ -8,8 +8,10 @@ import { TextField } from '../common/TextField';
 /** Keeps a secret out of the keyboard's dictionary and its suggestions. */
 const UNASSISTED_INPUT = { autoCorrect: false, spellCheck: false } satisfies TextInputProps;
 
-export interface SecretFieldProps
-  extends Pick<TextInputProps, 'value' | 'onChangeText' | 'returnKeyType' | 'submitBehavior'> {
+export interface SecretFieldProps extends Pick<
+  TextInputProps,
+  'value' | 'onChangeText' | 'returnKeyType' | 'submitBehavior'
+> {
   label: string;
   errorMessage?: string;
   onSubmitEditing: () => void;

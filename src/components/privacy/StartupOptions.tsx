@@ -51,7 +51,9 @@ export function StartupOptions({ onRetry }: StartupOptionsProps): ReactNode {
         <BackupFileSheet
           file={file}
           onRestore={(request) =>
-            dispatch(startFromBackup(request)).catch((error) => Promise.reject(getErrorDetails(error)))
+            dispatch(startFromBackup(request)).catch((error) =>
+              Promise.reject(getErrorDetails(error)),
+            )
           }
           onClose={clearFile}
         />

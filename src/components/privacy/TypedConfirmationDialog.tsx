@@ -18,7 +18,10 @@ interface TypedConfirmationDialogProps {
   onCancel: () => void;
 }
 
-export function TypedConfirmationDialog({ word, ...dialog }: TypedConfirmationDialogProps): ReactNode {
+export function TypedConfirmationDialog({
+  word,
+  ...dialog
+}: TypedConfirmationDialogProps): ReactNode {
   const { t } = useTranslation();
   const { language } = useTextLanguage();
   const [text, setText] = useState('');

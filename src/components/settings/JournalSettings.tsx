@@ -27,7 +27,11 @@ export function JournalSettings(): ReactNode {
     <Section title={t('tabs.Journal')}>
       <ListGroup>
         <LockSwitchRow title={t('lock.setting')} />
-        <ListRow icon="key-outline" title={t('recoveryCode.title')} onPress={() => navigate('RecoveryCode')} />
+        <ListRow
+          icon="key-outline"
+          title={t('recoveryCode.title')}
+          onPress={() => navigate('RecoveryCode')}
+        />
         <ListRow
           icon="archive-outline"
           title={t('backup.title')}
@@ -41,8 +45,16 @@ export function JournalSettings(): ReactNode {
             onPress={() => unlockJournal().then(setIsRecovering)}
           />
         )}
-        <ListRow icon="share-outline" title={t('export.title')} onPress={() => navigate('Export')} />
-        <ListRow icon="download-outline" title={t('import.title')} onPress={() => navigate('Import')} />
+        <ListRow
+          icon="share-outline"
+          title={t('export.title')}
+          onPress={() => navigate('Export')}
+        />
+        <ListRow
+          icon="download-outline"
+          title={t('import.title')}
+          onPress={() => navigate('Import')}
+        />
       </ListGroup>
       {isKeyBackupFailing && (
         <Banner

@@ -7,7 +7,12 @@ import { readBackupFile, shareBackupFile, type EncryptedBackup } from '../../use
 import { recoverEarlierJournal } from '../../usecases/earlierJournal';
 import { isNearBackupQuota, listEarlierDirectories } from '../../usecases/journalFiles';
 import { DATA_TAGS, dataChanged } from '../events';
-import { restoreBackup, restoreJournal, selectBackupPreferences, type RestoreOptions } from '../thunks/restore';
+import {
+  restoreBackup,
+  restoreJournal,
+  selectBackupPreferences,
+  type RestoreOptions,
+} from '../thunks/restore';
 import type { AppDispatch, AppThunk } from '../types';
 
 /** A restore commits page by page, so even one that fails may have changed the data. */

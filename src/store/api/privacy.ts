@@ -1,6 +1,15 @@
 import { api, privateApi } from './baseApis';
-import { defineMutation, definePrivateMutation, definePrivateQuery, defineQuery } from './defineEndpoint';
-import { markRecoveryCodeOffered, saveLockOn, shouldOfferRecoveryCode } from '../../database/privacy';
+import {
+  defineMutation,
+  definePrivateMutation,
+  definePrivateQuery,
+  defineQuery,
+} from './defineEndpoint';
+import {
+  markRecoveryCodeOffered,
+  saveLockOn,
+  shouldOfferRecoveryCode,
+} from '../../database/privacy';
 import { formatRecoveryCode } from '../../domain/recoveryCode';
 import { findEarlierKey } from '../../usecases/earlierJournal';
 import { lockSettingChanged } from '../slices/lock';

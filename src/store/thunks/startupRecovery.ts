@@ -21,7 +21,9 @@ export function startFresh(): AppThunk<Promise<void>> {
 }
 
 /** The unreadable journal is archived only after the backup has been validated. */
-export function startFromBackup(request: EncryptedBackup & RestoreOptions): AppThunk<Promise<void>> {
+export function startFromBackup(
+  request: EncryptedBackup & RestoreOptions,
+): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { journal, searchIndex, services }) => {
     await readBackupFile(services, request, async (backup) => {
       await searchIndex.deleteIndex();

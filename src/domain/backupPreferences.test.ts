@@ -1,0 +1,11 @@
+import { parseBackupPreferences } from './backupPreferences';
+import { DEFAULT_SETTINGS } from '../store/slices/settings';
+
+test('an invalid setting falls back without discarding the valid ones', () => {
+  const settings = { targetMinutes: 9000, uiLanguage: 'xx', themeMode: 'dark' };
+
+  expect(parseBackupPreferences({ settings }, DEFAULT_SETTINGS).settings).toEqual({
+    ...DEFAULT_SETTINGS,
+    themeMode: 'dark',
+  });
+});
