@@ -3,7 +3,7 @@ import { mixColors, parseHex, parseRamp, sampleRamp, WHITE, withAlpha } from '..
 import { createProfile, getEllipseDistance } from '../core/geometry';
 import { clamp, sampleGaussian, smoothstep } from '../core/math';
 import { PALETTES, type Palette } from '../core/palette';
-import { createContext, PixelBuffer, shadeRegion, type Context } from '../core/raster';
+import { createContext, fillEllipse, PixelBuffer, shadeRegion, type Context } from '../core/raster';
 import { paintStone, type StoneOptions } from '../terrain/stone';
 
 export const ICON_SIZE = 1024;
@@ -46,11 +46,11 @@ const STONES: readonly StoneOptions[] = [
   { x: 512, y: 772, radiusX: 282, radiusY: 116, tilt: 0.04, seed: 9, occlusion: 0.6 },
   { x: 492, y: 606, radiusX: 212, radiusY: 100, tilt: -0.16, seed: 10, occlusion: 0.6 },
   { x: 530, y: 466, radiusX: 164, radiusY: 76, tilt: 0.2, seed: 11, occlusion: 0.55 },
-  { x: 506, y: 338, radiusX: 100, radiusY: 80, tilt: -0.08, seed: 12 },
+  { x: 500, y: 346, radiusX: 108, radiusY: 66, tilt: -0.2, seed: 12 },
 ];
-const STONE_PLANE_COUNT = 70;
-/** Separates the stones of the one-colour silhouette, in motif pixels. */
-const SILHOUETTE_GAP = 26;
+const STONE_SHAPE = { planeCount: 60, roundness: 0.65, outlineWarp: 0.025, toneOffset: 0.05 };
+/** `gap` separates the stones of the one-colour silhouette, in motif pixels. */
+const SILHOUETTE = { gap: 22, radiusRatio: 0.8 };
 
 export function createIconContext(): Context {
   return createContext(ICON_SIZE, { top: 0, bottom: ICON_SIZE });
@@ -63,7 +63,7 @@ function scaleStone(stone: StoneOptions, scale: number): StoneOptions {
     y: CENTER + (stone.y - CENTER) * scale,
     radiusX: stone.radiusX * scale,
     radiusY: stone.radiusY * scale,
-    planeCount: STONE_PLANE_COUNT,
+    ...STONE_SHAPE,
   };
 }
 
@@ -101,22 +101,32 @@ export function paintIconCairn(context: Context, scale: number): void {
 
 /** Paints the cairn in white, centred vertically, with a transparent gap below each stone. */
 export function paintIconSilhouette(context: Context, scale: number): void {
-  const palette = { ...STONE_PALETTE, stone: [WHITE] };
   const top = Math.min(...STONES.map((stone) => stone.y - stone.radiusY));
   const bottom = Math.max(...STONES.map((stone) => stone.y + stone.radiusY));
   for (const stone of STONES) {
-    const y = stone.y + CENTER - (top + bottom) / 2;
+    const {
+      x,
+      y,
+      radiusX,
+      radiusY,
+      tilt = 0,
+    } = scaleStone({ ...stone, y: stone.y + CENTER - (top + bottom) / 2 }, scale);
+    const pebble = {
+      x,
+      y,
+      radiusX: radiusX * SILHOUETTE.radiusRatio,
+      radiusY: radiusY * SILHOUETTE.radiusRatio,
+      rotation: (tilt * radiusY) / radiusX,
+    };
+    const gap = SILHOUETTE.gap * scale;
     context.globalCompositeOperation = 'destination-out';
-    paintStone(
+    fillEllipse(
       context,
-      palette,
-      scaleStone(
-        { ...stone, y: y + SILHOUETTE_GAP, radiusX: stone.radiusX + SILHOUETTE_GAP },
-        scale,
-      ),
+      { ...pebble, radiusX: pebble.radiusX + gap, radiusY: pebble.radiusY + gap },
+      WHITE,
     );
     context.globalCompositeOperation = 'source-over';
-    paintStone(context, palette, scaleStone({ ...stone, y }, scale));
+    fillEllipse(context, pebble, WHITE);
   }
 }
 

@@ -1,7 +1,5 @@
 import type { Sharp } from 'sharp';
 
-import { toSharp, writeAsset } from '../core/output';
-import type { Context } from '../core/raster';
 import {
   createIconContext,
   cropToCircle,
@@ -9,11 +7,13 @@ import {
   paintIconCairn,
   paintIconSilhouette,
 } from './motif';
+import { toSharp, writeAsset } from '../core/output';
+import type { Context } from '../core/raster';
 
 /** Android shows the central 72 dp of a 108 dp adaptive layer. */
 const ADAPTIVE_SCALE = 72 / 108;
 const FULL_SCALE = 1;
-const NOTIFICATION = { size: 96, scale: 1.45 };
+const NOTIFICATION = { size: 96, scale: 1.6 };
 
 function paintLayer(paint: (context: Context, scale: number) => void, scale: number): Sharp {
   const context = createIconContext();

@@ -1,130 +1,143 @@
-import { sampleRamp, type Color, type Ramp } from '../core/color';
-import { sampleSpline, type Point, type Point3 } from '../core/geometry';
+import { parseRamp, sampleRamp, type Color, type Ramp } from '../core/color';
+import { sampleSpline, type Point } from '../core/geometry';
 import { createRandom, FULL_TURN, lerp, type Random } from '../core/math';
 import type { Palette, RampName } from '../core/palette';
 import { fillEllipse, fillPolygon, type Context } from '../core/raster';
 import { getSeed, type Placement, type SceneObject } from '../core/scene-object';
 
 const GOLDEN_ANGLE = 2.4;
-const LIMB_COUNT = 7;
-const FRUITS_PER_CLUSTER = 2;
+const CLUSTERS_PER_LOBE = 11;
+const FRUIT = { radius: 2.8, probability: 0.22 };
+/** Strips of a limb from its lit edge (1) toward its shaded edge (-1), in painting order. */
+const BARK_STRIPS = [
+  { extent: -1, tone: 0.14 },
+  { extent: 0, tone: 0.32 },
+  { extent: 0.55, tone: 0.58 },
+];
 
 /** Lengths are fractions of the height of the plant. */
 export interface Species {
   crownRadiusX: number;
   crownRadiusY: number;
   crownElevation: number;
-  clusterRadius: number;
-  clusterCount: number;
+  /** A lobe is the mass of foliage at the end of one limb. */
+  lobeRadius: number;
+  lobeCount: number;
   /** 0 omits the trunk and limbs. */
   trunkRadius: number;
   leafRampName: RampName;
-  barkRampName?: RampName;
+  barkRamp?: Ramp;
+  /** Lets the background show between the leaves. */
+  isSparse?: boolean;
   fruitColor?: Color;
 }
 
 export const SPECIES = {
   shrub: {
-    crownRadiusX: 0.85,
-    crownRadiusY: 0.38,
-    crownElevation: 0.42,
-    clusterRadius: 0.2,
-    clusterCount: 20,
+    crownRadiusX: 0.75,
+    crownRadiusY: 0.26,
+    crownElevation: 0.36,
+    lobeRadius: 0.42,
+    lobeCount: 6,
     trunkRadius: 0,
     leafRampName: 'leaf',
   },
   oak: {
-    crownRadiusX: 0.46,
+    crownRadiusX: 0.47,
     crownRadiusY: 0.33,
-    crownElevation: 0.58,
-    clusterRadius: 0.075,
-    clusterCount: 95,
-    trunkRadius: 0.04,
+    crownElevation: 0.57,
+    lobeRadius: 0.135,
+    lobeCount: 24,
+    trunkRadius: 0.045,
     leafRampName: 'leaf',
   },
   beech: {
-    crownRadiusX: 0.29,
-    crownRadiusY: 0.36,
+    crownRadiusX: 0.26,
+    crownRadiusY: 0.35,
     crownElevation: 0.55,
-    clusterRadius: 0.085,
-    clusterCount: 48,
-    trunkRadius: 0.022,
+    lobeRadius: 0.15,
+    lobeCount: 16,
+    trunkRadius: 0.024,
     leafRampName: 'leaf',
   },
   birch: {
-    crownRadiusX: 0.19,
-    crownRadiusY: 0.34,
-    crownElevation: 0.63,
-    clusterRadius: 0.05,
-    clusterCount: 44,
+    crownRadiusX: 0.18,
+    crownRadiusY: 0.35,
+    crownElevation: 0.6,
+    lobeRadius: 0.095,
+    lobeCount: 18,
     trunkRadius: 0.014,
     leafRampName: 'larch',
-    barkRampName: 'snow',
+    barkRamp: parseRamp('#4c5658 #d8d6c4 #fff8e4 #fff8e4'),
+    isSparse: true,
   },
   poplar: {
-    crownRadiusX: 0.07,
-    crownRadiusY: 0.46,
-    crownElevation: 0.5,
-    clusterRadius: 0.05,
-    clusterCount: 70,
+    crownRadiusX: 0.055,
+    crownRadiusY: 0.48,
+    crownElevation: 0.48,
+    lobeRadius: 0.07,
+    lobeCount: 44,
     trunkRadius: 0.012,
     leafRampName: 'leaf',
   },
 } satisfies Record<string, Species>;
 
-interface LeafCluster extends Point {
+interface Foliage extends Point {
   radius: number;
-  leafRadius: number;
   tone: number;
 }
 
-/** Distributes leaf clusters over a lobed crown, outermost first. */
-function createClusters(
-  palette: Palette,
+/** Returns `count` evenly spread points in the unit disc, lowest first. */
+function sampleDisc(count: number, random: Random): Point[] {
+  const phase = random(0, FULL_TURN);
+  return Array.from({ length: count }, (_, index) => {
+    const angle = index * GOLDEN_ANGLE + phase;
+    const distance = Math.sqrt((index + 0.5) / count) * random(0.85, 1.12);
+    return { x: Math.cos(angle) * distance, y: Math.min(Math.sin(angle) * distance, 0.8) };
+  }).sort((a, b) => b.y - a.y);
+}
+
+function createLobes(
+  { light }: Palette,
   species: Species,
   tree: Placement,
   random: Random,
-): LeafCluster[] {
-  const { x, y, height, toneOffset = 0 } = tree;
-  const phase = random(0, FULL_TURN);
-  return Array.from({ length: species.clusterCount }, (_, index) => {
-    const angle = index * GOLDEN_ANGLE + phase;
-    const lobe = 1 + 0.12 * Math.sin(angle * 5 + phase);
-    const distance = Math.sqrt((index + 0.5) / species.clusterCount) * random(0.82, 1.08) * lobe;
-    const u = Math.cos(angle) * distance;
-    const v = Math.min(Math.sin(angle) * distance, random(0.65, 0.9));
-    const radius = height * species.clusterRadius * random(0.7, 1.3);
-    return {
-      x: x + u * height * species.crownRadiusX * (1 + v / 4),
-      y: y + height * (v * species.crownRadiusY - species.crownElevation),
-      radius,
-      leafRadius: 2.4 + radius * 0.085,
-      tone: 0.46 + u * palette.light.x * 0.24 - v * 0.2 + random(-0.07, 0.07) + toneOffset,
-    };
-  }).reverse();
+): Foliage[] {
+  const { height, toneOffset = 0 } = tree;
+  return sampleDisc(species.lobeCount, random).map(({ x: u, y: v }) => ({
+    x: tree.x + u * height * species.crownRadiusX * (1 + v / 3),
+    y: tree.y + height * (v * species.crownRadiusY - species.crownElevation),
+    radius: height * species.lobeRadius * random(0.75, 1.2),
+    tone: 0.46 + u * light.x * 0.26 - v * 0.15 + random(-0.06, 0.06) + toneOffset,
+  }));
 }
 
 /** Paints leaf dabs that are shaded like a sphere. */
 function paintCluster(
   context: Context,
   palette: Palette,
-  ramp: Ramp,
-  cluster: LeafCluster,
-  random: Random,
+  species: Species,
+  cluster: Foliage,
 ): void {
-  const { x, y, radius, leafRadius, tone } = cluster;
-  fillEllipse(
-    context,
-    { x, y, radiusX: radius * 0.8, radiusY: radius * 0.55 },
-    sampleRamp(ramp, tone - 0.12),
-  );
-  for (let index = 0; index < 3.5 * (radius / leafRadius) ** 2; index++) {
+  const { x, y, radius, tone } = cluster;
+  const random = createRandom(getSeed(cluster));
+  const ramp = palette[species.leafRampName];
+  const leafRadius = 2.2 + radius * 0.075;
+  if (!species.isSparse) {
+    fillEllipse(
+      context,
+      { x, y, radiusX: radius * 0.8, radiusY: radius * 0.55 },
+      sampleRamp(ramp, tone - 0.1),
+    );
+  }
+  const leafCount = (species.isSparse ? 1.6 : 2.6) * (radius / leafRadius) ** 2;
+  for (let index = 0; index < leafCount; index++) {
     const angle = random(0, FULL_TURN);
-    const distance = Math.sqrt(random()) * random(0.95, 1.3);
+    const distance = Math.sqrt(random()) * random(0.95, species.isSparse ? 1.9 : 1.35);
     const [u, v] = [Math.cos(angle) * distance, Math.sin(angle) * distance];
     const leaf = {
       x: x + u * radius,
-      y: y + v * radius * 0.68,
+      y: y + v * radius * 0.7,
       radiusX: leafRadius * random(0.7, 1.3),
       radiusY: leafRadius * 0.55,
       rotation: random(-0.9, 0.9),
@@ -132,20 +145,56 @@ function paintCluster(
     fillEllipse(
       context,
       leaf,
-      sampleRamp(ramp, tone + u * palette.light.x * 0.1 - v * 0.17 + random(-0.05, 0.05)),
+      sampleRamp(ramp, tone + u * palette.light.x * 0.07 - v * 0.1 + random(-0.06, 0.06)),
+    );
+  }
+  if (species.fruitColor && random() < FRUIT.probability) {
+    fillEllipse(
+      context,
+      { x, y: y + radius / 2, radiusX: FRUIT.radius, radiusY: FRUIT.radius },
+      species.fruitColor,
     );
   }
 }
 
-/** Paints a tapering limb along `knots`, whose `z` is the half width, with a lit edge. */
-function paintLimb(context: Context, palette: Palette, ramp: Ramp, knots: readonly Point3[]): void {
-  const samples = sampleSpline(knots, 8);
+/** Paints one tapering limb from the roots to each lobe. They merge into the trunk. */
+function paintLimbs(
+  context: Context,
+  palette: Palette,
+  { species, tree, lobes }: { species: Species; tree: Placement; lobes: readonly Foliage[] },
+): void {
+  const { x, y, height } = tree;
+  const random = createRandom(getSeed(tree));
+  const radius = height * species.trunkRadius;
+  const fork = { x: x + height * random(-0.02, 0.02), y: y - height * 0.17, z: radius * 0.8 };
+  const limbs = lobes.map((lobe) =>
+    sampleSpline(
+      [
+        { x, y, z: radius * 1.7 },
+        { x, y: y - height * 0.05, z: radius },
+        fork,
+        {
+          x: lerp(fork.x, lobe.x, random(0.25, 0.5)),
+          y: lerp(fork.y, lobe.y, 0.6),
+          z: radius * 0.4,
+        },
+        { ...lobe, z: radius * 0.14 },
+      ],
+      8,
+    ),
+  );
   const lightSide = Math.sign(palette.light.x);
-  const getEdge = (offset: number): Point[] =>
-    samples.map(({ x, y, z }) => ({ x: x + z * offset * lightSide, y }));
-  fillPolygon(context, [...getEdge(1), ...getEdge(-1).reverse()], sampleRamp(ramp, 0.14));
-  fillPolygon(context, [...getEdge(1), ...getEdge(0).reverse()], sampleRamp(ramp, 0.34));
-  fillPolygon(context, [...getEdge(0.95), ...getEdge(0.55).reverse()], sampleRamp(ramp, 0.62));
+  for (const { extent, tone } of BARK_STRIPS) {
+    for (const limb of limbs) {
+      const getEdge = (offset: number): Point[] =>
+        limb.map((point) => ({ x: point.x + point.z * offset * lightSide, y: point.y }));
+      fillPolygon(
+        context,
+        [...getEdge(1), ...getEdge(extent).reverse()],
+        sampleRamp(species.barkRamp ?? palette.wood, tone),
+      );
+    }
+  }
 }
 
 function paintBroadleaf(
@@ -154,31 +203,17 @@ function paintBroadleaf(
   species: Species,
   tree: Placement,
 ): void {
-  const { x, y, height } = tree;
   const random = createRandom(getSeed(tree));
-  const trunkRadius = height * species.trunkRadius;
-  const fork = { x: x + height * random(-0.025, 0.025), y: y - height * 0.2, z: trunkRadius * 0.8 };
-  for (let index = 0; trunkRadius > 0 && index < LIMB_COUNT; index++) {
-    const reach = lerp(-0.8, 0.8, index / (LIMB_COUNT - 1)) * height * species.crownRadiusX;
-    const tipY = y - height * (species.crownElevation + 0.2) + Math.abs(reach) * 0.8;
-    paintLimb(context, palette, palette[species.barkRampName ?? 'wood'], [
-      { x, y, z: trunkRadius * 1.6 },
-      { x, y: y - height * 0.05, z: trunkRadius },
-      fork,
-      { x: x + reach * random(0.35, 0.6), y: lerp(fork.y, tipY, 0.5), z: trunkRadius * 0.45 },
-      { x: x + reach, y: tipY, z: trunkRadius * 0.12 },
-    ]);
-  }
-  for (const cluster of createClusters(palette, species, tree, random)) {
-    paintCluster(context, palette, palette[species.leafRampName], cluster, random);
-    for (let index = 0; species.fruitColor && index < FRUITS_PER_CLUSTER; index++) {
-      const fruit = {
-        x: cluster.x + cluster.radius * random(-1, 1),
-        y: cluster.y + cluster.radius * random(-0.5, 0.5),
-        radiusX: 3,
-        radiusY: 3,
-      };
-      fillEllipse(context, fruit, species.fruitColor);
+  const lobes = createLobes(palette, species, tree, random);
+  if (species.trunkRadius > 0) paintLimbs(context, palette, { species, tree, lobes });
+  for (const lobe of lobes) {
+    for (const { x: u, y: v } of sampleDisc(CLUSTERS_PER_LOBE, random)) {
+      paintCluster(context, palette, species, {
+        x: lobe.x + u * lobe.radius * 0.85,
+        y: lobe.y + v * lobe.radius * 0.55,
+        radius: lobe.radius * random(0.32, 0.5),
+        tone: lobe.tone + u * palette.light.x * 0.14 - v * 0.22,
+      });
     }
   }
 }
@@ -187,7 +222,7 @@ function paintBroadleaf(
 export function createBroadleafFactory(species: Species): (tree: Placement) => SceneObject {
   return (tree) => ({
     ...tree,
-    halfWidth: tree.height * (species.crownRadiusX + species.clusterRadius / 2),
+    halfWidth: tree.height * (species.crownRadiusX + species.lobeRadius / 3),
     paint: (context, palette) => paintBroadleaf(context, palette, species, tree),
   });
 }

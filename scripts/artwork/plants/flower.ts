@@ -1,8 +1,17 @@
-import { mixColors, sampleRamp, type Color } from '../core/color';
-import type { Point } from '../core/geometry';
-import { clamp, createRandom, FULL_TURN, getClampedItem, type Random } from '../core/math';
+import { mixColors, sampleRamp, type Color, type Ramp } from '../core/color';
+import { getEllipseDistance, type Ellipse, type Point } from '../core/geometry';
+import {
+  clamp,
+  createRandom,
+  FULL_TURN,
+  getClampedItem,
+  smoothstep,
+  type Random,
+} from '../core/math';
+import { createNoise } from '../core/noise';
 import type { Palette } from '../core/palette';
-import { fillEllipse, strokePolyline, type Context } from '../core/raster';
+import { fillEllipse, getEllipseRegion, strokePolyline, type Context } from '../core/raster';
+import { getSeed } from '../core/scene-object';
 
 /** In the order of the colours of `palette.flower`. */
 export const FLOWER_SPECIES = ['daisy', 'buttercup', 'lupine'] as const;
@@ -10,6 +19,9 @@ type Species = (typeof FLOWER_SPECIES)[number];
 
 const PETAL_COUNT = 6;
 const FLORET_COUNT = 20;
+const DRIFT = { areaPerBlossom: 4, minRadius: 1.5, maxRadius: 4.2 };
+
+const sampleDriftPatches = createNoise({ width: 170, height: 44 });
 
 interface Flower extends Point {
   species: Species;
@@ -94,6 +106,30 @@ export function paintFlower(context: Context, palette: Palette, flower: Flower):
       head,
       getSpeciesColor(palette, species === 'daisy' ? 'buttercup' : 'daisy'),
       random,
+    );
+  }
+}
+
+/** Paints thousands of blossoms that are too distant for petals, densest in the centre. */
+export function paintFlowerDrift(
+  context: Context,
+  drift: Ellipse & { ramp: Ramp },
+  isBare: (x: number, y: number) => boolean,
+): void {
+  const random = createRandom(getSeed(drift));
+  const { left, right, top, bottom } = getEllipseRegion(drift);
+  for (let index = 0; index < (drift.radiusX * drift.radiusY) / DRIFT.areaPerBlossom; index++) {
+    const x = random(left, right);
+    const y = random(top, bottom);
+    const density =
+      smoothstep(1, 0.3, getEllipseDistance(drift, x, y)) *
+      smoothstep(-0.25, 0.4, sampleDriftPatches(x, y));
+    if (random() >= density || isBare(x, y)) continue;
+    const radius = random(DRIFT.minRadius, DRIFT.maxRadius);
+    fillEllipse(
+      context,
+      { x, y, radiusX: radius, radiusY: radius * 0.7, rotation: random(-0.6, 0.6) },
+      sampleRamp(drift.ramp, random()),
     );
   }
 }

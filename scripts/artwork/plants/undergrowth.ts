@@ -1,13 +1,15 @@
-import { sampleRamp } from '../core/color';
+import { paintGrassTuft } from './grass';
+import { sampleRamp, withAlpha } from '../core/color';
+import type { Ellipse } from '../core/geometry';
 import { createRandom, lerp } from '../core/math';
 import type { Palette } from '../core/palette';
 import { fillEllipse, strokePolyline, type Context } from '../core/raster';
 import { getSeed, type Placement, type SceneObject } from '../core/scene-object';
-import { paintGrassTuft } from './grass';
 
 const FERN = { frondCount: 9, leafletCount: 13, maxAngle: 1.25 };
-const REED = { stemCount: 7, headProbability: 0.35 };
+const REED = { stemCount: 7, headProbability: 0.12 };
 const HEATHER_SPRIG_COUNT = 110;
+const LILY = { areaPerPad: 190, minRadius: 7, maxRadius: 16, blossomProbability: 0.16 };
 
 export function createFern(fern: Placement): SceneObject {
   const { x, y, height, toneOffset = 0 } = fern;
@@ -48,6 +50,10 @@ export function createReeds(reeds: Placement): SceneObject {
     for (let index = 0; index < REED.stemCount; index++) {
       const root = { x: x + height * random(-0.2, 0.2), y };
       const tip = { x: root.x + height * random(-0.08, 0.24), y: y - height * random(0.6, 1.1) };
+      strokePolyline(context, [root, { x: tip.x, y: y + (y - tip.y) * 0.6 }], {
+        color: withAlpha(sampleRamp(palette.leaf, 0.1), 0.14),
+        width: 4,
+      });
       const middle = { x: lerp(root.x, tip.x, 0.3), y: lerp(root.y, tip.y, 0.55) };
       strokePolyline(context, [root, middle, tip], {
         color: sampleRamp(palette.larch, random(0.3, 1) + toneOffset),
@@ -88,4 +94,23 @@ export function createHeather(heather: Placement): SceneObject {
     }
   };
   return { x, y, height, halfWidth: height, paint };
+}
+
+export function paintLilyPads(context: Context, palette: Palette, bed: Ellipse): void {
+  const random = createRandom(getSeed(bed));
+  for (let index = 0; index < (bed.radiusX * bed.radiusY) / LILY.areaPerPad; index++) {
+    const x = bed.x + bed.radiusX * (random() - random());
+    const y = bed.y + bed.radiusY * (random() - random());
+    const radiusX = random(LILY.minRadius, LILY.maxRadius);
+    const pad = { x, y, radiusX, radiusY: radiusX * 0.36 };
+    fillEllipse(context, { ...pad, y: y + 2 }, withAlpha(sampleRamp(palette.leaf, 0.1), 0.5));
+    fillEllipse(context, pad, sampleRamp(palette.leaf, random(0.5, 0.9)));
+    if (random() < LILY.blossomProbability) {
+      fillEllipse(
+        context,
+        { x, y: y - 3, radiusX: 5, radiusY: 3.5 },
+        sampleRamp(palette.flower, 0),
+      );
+    }
+  }
 }

@@ -18,7 +18,7 @@ const RAYS = {
 const SUNBEAM_SLANT = 0.55;
 const SMOKE = { height: 190, drift: 80, startRadius: 4, endRadius: 24, opacity: 0.75 };
 
-const sampleSunbeams = createNoise({ width: 210, height: 5000 });
+const sampleSunbeams = createNoise({ width: 210, height: 60000 });
 const sampleFog = createNoise({ width: 380, height: 90, octaveCount: 4 });
 const sampleSmoke = createNoise({ width: 60, height: 60 });
 

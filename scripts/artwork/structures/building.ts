@@ -1,3 +1,6 @@
+import { sampleShingles, sampleWeathering } from './materials';
+import { movePoint, paintPanel, type Panel } from './panel';
+import { paintWall, type WallStyle } from './wall';
 import { mixColors, sampleRamp, type Ramp } from '../core/color';
 import type { Point } from '../core/geometry';
 import { smoothstep, type Sampler } from '../core/math';
@@ -5,20 +8,18 @@ import type { Palette } from '../core/palette';
 import { strokePolyline, type Context } from '../core/raster';
 import { getSeed, type SceneObject } from '../core/scene-object';
 import { paintSmoke } from '../sky/atmosphere';
-import { sampleShingles, sampleWeathering } from './materials';
-import { movePoint, paintPanel, type Panel } from './panel';
-import { paintWall, type WallStyle } from './wall';
 
 const UP: Point = { x: 0, y: -1 };
-const FORESHORTENING = 0.4;
-const ROOF_TONE = { lit: 0.72, shaded: 0.4 };
+const FORESHORTENING = 0.25;
+const ROOF_TONE = { lit: 0.76, shaded: 0.36 };
 /** Fractions of the gable width. */
-const OVERHANG = 0.09;
+const OVERHANG = 0.11;
 const CHIMNEY = { width: 0.14, height: 0.24 };
 
 export interface BuildingStyle extends WallStyle {
   roofRamp: Ramp;
-  sampleRoofTexture?: Sampler;
+  /** Fraction of the roof, from the ridge down, that `palette.grass` covers as turf or snow. */
+  roofCover?: number;
 }
 
 /** (x, y) is the foot of the corner nearest to the viewer. */
@@ -55,14 +56,17 @@ function paintRoofPanel(
   panel: Panel,
   { style, tone }: { style: BuildingStyle; tone: number },
 ): void {
-  const { roofRamp, sampleRoofTexture = sampleShingles } = style;
+  const { roofRamp, roofCover = 0 } = style;
   paintPanel(context, panel, (u, v) => {
     const shiftedU = u + panel.origin.x;
+    const coverStart = 1 - roofCover * (1 + 0.3 * sampleWeathering(shiftedU, v));
+    if (roofCover > 0 && v / panel.height > coverStart)
+      return sampleRamp(palette.grass, tone + 0.2);
     const edgeShadow = smoothstep(4, 2, v) * 0.3;
     const ridgeLight = smoothstep(0.3, 1, v / panel.height) * 0.1;
     const color = sampleRamp(
       roofRamp,
-      tone + sampleRoofTexture(shiftedU, v) + ridgeLight - edgeShadow,
+      tone + sampleShingles(shiftedU, v) + ridgeLight - edgeShadow,
     );
     const moss = smoothstep(0.2, 0.6, sampleWeathering(shiftedU, v + panel.origin.y));
     return mixColors(color, sampleRamp(palette.grass, tone), moss * 0.45);
@@ -73,7 +77,7 @@ function paintChimney(context: Context, palette: Palette, house: Building, origi
   const { gableAxis, lengthAxis } = getAxes(house);
   const width = house.gableWidth * CHIMNEY.width;
   const height = house.gableWidth * CHIMNEY.height;
-  const style = { ...house.style, windowRatio: 0, storeyHeight: height / 3 };
+  const style = { ...house.style, windowRatio: 0, hasIvy: false, storeyHeight: height / 3 };
   for (const uAxis of [gableAxis, lengthAxis]) {
     paintWall(context, palette, { origin, uAxis, vAxis: UP, width, height, style, seed: 0 });
   }

@@ -5,7 +5,7 @@ import { createNoise } from '../core/noise';
 import { shadeRegion, type Context } from '../core/raster';
 
 /** Displaces every edge, in pixels, so that no line is ruler-straight. */
-const WOBBLE = 1.7;
+const WOBBLE = 2.4;
 
 const sampleWobble = createNoise({ width: 46, height: 46 });
 

@@ -1,9 +1,9 @@
-import { parseRamp } from '../core/color';
 import type { BuildingStyle } from './building';
 import { sampleBoards, sampleMasonry, samplePlaster } from './materials';
+import { parseRamp } from '../core/color';
 
 const SLATE = parseRamp('#252f42 #465269 #7f8490 #cbbfae');
-const TERRACOTTA = parseRamp('#3a2f3e #75494a #b8765a #ecb684');
+const TERRACOTTA = parseRamp('#342c3e #684a4e #aa7860 #e4b88c');
 
 export const BARN: BuildingStyle = {
   ramp: parseRamp('#22262e #4c423e #8f7054 #d8b484'),
@@ -15,13 +15,14 @@ export const BARN: BuildingStyle = {
 };
 
 export const STONE_HOUSE: BuildingStyle = {
-  ramp: parseRamp('#2a3044 #64657a #b09c8c #f4dcb4'),
+  ramp: parseRamp('#262c40 #585c72 #b49c84 #f6dcac'),
   roofRamp: SLATE,
   sampleTexture: sampleMasonry,
   storeyHeight: 50,
   windowRatio: 0.85,
   lampRatio: 0.2,
   hasTimberGable: true,
+  hasIvy: true,
 };
 
 export const TILED_HOUSE: BuildingStyle = {
@@ -39,15 +40,16 @@ export const LIMEWASHED_HOUSE: BuildingStyle = {
 export const REFUGE: BuildingStyle = {
   ...STONE_HOUSE,
   ramp: parseRamp('#222842 #4a4e70 #8e7c88 #d8b4a4'),
-  roofRamp: parseRamp('#6a75a8 #b4b8dc #f6e6e2 #fff6e8'),
-  sampleRoofTexture: samplePlaster,
+  roofRamp: TERRACOTTA,
+  roofCover: 0.75,
+  hasIvy: false,
   windowRatio: 1,
   lampRatio: 1,
 };
 
 /** Distant houses after sunset. */
 export const TOWN_HOUSE: BuildingStyle = {
-  ramp: parseRamp('#252242 #4e4068 #96687c #dc9c88'),
+  ramp: parseRamp('#1e1c3a #3a3458 #6c5474 #b07c80'),
   roofRamp: parseRamp('#1c1a36 #3a2c4e #74425a #c0705e'),
   sampleTexture: samplePlaster,
   storeyHeight: 30,

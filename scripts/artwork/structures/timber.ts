@@ -1,5 +1,5 @@
 import { sampleRamp, withAlpha } from '../core/color';
-import { getDistance, parsePoints, sampleSpline, type Point } from '../core/geometry';
+import { getDistance, type Point } from '../core/geometry';
 import { createRandom, lerp } from '../core/math';
 import type { Palette } from '../core/palette';
 import { fillPolygon, strokePolyline, type Context } from '../core/raster';
@@ -8,13 +8,6 @@ import { getSeed, type Placement } from '../core/scene-object';
 const PLANK_WIDTH = 11;
 const BRIDGE = { postHeight: 112, railHeight: 40, hangerCount: 26, anchorLength: 0.1 };
 const JETTY = { pileCount: 5, pileHeight: 44, clearance: 24 };
-/** Outlines in half lengths of the boat. */
-const BOAT = {
-  farGunwale: '-1,-0.3 -0.5,-0.42 0.3,-0.42 0.92,-0.3',
-  nearGunwale: '-1,-0.3 -0.5,-0.06 0.3,0 0.98,-0.12',
-  waterline: '-0.86,0 -0.45,0.15 0.3,0.18 0.92,0.06',
-  thwarts: ['-0.36,-0.38 -0.28,-0.06', '0.3,-0.37 0.38,-0.03'],
-};
 
 export interface Deck {
   start: Point;
@@ -139,39 +132,4 @@ export function paintJetty(context: Context, palette: Palette, deck: Deck): void
   paintPiles(-1);
   paintPlanks(context, palette, deck);
   paintPiles(1);
-}
-
-export function paintRowingBoat(
-  context: Context,
-  palette: Palette,
-  boat: Point & { halfLength: number },
-): void {
-  const project = (pointList: string): Point[] =>
-    sampleSpline(parsePoints(pointList), 8).map(({ x, y }) => ({
-      x: boat.x + x * boat.halfLength,
-      y: boat.y + y * boat.halfLength,
-    }));
-  const farGunwale = project(BOAT.farGunwale);
-  const nearGunwale = project(BOAT.nearGunwale).reverse();
-  const hull = [...nearGunwale, ...project(BOAT.waterline)];
-  const reflection = hull.map(({ x, y }) => ({ x, y: y + boat.halfLength * 0.16 }));
-  fillPolygon(context, reflection, withAlpha(sampleRamp(palette.tree, 0.2), 0.4));
-  fillPolygon(context, [...farGunwale, ...nearGunwale], sampleRamp(palette.wood, 0.25));
-  for (const thwart of BOAT.thwarts) {
-    strokePolyline(context, project(thwart), {
-      color: sampleRamp(palette.wood, 0.8),
-      width: boat.halfLength * 0.12,
-    });
-  }
-  fillPolygon(context, hull, sampleRamp(palette.wood, 0.58));
-  for (const drop of [0.06, 0.12]) {
-    const strake = nearGunwale
-      .slice(1, -2)
-      .map(({ x, y }) => ({ x, y: y + boat.halfLength * drop }));
-    strokePolyline(context, strake, { color: sampleRamp(palette.wood, 0.35), width: 1.2 });
-  }
-  strokePolyline(context, [...farGunwale, ...nearGunwale], {
-    color: sampleRamp(palette.wood, 1),
-    width: 3,
-  });
 }

@@ -1,12 +1,13 @@
-import { mixColors, parseRamp, sampleRamp, type Color, type Ramp } from '../core/color';
-import { hashCell, smoothstep, type Sampler } from '../core/math';
-import type { Palette } from '../core/palette';
-import type { Context } from '../core/raster';
 import { sampleBoards, sampleWeathering } from './materials';
 import { paintPanel, type Panel } from './panel';
+import { mixColors, parseRamp, sampleRamp, type Color, type Ramp } from '../core/color';
+import { hashCell, smoothstep, type Sampler } from '../core/math';
+import { createNoise, sampleGrain } from '../core/noise';
+import type { Palette } from '../core/palette';
+import type { Context } from '../core/raster';
 
 export const LAMPLIGHT = parseRamp('#e8863c #ffc468 #fff0bc');
-const TONE = { lit: 0.84, shaded: 0.36 };
+const TONE = { lit: 0.9, shaded: 0.33 };
 /** Fractions of the storey height. */
 const WINDOW = {
   spacing: 0.9,
@@ -18,6 +19,8 @@ const WINDOW = {
 const DOOR = { halfWidth: 0.19, height: 0.72 };
 const EAVES_SHADOW_HEIGHT = 0.34;
 
+const sampleIvy = createNoise({ width: 90, height: 130 });
+
 export interface WallStyle {
   ramp: Ramp;
   sampleTexture: Sampler;
@@ -26,6 +29,7 @@ export interface WallStyle {
   windowRatio: number;
   lampRatio: number;
   hasTimberGable?: boolean;
+  hasIvy?: boolean;
 }
 
 interface Wall extends Panel {
@@ -58,9 +62,11 @@ function getOpeningColor(
   if (offsetV < -WINDOW.halfHeight) {
     return offsetV > -WINDOW.halfHeight - WINDOW.sillHeight ? sampleRamp(ramp, tone + 0.2) : null;
   }
+  const isLit = hashCell(storey, bay + wall.seed) < lampRatio;
+  if (offsetU > WINDOW.halfWidth && isLit)
+    return mixColors(sampleRamp(ramp, tone), sampleRamp(LAMPLIGHT, 0), 0.6);
   if (offsetU > WINDOW.halfWidth)
     return sampleRamp(wall.seed % 2 ? palette.wood : palette.tree, tone * 0.75);
-  const isLit = hashCell(storey, bay + wall.seed) < lampRatio;
   return isLit
     ? sampleRamp(LAMPLIGHT, 0.6 - offsetV * 2)
     : sampleRamp(palette.tree, 0.08 - offsetV / 2);
@@ -79,6 +85,12 @@ export function paintWall(context: Context, palette: Palette, wall: Wall): void 
     const color =
       getOpeningColor(palette, wall, { u, v, tone }) ??
       sampleRamp(style.ramp, tone + style.sampleTexture(u + seed, v));
+    const ivy =
+      sampleIvy(u + seed * 13, v) +
+      sampleGrain(u / 2, v / 2) * 0.22 -
+      (v / style.storeyHeight) * 0.22;
+    if (style.hasIvy && ivy > 0.06)
+      return sampleRamp(palette.leaf, tone * 0.65 + sampleGrain(v / 2, u / 2) * 0.2);
     const damp = smoothstep(0.45, -0.1, v / style.storeyHeight + sampleWeathering(u * 3, v) * 0.3);
     return mixColors(color, sampleRamp(palette.grass, tone * 0.55), damp * 0.6);
   });

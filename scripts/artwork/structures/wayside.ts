@@ -1,3 +1,5 @@
+import { paintPost } from './timber';
+import { LAMPLIGHT } from './wall';
 import { parseHex, sampleRamp } from '../core/color';
 import { parsePoints, resamplePoints, sampleSpline, type Point } from '../core/geometry';
 import { createRandom } from '../core/math';
@@ -6,8 +8,6 @@ import { fillPolygon, type Context } from '../core/raster';
 import { getSeed, type Placement, type SceneObject } from '../core/scene-object';
 import { paintGlow } from '../sky/atmosphere';
 import { paintStone } from '../terrain/stone';
-import { paintPost } from './timber';
-import { LAMPLIGHT } from './wall';
 
 const FIELD_WALL = { stoneSpacing: 17, courseCount: 4, courseHeight: 9 };
 const PENNANT = { color: parseHex('#c8553d'), outline: parsePoints('0,0 14,5 32,7 16,14 0,19') };

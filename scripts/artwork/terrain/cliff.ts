@@ -1,12 +1,12 @@
+import { FLAT_TOP_LEVEL, paintStone, type StoneMaterial, type StoneOptions } from './stone';
 import { resamplePoints, sampleSpline, type Point3 } from '../core/geometry';
 import { createRandom, lerp } from '../core/math';
 import type { Palette } from '../core/palette';
 import type { Context } from '../core/raster';
 import { getSeed, type Placement, type SceneObject } from '../core/scene-object';
-import { paintStone, type StoneMaterial, type StoneOptions } from './stone';
 
-const COLUMN = { spacing: 52, tierHeight: 85, minRadius: 38, maxRadius: 78 };
-const PINNACLE = { widthRatio: 0.24, blockCount: 10 };
+const COLUMN = { spacing: 52, tierHeight: 85, minRadius: 38, maxRadius: 78, topDepth: 18 };
+const PINNACLE = { widthRatio: 0.28, blockCount: 10, sideLightGain: 2 };
 
 interface Cliff extends StoneMaterial {
   /** Control points of the upper edge. `z` is the height of the cliff. */
@@ -28,15 +28,17 @@ export function paintCliff(
       depth < height - COLUMN.tierHeight / 3;
       depth += COLUMN.tierHeight * random(0.8, 1.6)
     ) {
-      const radiusY = (height - depth) * random(0.95, 1.1);
+      const radiusY = (height - depth) * random(1.15, 1.35);
       columns.push({
         ...material,
         x: x + random(-0.4, 0.4) * COLUMN.spacing,
-        y: y + depth + radiusY * 0.8,
+        y: y + depth + radiusY * FLAT_TOP_LEVEL + random(-8, 14),
         radiusX: random(COLUMN.minRadius, COLUMN.maxRadius),
         radiusY,
         seed: Math.floor(random(0, 999)),
-        groundLevel: -0.08,
+        groundLevel: -0.2,
+        flatTopAngle: COLUMN.topDepth / radiusY,
+        isFractured: true,
         planeCount: 34,
         toneOffset: random(-0.24, -0.04),
       });
@@ -45,16 +47,26 @@ export function paintCliff(
   for (const column of columns.sort((a, b) => a.y - b.y)) paintStone(context, palette, column);
 }
 
+interface Pinnacle extends Placement, StoneMaterial, Pick<StoneOptions, 'beddingContrast'> {
+  /** Half width divided by height. */
+  widthRatio?: number;
+}
+
 /** A tapering rock tower, built from upright blocks that overlap from the top down. */
-export function createPinnacle(pinnacle: Placement & StoneMaterial): SceneObject {
-  const { x, y, height } = pinnacle;
-  const halfWidth = height * PINNACLE.widthRatio;
+export function createPinnacle(pinnacle: Pinnacle): SceneObject {
+  const { x, y, height, widthRatio = PINNACLE.widthRatio } = pinnacle;
+  const halfWidth = height * widthRatio;
   const paint = (context: Context, palette: Palette): void => {
     const random = createRandom(getSeed(pinnacle));
+    // Exaggerated side light separates the lit and shaded faces of such steep blocks.
+    const sideLit = {
+      ...palette,
+      light: { ...palette.light, x: palette.light.x * PINNACLE.sideLightGain },
+    };
     for (let index = 0; index < PINNACLE.blockCount; index++) {
       const t = index / (PINNACLE.blockCount - 1);
       const radiusY = height * lerp(0.95, 0.16, t ** 0.8);
-      paintStone(context, palette, {
+      paintStone(context, sideLit, {
         ...pinnacle,
         x: x + (index % 2 ? 1 : -1) * halfWidth * Math.sqrt(t) * random(0.3, 1),
         y: y - radiusY * 0.2 + t * height * 0.06,
@@ -62,8 +74,9 @@ export function createPinnacle(pinnacle: Placement & StoneMaterial): SceneObject
         radiusY,
         seed: Math.floor(random(0, 999)),
         groundLevel: 0,
-        planeCount: 44,
-        toneOffset: random(-0.1, 0.08),
+        planeCount: 30,
+        isFractured: true,
+        toneOffset: random(-0.16, 0) + (pinnacle.toneOffset ?? 0),
       });
     }
   };

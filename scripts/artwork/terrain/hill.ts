@@ -1,3 +1,5 @@
+import { scatterGroundCover } from './ground-cover';
+import type { Hill, Landscape } from './hill-types';
 import { applyBrushStrokes } from '../core/brush';
 import { BLACK, mixColors, sampleRamp, withAlpha } from '../core/color';
 import { clamp, createRandom, lerp, smoothstep, type Sampler } from '../core/math';
@@ -5,8 +7,6 @@ import { createNoise, sampleGrain } from '../core/noise';
 import { applyHaze, type Palette } from '../core/palette';
 import { createMask, fillEllipse, shadeRegion, type Context } from '../core/raster';
 import { getSeed } from '../core/scene-object';
-import { scatterGroundCover } from './ground-cover';
-import type { Hill, Landscape } from './hill-types';
 
 const SHADOW = { dabCount: 25, dabOpacity: 0.7, maxStretch: 1.8, slope: 0.17, darkness: 0.46 };
 const VIGNETTE_DARKNESS = 0.13;

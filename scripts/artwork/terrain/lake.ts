@@ -1,4 +1,5 @@
 import { BLACK, mixColors, parseHex, sampleRamp, withAlpha, type Color } from '../core/color';
+import { Field } from '../core/field';
 import { getRowRange, parsePoints, sampleSpline, type RowRange } from '../core/geometry';
 import { clamp, lerp, sampleGaussian, smoothstep, type Sampler } from '../core/math';
 import { createNoise, sampleNoise } from '../core/noise';
@@ -8,6 +9,7 @@ import { createMask, fillPolygon, PixelBuffer, shadeRegion, type Context } from 
 const SHORE_MARGIN = 40;
 const BANK_HEIGHT = 4;
 const BLUR_RADIUS = 4;
+const SHALLOWS = { blurRadius: 56, opacity: 0.5, fadeHeight: 400 };
 const MOONLIGHT = parseHex('#ecf0de');
 
 const sampleSwell = createNoise({ width: 420, height: 12 });
@@ -77,7 +79,7 @@ export function paintLake(
     const swell = smoothstep(-0.1, 0.35, sampleSwell(x, y)) * wind;
     const shoreline = (1 - getWater(x, y - 3)) * (0.25 + 0.25 * sampleNoise(x / 90, y / 30));
     const glint = smoothstep(0.44, 0.6, sampleGlints(x, y)) * 0.5 * wind + shoreline;
-    let color = mixColors(reflection, palette.water, 0.15 + stillness * 0.25);
+    let color = mixColors(reflection, palette.water, 0.15);
     color = mixColors(color, skyColor, (0.08 + 0.34 * smoothstep(0.05, 0.6, nearness)) * wind);
     color = mixColors(
       color,
@@ -98,5 +100,25 @@ export function paintMoonReflection(
     const envelope = sampleGaussian((x - moonX) / (26 + (y - top) * 0.28));
     const glint = smoothstep(0.75, 1.05, envelope * 0.8 + sampleNoise(x / 42, y / 3.2) * 0.6);
     return withAlpha(MOONLIGHT, getWater(x, y) * envelope * (0.16 + 0.75 * glint));
+  });
+}
+
+/** Darkens the water toward the side and near shores, where the bed shows through. */
+export function paintShallows(
+  context: Context,
+  palette: Palette,
+  { getWater, top, bottom }: Lake,
+): void {
+  const water = Field.generate(context.canvas.width, bottom - top, (x, row) =>
+    getWater(x, row + top),
+  );
+  const depth = water.blur(SHALLOWS.blurRadius).blur(SHALLOWS.blurRadius);
+  shadeRegion(context, { top, bottom }, (x, y) => {
+    const shallowness = smoothstep(1, 0.45, depth.get(x, y - top) + sampleSwell(x, y) * 0.08);
+    const opacity = SHALLOWS.opacity * shallowness * smoothstep(top, top + SHALLOWS.fadeHeight, y);
+    return withAlpha(
+      mixColors(palette.water, sampleRamp(palette.grass, 0), shallowness * 0.7),
+      opacity * water.get(x, y - top),
+    );
   });
 }

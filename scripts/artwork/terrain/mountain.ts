@@ -1,10 +1,10 @@
+import { CELLS_PER_PIXEL, MARGIN, TILT, type Mountain } from './mountain-geometry';
+import { computeShadowAltitudes } from './shadow';
 import { mixColors, sampleRamp, withAlpha, type Color } from '../core/color';
 import { clamp, lerp, smoothstep } from '../core/math';
 import { createNoise } from '../core/noise';
 import type { Palette } from '../core/palette';
 import { createContext, PixelBuffer, type Context } from '../core/raster';
-import { CELLS_PER_PIXEL, MARGIN, TILT, type Mountain } from './mountain-geometry';
-import { computeShadowAltitudes } from './shadow';
 
 /** Rows reserved above the highest authored point, for jitter and for ridges with z > 0. */
 const HEADROOM = 50;

@@ -16,7 +16,7 @@ import { fillEllipse, shadeRegion, type Context } from '../core/raster';
 import { getSeed, type SceneObject } from '../core/scene-object';
 
 /** From deep water to foam. */
-export const WATER_RAMP = parseRamp('#17414f #226672 #3a8f94 #74b9b0 #bfe0d4 #fbfcf0');
+export const WATER_RAMP = parseRamp('#183c4c #285e6c #45898f #7cb4ae #c2ded4 #fbfcf0');
 const GRAVEL = { bankWidth: 26, stoneWidth: 13, stoneHeight: 8 };
 const WAKE_DAB_COUNT = 46;
 

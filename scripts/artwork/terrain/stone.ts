@@ -1,13 +1,19 @@
 import { sampleRamp, withAlpha, type Color } from '../core/color';
 import type { Ellipse, Point, Point3 } from '../core/geometry';
-import { clamp, createRandom, getClampedItem, smoothstep } from '../core/math';
-import { sampleFbm, sampleGrain } from '../core/noise';
+import { clamp, createRandom, getClampedItem, hashCell, lerp, smoothstep } from '../core/math';
+import { createNoise, sampleFbm, sampleGrain, sampleVoronoi } from '../core/noise';
 import type { Palette, RampName } from '../core/palette';
 import { createContext, shadeRegion, type Context } from '../core/raster';
 import { getSeed, type Placement, type SceneObject } from '../core/scene-object';
 
 const GOLDEN_ANGLE = 2.4;
 const OUTLINE_WARP = { amplitude: 0.05, frequency: 1.6 };
+const BED_THICKNESS = 15;
+const FRACTURE = { width: 34, height: 62, displacement: 9, contrast: 0.1 };
+/** In radii above the centre of the stone. */
+export const FLAT_TOP_LEVEL = 0.42;
+
+const sampleTufts = createNoise({ width: 16, height: 11, octaveCount: 2 });
 
 /** From the bottom up, in units of the half width of the cairn. */
 const CAIRN_STONES = [
@@ -29,6 +35,7 @@ export interface StoneMaterial {
   capRampName?: RampName;
   /** Lower values extend the cap further down. */
   capLevel?: number;
+  capToneOffset?: number;
 }
 
 export interface StoneOptions extends Ellipse, StoneMaterial {
@@ -40,13 +47,25 @@ export interface StoneOptions extends Ellipse, StoneMaterial {
   occlusion?: number;
   tilt?: number;
   planeCount?: number;
-  hasFlatTop?: boolean;
+  /** Irregularity of the outline, in radii. */
+  outlineWarp?: number;
+  /** 0 is an angular block. Toward 1 the stone becomes an ellipsoid. */
+  roundness?: number;
+  /** Cuts the top off with a plane that leans toward the viewer by this angle, in radians. */
+  flatTopAngle?: number;
+  /** Adds joints at a fixed pixel size, for large rock faces. */
+  isFractured?: boolean;
+  /** Tone difference between horizontal beds of sedimentary rock. */
+  beddingContrast?: number;
 }
 
-const FLAT_TOP: Plane = { x: 0.03, y: 0.86, z: 0.5, distance: 0.4 };
-
 /** Returns the bounding planes of a random convex solid with a radius of about 1. */
-function createPlanes({ seed, planeCount = 26, hasFlatTop }: StoneOptions): Plane[] {
+function createPlanes({
+  seed,
+  planeCount = 26,
+  roundness = 0,
+  flatTopAngle,
+}: StoneOptions): Plane[] {
   const random = createRandom(seed);
   const phase = random(0, 6);
   const planes = Array.from({ length: planeCount }, (_, index) => {
@@ -57,10 +76,14 @@ function createPlanes({ seed, planeCount = 26, hasFlatTop }: StoneOptions): Plan
       x: Math.cos(azimuth) * ringRadius,
       y,
       z: Math.sin(azimuth) * ringRadius,
-      distance: random(0.76, 0.98),
+      distance: lerp(random(0.76, 0.98), 0.9, roundness),
     };
   });
-  return hasFlatTop ? [...planes, FLAT_TOP] : planes;
+  if (flatTopAngle === undefined) return planes;
+  return [
+    ...planes,
+    { x: 0.03, y: Math.cos(flatTopAngle), z: Math.sin(flatTopAngle), distance: FLAT_TOP_LEVEL },
+  ];
 }
 
 /** Intersects the view ray through (u, v) with the solid. The ray misses if `front` <= `back`. */
@@ -91,9 +114,13 @@ function shadeStone(
 ): Color | null {
   const { radiusX, radiusY, capRampName, rampName = 'stone', capLevel = 0.72 } = stone;
   const { toneOffset = 0, groundLevel = -2, occlusion = 0, tilt = 0 } = stone;
-  const { amplitude, frequency } = OUTLINE_WARP;
+  const { frequency } = OUTLINE_WARP;
+  const amplitude = stone.outlineWarp ?? OUTLINE_WARP.amplitude;
   const phase = stone.seed % 1000;
-  let u = offset.x / radiusX;
+  const fracture = stone.isFractured
+    ? sampleVoronoi(offset.x / FRACTURE.width + phase, offset.y / FRACTURE.height).cellValue - 0.5
+    : 0;
+  let u = (offset.x + fracture * FRACTURE.displacement) / radiusX;
   let v = -offset.y / radiusY + u * tilt;
   u += amplitude * sampleFbm(u * frequency + phase, v * frequency, 3);
   v += amplitude * sampleFbm(u * frequency, v * frequency + phase, 3);
@@ -111,9 +138,24 @@ function shadeStone(
     smoothstep(0.1, 0.25, diffuse) * 0.22 +
     smoothstep(0.1, 0.25, mottle) * 0.06;
   const contactShadow = smoothstep(0.35, 0.6, v - 0.5 * (u + palette.light.x * 0.25) ** 2);
-  const tone = (openTone + toneOffset) * (1 - occlusion * contactShadow);
-  if (capRampName && v + mottle * 0.2 + face.y * 0.5 > capLevel) {
-    return withAlpha(sampleRamp(palette[capRampName], tone), alpha);
+  const bedding =
+    (hashCell((stone.y + offset.y - front * BED_THICKNESS) / BED_THICKNESS, 0) - 0.5) *
+    (stone.beddingContrast ?? 0);
+  const tone =
+    (openTone + toneOffset + bedding + fracture * FRACTURE.contrast) *
+    (1 - occlusion * contactShadow);
+  if (capRampName) {
+    const tuft = sampleTufts(offset.x + phase, offset.y);
+    if (v + mottle * 0.2 + face.y * 0.5 + tuft * 0.12 > capLevel) {
+      const roundedTone = 0.5 + u * palette.light.x * 0.3 + v * 0.2 + toneOffset;
+      return withAlpha(
+        sampleRamp(
+          palette[capRampName],
+          lerp(tone, roundedTone, 0.6) + tuft * 0.1 + (stone.capToneOffset ?? 0),
+        ),
+        alpha,
+      );
+    }
   }
   return withAlpha(
     sampleRamp(palette[rampName], tone - 0.16 * smoothstep(0.45, 0, elevation)),
@@ -137,10 +179,10 @@ export function paintStone(context: Context, palette: Palette, stone: StoneOptio
   );
 }
 
-interface BoulderOptions extends Placement, StoneMaterial {
+interface BoulderOptions
+  extends Placement, StoneMaterial, Pick<StoneOptions, 'flatTopAngle' | 'isFractured'> {
   /** Vertical radius divided by horizontal radius. */
   aspect?: number;
-  hasFlatTop?: boolean;
 }
 
 /** A half-buried stone. */

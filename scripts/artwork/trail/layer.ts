@@ -1,12 +1,13 @@
+import { getStageTop, sampleRoute, SAMPLES_PER_SEGMENT } from './route';
+import { LAYER_ROWS, STAGE_HEIGHT, WIDTH, type Stage } from './stage';
+import { STAGES } from './stages';
 import { applyBrushStrokes, applyPaperTexture } from '../core/brush';
 import { parsePoints, sampleSpline } from '../core/geometry';
 import { smoothstep } from '../core/math';
 import { mixPalettes, type Palette } from '../core/palette';
 import { createContext, type Context } from '../core/raster';
+import { applyCloudShadows } from '../sky/cloud-shadows';
 import { createPathMask } from '../terrain/path';
-import { getStageTop, sampleRoute, SAMPLES_PER_SEGMENT } from './route';
-import { LAYER_ROWS, STAGE_HEIGHT, WIDTH, type Stage } from './stage';
-import { STAGES } from './stages';
 
 const DETAIL_SCALE = 0.66;
 const PATH = { foreshortening: 0.7, roughness: 0.45 };
@@ -47,7 +48,7 @@ export function paintStageLayer(stage: Stage): Context {
     context,
     route,
     getPalette: (y) => getBlendedPalette(stage, y),
-    getScale: () => DETAIL_SCALE,
+    getScale: () => stage.detailScale ?? DETAIL_SCALE,
     getPath: createPathMask({
       canvasWidth: WIDTH,
       samples: [...route, ...branches],
@@ -55,6 +56,7 @@ export function paintStageLayer(stage: Stage): Context {
       getRoughness: () => PATH.roughness,
     }),
   });
+  applyCloudShadows(context, { strength: stage.cloudShadow, offsetY: stageTop });
   applyBrushStrokes(context, FINAL_BRUSH);
   applyPaperTexture(context);
   return context;

@@ -1,12 +1,13 @@
 import path from 'node:path';
+
 import sharp, { type Sharp } from 'sharp';
 
-import { ASSET_DIRECTORY, CACHE_DIRECTORY, toSharp, writeAsset, writeOutput } from '../core/output';
 import { paintStageLayer } from './layer';
 import { computeMarkers } from './markers';
 import { getStageTop, PAINTING_HEIGHT } from './route';
 import { LAYER_ROWS, WIDTH, type Stage } from './stage';
 import { STAGES } from './stages';
+import { ASSET_DIRECTORY, CACHE_DIRECTORY, toSharp, writeAsset, writeOutput } from '../core/output';
 
 const TILE_HEIGHT = 1600;
 const OVERVIEW_WIDTH = 117;
@@ -27,13 +28,11 @@ function getLayerPath(stage: Stage): string {
 
 /** Composites the cached layers from the top down, so that each overlaps the one behind it. */
 async function compositeLayers(): Promise<() => Sharp> {
-  const layers = [...STAGES]
-    .reverse()
-    .map((stage) => ({
-      input: getLayerPath(stage),
-      left: 0,
-      top: getStageTop(stage) + LAYER_ROWS.top,
-    }));
+  const layers = [...STAGES].reverse().map((stage) => ({
+    input: getLayerPath(stage),
+    left: 0,
+    top: getStageTop(stage) + LAYER_ROWS.top,
+  }));
   const { data, info } = await sharp({
     create: { width: WIDTH, height: PAINTING_HEIGHT, channels: 3, background: 'black' },
   })

@@ -1,3 +1,4 @@
+import { LAYER_ROWS, WIDTH, type StageScene } from './stage';
 import {
   createProfile,
   resamplePoints,
@@ -12,7 +13,6 @@ import { paintMist } from '../sky/atmosphere';
 import { paintHill } from '../terrain/hill';
 import type { Hill } from '../terrain/hill-types';
 import { buildRelief, type Relief } from '../terrain/relief';
-import { LAYER_ROWS, WIDTH, type StageScene } from './stage';
 
 const DEFAULT_HILL = { crestTone: 0.92, hollowTone: 0.38, falloff: 520, haze: 0.04 };
 const DEFAULT_ROUGHNESS = 7;
@@ -29,6 +29,7 @@ export interface Slope extends Partial<Omit<Hill, 'getCrest' | 'top'>> {
   roughness?: number;
   /** Opacity of the mist in the hollow behind the crest. */
   mistOpacity?: number;
+  mistHeight?: number;
   /** Unlike `objects`, these are dropped on bare ground and where they would hide the path. */
   scenery?: readonly SceneObject[];
   /** Runs after the objects. */
@@ -47,7 +48,7 @@ function createCrest({ crest, roughness = DEFAULT_ROUGHNESS }: Slope): Profile {
 function hidesRoute(object: SceneObject, route: readonly Point3[]): boolean {
   return route.some(({ x, y, z: halfWidth }) => {
     const elevation = object.y - y;
-    if (elevation < -halfWidth || elevation > object.height + halfWidth / 2) return false;
+    if (elevation < -halfWidth || elevation > object.height) return false;
     const taper = 1 - 0.8 * Math.min(1, elevation / object.height) ** 2;
     return Math.abs(x - object.x) < halfWidth + object.halfWidth * Math.max(0.2, taper);
   });
@@ -73,7 +74,7 @@ export function paintSlopes(scene: StageScene, slopes: readonly Slope[]): void {
     if (mistOpacity > 0) {
       paintMist(context, palette, {
         y: (top + crestRows.bottom * 3) / 4,
-        height: MIST.height,
+        height: slope.mistHeight ?? MIST.height,
         opacity: mistOpacity,
       });
     }

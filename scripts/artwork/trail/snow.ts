@@ -1,19 +1,24 @@
-import { sampleRamp, withAlpha } from '../core/color';
-import { resamplePoints, type RowRange } from '../core/geometry';
+import type { Slope } from './slopes';
+import type { StageScene } from './stage';
+import { parseRamp, sampleRamp, withAlpha } from '../core/color';
+import { parsePoints, resamplePoints, type RowRange } from '../core/geometry';
 import { smoothstep } from '../core/math';
 import { createNoise } from '../core/noise';
 import type { Painter, SceneObject } from '../core/scene-object';
 import { createRoutePole } from '../structures/wayside';
+import { createPinnacle } from '../terrain/cliff';
 import { paintFootprints } from '../terrain/path';
-import type { Slope } from './slopes';
-import type { StageScene } from './stage';
 
+/** Takes the place of `palette.grass` in the stages that lie under snow. */
+export const SNOW_RAMP = parseRamp('#5666a0 #7886bc #a4acd6 #dcd6e6 #fbeae2 #fffaf0');
+/** Rock in the blue light that snow reflects. */
+export const SNOWLIT_STONE_RAMP = parseRamp('#414c7c #666c9a #a898ac #f3d4c0');
 const POLE = { spacing: 520, offsetY: -62, height: 84 };
 const FOOTPRINT_OPACITY = 0.6;
 const TRACK_DARKNESS = 0.08;
-const DRIFT = { spacing: 120, slant: 0.22, warp: 80, darkness: 0.36 };
+const DRIFT = { spacing: 120, slant: 0.22, warp: 66, darkness: 0.36 };
 
-const sampleDriftWarp = createNoise({ width: 460, height: 420 });
+const sampleDriftWarp = createNoise({ width: 420, height: 520, octaveCount: 2 });
 const sampleDriftStrength = createNoise({ width: 520, height: 100, octaveCount: 1 });
 const sampleWindRipples = createNoise({ width: 130, height: 12, octaveCount: 2 });
 
@@ -58,4 +63,20 @@ export function createSnowSlope(scene: StageScene): Omit<Slope, 'crest'> {
     mistOpacity: 0.12,
     ground: { adjustTone, isBare: (x, y) => scene.getPath(x, y) > 0, getPathOpacity: () => 0 },
   };
+}
+
+/** Returns snow-capped crags. `pointList` holds `x,y,height` for each. */
+export function createCrags(pointList: string): SceneObject[] {
+  return parsePoints(pointList).map(({ x, y, z: height }) =>
+    createPinnacle({
+      x,
+      y,
+      height,
+      widthRatio: 0.42,
+      toneOffset: -0.2,
+      capRampName: 'grass',
+      capLevel: 1.12,
+      capToneOffset: 0.4,
+    }),
+  );
 }

@@ -33,5 +33,9 @@ export interface Stage {
   branches?: readonly string[];
   /** Centre and side length of the square that the thumbnail shows. */
   landmark: Point & { size: number };
+  /** Scale of grass, flowers and brush strokes. */
+  detailScale?: number;
+  /** Strength of the cloud shadows in [0, 1]. A stage that shows sky needs 0. */
+  cloudShadow: number;
   paint: (scene: StageScene) => void;
 }

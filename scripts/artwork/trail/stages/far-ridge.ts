@@ -7,52 +7,88 @@ import {
   type Color,
 } from '../../core/color';
 import { buildCurveField } from '../../core/curve-field';
-import { parsePoints } from '../../core/geometry';
-import { lerp, smoothstep } from '../../core/math';
-import { createNoise } from '../../core/noise';
+import { getEllipseDistance, parsePoints, type Ellipse, type RowRange } from '../../core/geometry';
+import { clamp, getClampedItem, lerp, smoothstep } from '../../core/math';
+import { createNoise, sampleGrain } from '../../core/noise';
 import { mixPalettes, PALETTES, type Palette } from '../../core/palette';
-import { shadeRegion } from '../../core/raster';
+import { shadeRegion, type Context } from '../../core/raster';
+import { scatterObjects } from '../../core/scene-object';
+import { createConifer, scatterConifers } from '../../plants/conifer';
 import { paintCumulus } from '../../sky/clouds';
 import type { Ground } from '../../terrain/hill-types';
 import { paintMountain } from '../../terrain/mountain';
 import { buildMountain } from '../../terrain/mountain-geometry';
-import { createCairn } from '../../terrain/stone';
+import { createBoulder, createCairn } from '../../terrain/stone';
 import { buildStageRelief, paintSlopes } from '../slopes';
 import { LAYER_ROWS, STAGE_HEIGHT, WIDTH, type Stage, type StageScene } from '../stage';
 
 const PALETTE: Palette = {
   ...mixPalettes(PALETTES.dawn, PALETTES.day, 0.35),
   light: { x: -0.8, y: 0.5, z: -0.25 },
-  grass: parseRamp('#222e44 #3a4c58 #66745e #a09e6c #d4c084 #f8e0a8'),
+  grass: parseRamp('#1c2c40 #324a52 #587058 #8c9a64 #c4be7c #f4e0a4'),
   mist: parseHex('#d4cce0'),
   haze: parseHex('#7484b4'),
 };
 const VALLEY_HAZE = parseRamp('#cfe0dc #f0dcc8 #dccce0 #c4bcdc #9c9cc8 #56649a');
-const SPINE = { halfWidth: 52, gradient: 1.15, fadeStart: -130, fadeEnd: -330 };
+/** Rows over which the ridge and its haze merge into the stage above. */
+const HAZE_FADE: RowRange = { top: 0, bottom: 170 };
+const SPINE = {
+  halfWidth: 70,
+  widthVariation: 60,
+  gradient: 1.5,
+  hazeStart: -65,
+  fadeStart: -160,
+  fadeEnd: -245,
+};
+/** A spur beside the route that carries the lone larch. */
+const LOOKOUT: Ellipse = { x: 560, y: 1560, radiusX: 150, radiusY: 70 };
+/** `x,y,height` of each cloud. */
+const CLOUDS = parsePoints('1120,1790,110 1020,2960,140 200,3020,150');
+const FOOTHILLS = {
+  firstY: 330,
+  lastY: 2800,
+  spacing: 150,
+  amplitude: 130,
+  fadeHeight: 190,
+  opacity: 0.55,
+};
 /** Each range is seen through a bend of the ridge. */
 const RANGES = [
   { baseY: 520, haze: 0.5, ridges: ['-80,380 60,290 170,350 300,250 430,360 620,440'] },
   { baseY: 1010, haze: 0.35, ridges: ['560,930 720,820 830,850 980,700 1090,790 1250,760'] },
   {
-    baseY: 1530,
+    baseY: 1620,
     haze: 0.25,
-    ridges: ['-80,1330 40,1270 130,1300 260,1170 380,1300 480,1290 680,1450'],
+    ridges: [
+      '-80,1420 40,1360 110,1385 210,1280 320,1400 410,1390 620,1540',
+      '210,1280,0 235,1400,-90 190,1600,-230',
+    ],
   },
   {
     baseY: 2200,
     haze: 0.15,
-    ridges: ['500,2120 660,2000 760,2020 920,1840 1030,1960 1120,1930 1260,2040'],
+    ridges: [
+      '500,2120 660,2000 760,2020 920,1840 1030,1960 1120,1930 1260,2040',
+      '920,1840,0 890,1970,-90 940,2180,-260',
+    ],
   },
-  { baseY: 2680, haze: 0.3, ridges: ['-80,2480 80,2390 200,2470 330,2430 560,2600'] },
+  { baseY: 2740, haze: 0.3, ridges: ['-80,2540 80,2450 200,2530 330,2500 560,2660'] },
 ];
 
-const sampleGullies = createNoise({ width: 150, height: 260, octaveCount: 4 });
+const sampleGullies = createNoise({ width: 210, height: 240, octaveCount: 4 });
+const sampleSpineWidth = createNoise({ width: 300, height: 220, octaveCount: 2 });
+const sampleSkyline = createNoise({ width: 620, height: 100, octaveCount: 6 });
 
 function createRidgeGround(scene: StageScene): Ground {
   const spine = buildCurveField(scene.route, WIDTH, LAYER_ROWS);
   const getAltitude = (x: number, groundY: number): number => {
-    const distance = Math.max(0, spine.getDistance(x, groundY) - SPINE.halfWidth);
-    const gully = Math.abs(sampleGullies(x, groundY)) * 80 * smoothstep(0, 70, distance);
+    const spineDistance =
+      spine.getDistance(x, groundY) -
+      SPINE.halfWidth -
+      SPINE.widthVariation * sampleSpineWidth(x, groundY);
+    const lookoutDistance = (getEllipseDistance(LOOKOUT, x, groundY) - 1) * LOOKOUT.radiusY;
+    const distance = Math.max(0, Math.min(spineDistance, lookoutDistance));
+    const gully = Math.abs(sampleGullies(x, groundY)) * 85 * smoothstep(0, 70, distance);
     return Math.max(
       SPINE.fadeEnd,
       -distance * SPINE.gradient * smoothstep(-30, 50, distance) - gully,
@@ -75,26 +111,66 @@ function createRidgeGround(scene: StageScene): Ground {
     getColor: (palette, x, y, tone): Color => {
       const { altitude, steepness } = relief(x, y);
       const noise = sampleGullies(y, x * 2);
-      const rockiness = smoothstep(0.42, 0.5, steepness - altitude / 900 + noise * 0.15);
+      const rockiness = smoothstep(
+        0.5,
+        0.53,
+        steepness * 0.6 - altitude / 170 + noise * 0.25 + sampleGrain(x, y) * 0.04,
+      );
       const color = mixColors(
         sampleRamp(palette.grass, tone),
         sampleRamp(palette.rock, tone),
         rockiness,
       );
-      const hazed = mixColors(color, palette.haze, 0.6 * smoothstep(-30, SPINE.fadeEnd, altitude));
-      return withAlpha(
-        hazed,
-        smoothstep(SPINE.fadeEnd + 50, SPINE.fadeStart, altitude + noise * 40),
+      const depth = altitude + noise * 30;
+      // The flank takes the colour of the haze before it turns transparent, or it would look like glass.
+      const hazed = mixColors(
+        color,
+        sampleRamp(VALLEY_HAZE, y / STAGE_HEIGHT),
+        smoothstep(SPINE.hazeStart, SPINE.fadeStart - 20, depth),
       );
+      const flankOpacity = smoothstep(SPINE.fadeEnd + 35, SPINE.fadeStart, depth);
+      return withAlpha(hazed, flankOpacity * smoothstep(HAZE_FADE.top, HAZE_FADE.bottom, y));
     },
   };
 }
 
+/** Paints a blue silhouette that dissolves downward into the valley haze. */
+function paintFoothill(context: Context, baseY: number): void {
+  const { amplitude, fadeHeight, opacity } = FOOTHILLS;
+  const skyline = Array.from(
+    { length: WIDTH },
+    (_, x) => baseY + amplitude * (Math.abs(sampleSkyline(x, baseY)) - 0.5),
+  );
+  shadeRegion(
+    context,
+    { top: baseY - amplitude, bottom: baseY + amplitude + fadeHeight * 2 },
+    (x, y) => {
+      const depth = y - getClampedItem(skyline, x);
+      const color = mixColors(
+        sampleRamp(VALLEY_HAZE, y / STAGE_HEIGHT),
+        sampleRamp(PALETTE.rock, 0.25),
+        opacity * smoothstep(fadeHeight, -fadeHeight / 2, lerp(depth, y - baseY, 0.5)),
+      );
+      return withAlpha(color, clamp(depth) * smoothstep(fadeHeight * 2, fadeHeight, depth));
+    },
+  );
+}
+
 function paintFarRidge(scene: StageScene): void {
   const { context } = scene;
-  shadeRegion(context, {}, (_x, y) =>
-    withAlpha(sampleRamp(VALLEY_HAZE, y / STAGE_HEIGHT), smoothstep(-260, 160, y)),
+  const wholeStage = { x: WIDTH / 2, y: 1500, radiusX: 800, radiusY: 1600 };
+  shadeRegion(context, {}, (x, y) =>
+    withAlpha(
+      sampleRamp(VALLEY_HAZE, y / STAGE_HEIGHT),
+      smoothstep(
+        HAZE_FADE.top - 160,
+        HAZE_FADE.bottom,
+        y + 110 * sampleGullies(x / 2, y * 2) - x * 0.14,
+      ),
+    ),
   );
+  for (let y = FOOTHILLS.firstY; y < FOOTHILLS.lastY; y += FOOTHILLS.spacing)
+    paintFoothill(context, y);
   for (const { baseY, haze, ridges } of RANGES) {
     paintMountain(
       context,
@@ -102,23 +178,31 @@ function paintFarRidge(scene: StageScene): void {
       buildMountain({ ridges, baseY, seed: baseY, canvasWidth: WIDTH, frontDepth: 320 }),
       { haze, snowLine: 0.55, hasTransparentFoot: true },
     );
+    paintFoothill(context, baseY + 10);
   }
   paintSlopes(scene, [
     {
       crest: '0,-120 600,-100 880,-60 1170,-100',
-      crestTone: 0.8,
-      hollowTone: 0.76,
+      crestTone: 0.6,
+      hollowTone: 0.68,
       mistOpacity: 0,
       haze: 0,
       grassDensity: 0.5,
       pebbleDensity: 0.1,
       ground: createRidgeGround(scene),
-      objects: [createCairn({ x: 700, y: 1500, height: 96 })],
+      objects: [
+        createConifer({ x: 520, y: 1545, height: 270, isLarch: true, spread: 1.3 }),
+        createCairn({ x: 630, y: 1545, height: 80 }),
+      ],
+      scenery: [
+        ...scatterConifers({ ...wholeStage, count: 1500, height: 95, larchRatio: 0.3 }).filter(
+          ({ x, y }) => sampleSpineWidth(x, y) > 0.15,
+        ),
+        ...scatterObjects(createBoulder, { ...wholeStage, y: 1501, count: 420, height: 24 }),
+      ],
     },
   ]);
-  for (const { x, y, z: height } of parsePoints(
-    '1080,1760,110 60,2330,100 1020,2960,140 120,3120,110',
-  )) {
+  for (const { x, y, z: height } of CLOUDS) {
     paintCumulus(context, PALETTE, { x, y, width: 620, height, fade: 0.8, opacity: 0.8 });
   }
 }
@@ -126,6 +210,8 @@ function paintFarRidge(scene: StageScene): void {
 export const FAR_RIDGE: Stage = {
   series: 'continuation',
   stepCount: 28,
+  detailScale: 0.36,
+  cloudShadow: 0,
   palette: PALETTE,
   route: `300,2860,20 620,2770,24 930,2620,24 930,2400,24 600,2260,24 260,2120,24 160,1890,24
     360,1700,24 720,1590,24 1000,1420,24 960,1190,24 640,1060,24 300,920,24 260,700,24 560,540,24

@@ -28,7 +28,7 @@ const sampleLeafShadows = createNoise({ width: 54, height: 20, octaveCount: 2 })
 function addDappledLight(x: number, y: number, tone: number): number {
   const openness =
     sampleCanopyGaps(x, y - x * 0.2) + 0.6 * sampleGaussian(getEllipseDistance(GLADE, x, y));
-  return tone + 0.36 * smoothstep(0.1, 0.34, openness + sampleLeafShadows(x, y) * 0.55);
+  return tone + 0.34 * smoothstep(0.1, 0.5, openness + sampleLeafShadows(x, y) * 0.55);
 }
 
 const FLOOR = {
@@ -44,8 +44,8 @@ const FLOOR = {
 function createStand(y: number): SceneObject[] {
   const band = { x: WIDTH / 2, y, radiusX: 900, radiusY: 290 };
   return [
-    ...scatterObjects(createCedar, { ...band, count: 44, height: 640 }),
-    ...scatterConifers({ ...band, y: y + 1, count: 70, height: 270, larchRatio: 0.1 }),
+    ...scatterObjects(createCedar, { ...band, count: 70, height: 600 }),
+    ...scatterConifers({ ...band, y: y + 1, count: 210, height: 270, larchRatio: 0.1 }),
     ...scatterObjects(createFern, { ...band, y: y + 2, count: 110, height: 52 }),
     ...scatterObjects(
       (placement) => createBoulder({ ...placement, capRampName: 'grass', capLevel: 0.5 }),
@@ -105,6 +105,7 @@ function paintForest(scene: StageScene): void {
 export const FOREST: Stage = {
   series: 'main',
   stepCount: 28,
+  cloudShadow: 0.6,
   palette: PALETTE,
   route: `880,3120 700,2950 350,2860 180,2680 330,2490 720,2410 980,2240 1020,1950 970,1650
     1000,1380 860,1170 520,1080 240,970 220,760 480,640 800,560 880,370 640,220 330,110`,

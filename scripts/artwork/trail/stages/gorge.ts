@@ -1,6 +1,6 @@
 import { mixColors, parseRamp, sampleRamp, type Color } from '../../core/color';
 import { buildCurveField } from '../../core/curve-field';
-import { parsePoints, sampleSpline } from '../../core/geometry';
+import { parsePoints, sampleSpline, type Point } from '../../core/geometry';
 import { clamp, getClampedItem, hashCell, lerp, smoothstep } from '../../core/math';
 import { createNoise, sampleGrain, sampleVoronoi } from '../../core/noise';
 import { mixPalettes, PALETTES, type Palette } from '../../core/palette';
@@ -9,8 +9,9 @@ import { createGoldenShrub } from '../../plants/broadleaf';
 import { scatterConifers } from '../../plants/conifer';
 import { paintFogBank } from '../../sky/atmosphere';
 import { paintSuspensionBridge, type Deck } from '../../structures/timber';
+import { createPinnacle } from '../../terrain/cliff';
 import type { Ground } from '../../terrain/hill-types';
-import { quantizeAltitude } from '../../terrain/relief';
+import { quantizeAltitude, type ReliefSample } from '../../terrain/relief';
 import { WATER_RAMP } from '../../terrain/river';
 import { createBoulder } from '../../terrain/stone';
 import { addUndulation, buildStageRelief, paintSlopes } from '../slopes';
@@ -18,7 +19,7 @@ import { LAYER_ROWS, WIDTH, type Stage, type StageScene } from '../stage';
 
 const PALETTE: Palette = {
   ...mixPalettes(PALETTES.day, PALETTES.dawn, 0.55),
-  light: { x: -0.72, y: 0.55, z: -0.42 },
+  light: { x: -0.85, y: 0.5, z: -0.3 },
   grass: parseRamp('#232e36 #434c44 #73744f #a89c64 #d4bc80 #f6dea6'),
   stone: parseRamp('#2c2a44 #5e4a60 #b47c66 #f4c898'),
 };
@@ -32,10 +33,16 @@ const STRATA = [
 const COURSE =
   '-400,760,400 -20,980,390 300,1280,340 560,1600,310 860,1980,350 1200,2260,400 1600,2400,400';
 const DEPTH = 480;
+const WATER_ALTITUDE = 2 - DEPTH;
 /** The floor takes this fraction of the half width. */
 const FLOOR_RATIO = 0.26;
 const LEDGES = { stepHeight: 96, riserRatio: 0.55 };
 const BED_THICKNESS = 21;
+const BLOCK_SIZE = 64;
+const RIM_ALTITUDE = -3;
+const RIVER_MISTS = parsePoints('40,1420 560,1980 1050,2560');
+/** `x,y,height` of the sandstone stacks on the plateau. */
+const STACKS = parsePoints('350,600,370 520,630,250 200,590,190 1130,1680,280 40,2480,320');
 const BRIDGE: Deck = {
   start: { x: 250, y: 1725 },
   end: { x: 850, y: 1425 },
@@ -43,18 +50,38 @@ const BRIDGE: Deck = {
   sag: 26,
 };
 
-const sampleButtresses = createNoise({ width: 190, height: 210, octaveCount: 4 });
+const sampleButtresses = createNoise({ width: 250, height: 330, octaveCount: 3 });
 const sampleBedding = createNoise({ width: 520, height: 70 });
 const sampleFoam = createNoise({ width: 90, height: 16 });
+
+function getRiverColor(palette: Palette, x: number, y: number): Color {
+  const foam = sampleFoam(x, y - x * 0.8);
+  const rapids = smoothstep(0.3, 0.8, foam + sampleButtresses(y, x));
+  return mixColors(sampleRamp(WATER_RAMP, 0.16 + foam * 0.1 + rapids * 0.5), palette.haze, 0.25);
+}
+
+function getWallColor(palette: Palette, surface: ReliefSample, { x, y }: Point): Color {
+  const { altitude, steepness, diffuse, exposure } = surface;
+  const bed = (altitude + 16 * sampleBedding(x, altitude)) / BED_THICKNESS;
+  const seam = smoothstep(0.75, 1, bed - Math.floor(bed)) * hashCell(bed, 1);
+  const sunlight = exposure * smoothstep(0.1, 0.3, diffuse);
+  const shadowTone = 0.28 + diffuse * 0.16;
+  const litTone = 0.46 + diffuse * 0.5;
+  const tone = lerp(shadowTone, litTone, sunlight) - seam * 0.2 + sampleGrain(x, y) * 0.025;
+  const rock = sampleRamp(getClampedItem(STRATA, hashCell(bed, 0) * STRATA.length), tone);
+  const turf = smoothstep(0.25, 0.05, steepness) * smoothstep(-0.3, 0.1, sampleButtresses(y, x));
+  const color = mixColors(rock, sampleRamp(palette.grass, tone * 0.85), turf);
+  return mixColors(color, palette.haze, 0.42 * smoothstep(-DEPTH * 0.3, -DEPTH, altitude));
+}
 
 function createGorgeGround(scene: StageScene): Ground {
   const course = buildCurveField(sampleSpline(parsePoints(COURSE)), WIDTH, LAYER_ROWS);
   const getAltitude = (x: number, groundY: number): number => {
     const distance = course.getDistance(x, groundY) / course.getHalfWidth(x, groundY);
-    if (distance > 1.3) return 0;
-    const block = sampleVoronoi(x / 64, groundY / 64).cellValue - 0.5;
+    if (distance > 1.35) return 0;
+    const block = sampleVoronoi(x / BLOCK_SIZE, groundY / BLOCK_SIZE).cellValue - 0.5;
     const rise = clamp(
-      (distance + 0.16 * sampleButtresses(x, groundY) + 0.035 * block - FLOOR_RATIO) /
+      (distance + 0.3 * sampleButtresses(x, groundY) + 0.04 * block - FLOOR_RATIO) /
         (1 - FLOOR_RATIO),
     );
     return quantizeAltitude(DEPTH * (rise - 1), LEDGES);
@@ -63,31 +90,35 @@ function createGorgeGround(scene: StageScene): Ground {
     getAltitude,
     minAltitude: 0,
     maxAltitude: 0,
-    shadowDescent: 0.8,
+    shadowDescent: 0.75,
   });
+  const isPlateau = (x: number, y: number): boolean => relief(x, y).altitude > RIM_ALTITUDE;
   return {
-    isBare: (x, y) => relief(x, y).altitude < -3,
+    isBare: (x, y) => !isPlateau(x, y),
     getPathOpacity: (x, y) => smoothstep(-8, -2, relief(x, y).altitude),
     adjustTone: addUndulation,
     getColor: (palette, x, y, tone): Color => {
-      const { altitude, steepness, diffuse, exposure } = relief(x, y);
-      if (altitude > -3) return sampleRamp(palette.grass, tone);
-      if (altitude < 2 - DEPTH) {
-        const foam = sampleFoam(x, y - x * 0.8);
-        return sampleRamp(WATER_RAMP, 0.36 + foam * 0.15 + 0.4 * smoothstep(0.2, 0.5, foam));
+      if (isPlateau(x, y)) {
+        const rimNearness = smoothstep(
+          1.9,
+          0.9,
+          course.getDistance(x, y) / course.getHalfWidth(x, y),
+        );
+        const bedrock = smoothstep(
+          0.36,
+          0.5,
+          sampleBedding(x, y) + rimNearness * 0.6 + sampleGrain(x, y) * 0.08,
+        );
+        return mixColors(
+          sampleRamp(palette.grass, tone),
+          sampleRamp(palette.stone, tone + 0.2),
+          bedrock * 0.85,
+        );
       }
-      const bed = (altitude + 16 * sampleBedding(x, altitude)) / BED_THICKNESS;
-      const seam = smoothstep(0.75, 1, bed - Math.floor(bed)) * hashCell(bed, 1);
-      const sunlight = exposure * smoothstep(0.1, 0.3, diffuse);
-      const rockTone =
-        lerp(0.28 + diffuse * 0.16, 0.46 + diffuse * 0.5, sunlight) -
-        seam * 0.2 +
-        sampleGrain(x, y) * 0.025;
-      const rock = sampleRamp(getClampedItem(STRATA, hashCell(bed, 0) * STRATA.length), rockTone);
-      const turf =
-        smoothstep(0.25, 0.05, steepness) * smoothstep(-0.3, 0.1, sampleButtresses(y, x));
-      const color = mixColors(rock, sampleRamp(palette.grass, rockTone * 0.85), turf);
-      return mixColors(color, palette.haze, 0.42 * smoothstep(-DEPTH * 0.3, -DEPTH, altitude));
+      const surface = relief(x, y);
+      return surface.altitude < WATER_ALTITUDE
+        ? getRiverColor(palette, x, y)
+        : getWallColor(palette, surface, { x, y });
     },
   };
 }
@@ -99,19 +130,32 @@ function paintGorge(scene: StageScene): void {
       crest: '0,40 300,30 650,110 950,150 1170,110',
       roughness: 14,
       hollowTone: 0.6,
+      mistOpacity: 0.55,
       grassDensity: 0.6,
       pebbleDensity: 0.12,
       ground: createGorgeGround(scene),
+      objects: STACKS.map(({ x, y, z: height }) =>
+        createPinnacle({ x, y, height, widthRatio: 0.36, toneOffset: 0.06, beddingContrast: 0.24 }),
+      ),
       scenery: [
         ...scatterObjects(createBoulder, { ...wholeStage, count: 90, height: 36 }),
         ...scatterObjects(createGoldenShrub, { ...wholeStage, y: 1501, count: 70, height: 34 }),
         ...scatterConifers({
-          x: 400,
-          y: 560,
-          radiusX: 330,
-          radiusY: 170,
-          count: 26,
-          height: 210,
+          x: 470,
+          y: 2200,
+          radiusX: 190,
+          radiusY: 60,
+          slope: 1.2,
+          count: 16,
+          height: 220,
+        }),
+        ...scatterConifers({
+          x: 520,
+          y: 860,
+          radiusX: 260,
+          radiusY: 130,
+          count: 20,
+          height: 190,
           larchRatio: 0.4,
         }),
         ...scatterConifers({
@@ -134,13 +178,8 @@ function paintGorge(scene: StageScene): void {
         }),
       ],
       paintOverlay: (context, palette): void => {
-        paintFogBank(context, palette, {
-          x: 60,
-          y: 1400,
-          radiusX: 240,
-          radiusY: 60,
-          opacity: 0.35,
-        });
+        for (const { x, y } of RIVER_MISTS)
+          paintFogBank(context, palette, { x, y, radiusX: 190, radiusY: 70, opacity: 0.4 });
         paintSuspensionBridge(context, palette, BRIDGE);
       },
     },
@@ -164,6 +203,8 @@ function paintGorge(scene: StageScene): void {
 export const GORGE: Stage = {
   series: 'main',
   stepCount: 28,
+  detailScale: 0.5,
+  cloudShadow: 0.45,
   palette: PALETTE,
   route: `920,3170 960,2990 680,2890 320,2860 160,2710 300,2550 420,2400 300,2230 150,2060 130,1860
     250,1730 550,1600 850,1425 1010,1280 990,1060 800,880 770,690 970,540 1000,340 720,230 380,150`,

@@ -1,3 +1,4 @@
+import { parseRamp } from '../../core/color';
 import { parsePoints } from '../../core/geometry';
 import { createRandom, getClampedItem, smoothstep } from '../../core/math';
 import { sampleVoronoi } from '../../core/noise';
@@ -12,11 +13,14 @@ import { createFieldWall } from '../../structures/wayside';
 import { paintSlopes } from '../slopes';
 import type { Stage, StageScene } from '../stage';
 
-const PALETTE: Palette = mixPalettes(PALETTES.day, PALETTES.dawn, 0.55);
-const HOUSE_STYLES = [STONE_HOUSE, STONE_HOUSE, LIMEWASHED_HOUSE, TILED_HOUSE];
+const PALETTE: Palette = {
+  ...mixPalettes(PALETTES.day, PALETTES.dawn, 0.5),
+  grass: parseRamp('#182c34 #304a46 #586e50 #90995e #c8bc78 #f6dea0'),
+};
+const HOUSE_STYLES = [STONE_HOUSE, TILED_HOUSE, STONE_HOUSE, LIMEWASHED_HOUSE, TILED_HOUSE];
 const COBBLE = { width: 15, height: 9 };
 
-/** `pointList` holds `x,y,gableWidth` for each house. Each gets a shrub at its corner. */
+/** `pointList` holds `x,y,gableWidth` for each house. Each gets a shrub, and some a tree. */
 function createHouses(pointList: string): SceneObject[] {
   return parsePoints(pointList).flatMap(({ x, y, z: gableWidth }) => {
     const random = createRandom(getSeed({ x, y }));
@@ -31,8 +35,15 @@ function createHouses(pointList: string): SceneObject[] {
       pitch: random(0.36, 0.48),
       chimney: random() < 0.35 ? 'smoking' : 'cold',
     });
+    const tree = createBeech({
+      x: x - gableWidth * random(0.6, 1),
+      y: y - 40,
+      height: random(130, 190),
+      toneOffset: random(-0.15, 0.1),
+    });
     return [
       house,
+      ...(random() < 0.45 ? [tree] : []),
       createShrub({
         x: x + gableWidth * random(0.4, 0.9),
         y: y + 1,
@@ -58,7 +69,7 @@ function paintHighVillage(scene: StageScene): void {
   paintSlopes(scene, [
     {
       crest: '0,120 300,90 650,10 950,-10 1170,50',
-      objects: createHouses('700,420,96 900,380,104'),
+      objects: createHouses('610,400,96 790,350,112 900,450,104'),
       scenery: scatterConifers({
         x: 1100,
         y: 340,
@@ -72,7 +83,9 @@ function paintHighVillage(scene: StageScene): void {
     {
       ...street,
       crest: '0,560 300,600 650,640 950,570 1170,540',
-      objects: createHouses('130,880,120 370,860,112 640,850,100'),
+      objects: createHouses(
+        '40,760,112 230,750,100 130,900,130 330,880,116 500,800,114 620,890,100 60,1060,104',
+      ),
       scenery: [createBeech({ x: 810, y: 830, height: 190 })],
     },
     {
@@ -100,7 +113,9 @@ function paintHighVillage(scene: StageScene): void {
           chimney: 'none',
           style: { ...LIMEWASHED_HOUSE, hasTimberGable: false, storeyHeight: 82, windowRatio: 1 },
         }),
-        ...createHouses('900,1370,116 1090,1460,124 1040,1640,100 360,1440,96'),
+        ...createHouses(
+          '860,1230,112 1060,1270,118 930,1390,126 1110,1470,134 1020,1640,106 370,1400,96',
+        ),
       ],
       scenery: [
         createPoplar({ x: 390, y: 1640, height: 220 }),
@@ -110,17 +125,21 @@ function paintHighVillage(scene: StageScene): void {
     {
       ...street,
       crest: '0,1830 300,1850 650,1860 950,1800 1170,1760',
-      objects: createHouses('90,2080,118 300,2050,112 540,2110,128 780,2130,114 130,2260,100'),
+      objects: createHouses(
+        '60,1980,112 250,2000,116 470,1990,104 680,2020,114 150,2130,128 380,2170,134 600,2180,104 800,2150,112 50,2290,104',
+      ),
     },
     {
       ...street,
       crest: '0,2380 300,2370 650,2350 950,2320 1170,2300',
-      objects: createHouses('450,2580,116 700,2600,126 930,2560,112 1120,2660,122'),
+      objects: createHouses(
+        '600,2490,104 830,2490,116 1070,2450,112 420,2590,122 700,2640,132 950,2650,106 1140,2740,126',
+      ),
     },
     {
       ...street,
       crest: '0,2780 300,2800 650,2840 950,2860 1170,2830',
-      objects: createHouses('150,3060,124 400,3040,102'),
+      objects: createHouses('70,2930,112 200,3050,130 400,3020,102'),
       scenery: [
         ...createFieldWall('480,3030 650,2990 850,2950'),
         createOak({ x: 640, y: 2970, height: 180 }),
@@ -133,6 +152,8 @@ function paintHighVillage(scene: StageScene): void {
 export const HIGH_VILLAGE: Stage = {
   series: 'main',
   stepCount: 35,
+  cloudShadow: 0.75,
+  detailScale: 0.42,
   palette: PALETTE,
   route: `700,3120 980,3000 960,2810 600,2730 240,2670 160,2460 360,2310 760,2260 1000,2130 990,1890
     720,1770 330,1740 150,1570 160,1290 270,1070 600,990 920,930 1000,730 780,580 400,530 200,390

@@ -24,9 +24,9 @@ const PALETTE: Palette = {
   sky: PALETTES.dusk.sky,
 };
 const ORCHARD = { spacingX: 165, spacingY: 125, rowSlope: 0.12, treeHeight: 150 };
-const LAMP = { spacing: 400, offsetY: -52, height: 92, bottom: 2500 };
+const LAMP = { spacing: 300, offsetY: -52, height: 92, bottom: 2500 };
 const HOME_RIDGES = [
-  '-80,700 80,640 200,680 330,650 480,740',
+  '-80,700 80,640 200,680 330,650 480,690 600,680',
   '560,730 720,620 800,640 900,530 990,620 1070,610 1250,720',
 ];
 /** Rows of houses from far to near. */
@@ -41,8 +41,8 @@ const STREETS = [
 const createAppleTree = createBroadleafFactory({
   ...SPECIES.oak,
   crownRadiusX: 0.38,
-  clusterRadius: 0.12,
-  clusterCount: 26,
+  lobeRadius: 0.2,
+  lobeCount: 10,
   fruitColor: parseHex('#e8744c'),
 });
 
@@ -196,10 +196,13 @@ function paintHomewardRoad(scene: StageScene): void {
 export const HOMEWARD_ROAD: Stage = {
   series: 'continuation',
   stepCount: 28,
+  detailScale: 0.5,
+  cloudShadow: 0,
   palette: PALETTE,
   route: `720,3130,40 340,3050,44 160,2880,46 320,2700,46 720,2630,46 1000,2480,46 920,2280,46
     540,2190,44 200,2070,44 190,1860,42 520,1750,42 880,1660,40 970,1480,38 720,1360 420,1300,32
     350,1150,30 570,1040,28`,
+  branches: ['570,1040,28 640,1000,22 600,945,14'],
   landmark: { x: 680, y: 900, size: 800 },
   paint: paintHomewardRoad,
 };

@@ -1,4 +1,3 @@
-import type { Stage } from '../stage';
 import { FAR_RIDGE } from './far-ridge';
 import { FOREST } from './forest';
 import { GLACIER } from './glacier';
@@ -14,6 +13,7 @@ import { SPRINGS } from './springs';
 import { SUMMIT } from './summit';
 import { TERRACES } from './terraces';
 import { VALLEY_MEADOW } from './valley-meadow';
+import type { Stage } from '../stage';
 
 /** In course order, which is from the bottom of the painting to its top. */
 export const STAGES: readonly Stage[] = [

@@ -1,27 +1,33 @@
-import { mixColors, parseHex, parseRamp, sampleRamp, withAlpha } from '../../core/color';
-import { createProfile, type Ellipse } from '../../core/geometry';
-import { sampleNoise } from '../../core/noise';
+import { parseHex, parseRamp } from '../../core/color';
+import {
+  createProfile,
+  parsePoints,
+  resamplePoints,
+  sampleSpline,
+  type Ellipse,
+} from '../../core/geometry';
 import { mixPalettes, PALETTES, type Palette } from '../../core/palette';
-import { createContext, PixelBuffer, shadeRegion, type Context } from '../../core/raster';
+import { createContext, type Context } from '../../core/raster';
 import { scatterObjects } from '../../core/scene-object';
 import { createBirch } from '../../plants/broadleaf';
 import { paintForestRidge, scatterConifers } from '../../plants/conifer';
-import { createReeds } from '../../plants/undergrowth';
+import { createReeds, paintLilyPads } from '../../plants/undergrowth';
 import { paintFogBank } from '../../sky/atmosphere';
 import { paintCumulus, paintStratus } from '../../sky/clouds';
 import { paintSky } from '../../sky/sky';
-import { paintJetty, paintRowingBoat } from '../../structures/timber';
-import { createLakeMask, paintLake, type Lake } from '../../terrain/lake';
+import { paintJetty } from '../../structures/timber';
+import { paintIsland } from '../../terrain/island';
+import { createLakeMask, paintLake, paintShallows, type Lake } from '../../terrain/lake';
 import { paintMountain } from '../../terrain/mountain';
 import { buildMountain } from '../../terrain/mountain-geometry';
-import { WATER_RAMP } from '../../terrain/river';
 import { createBoulder } from '../../terrain/stone';
 import { addUndulation, paintSlopes } from '../slopes';
 import { WIDTH, type Stage, type StageScene } from '../stage';
 
 const PALETTE: Palette = {
   ...mixPalettes(PALETTES.day, PALETTES.dawn, 0.25),
-  water: parseHex('#347f92'),
+  water: parseHex('#2e7482'),
+  wood: parseRamp('#222e36 #4c5050 #8c8674 #d0c4a4'),
 };
 const REFLECTED_PALETTE: Palette = {
   ...mixPalettes(PALETTES.day, PALETTES.dawn, 0.55),
@@ -54,7 +60,9 @@ const FAR_SHORE_TREES = [
 const REFLECTED_RIDGES = [
   '430,330,0 370,400,5 290,450,10 220,560,10 130,520,0 20,640,0 -100,720,-20',
   '430,330,0 490,410,5 560,450,15 650,580,20 730,550,10 860,700,0 1050,850,-20',
-  '430,330,0 410,450,-90 470,560,-190 410,700,-320 470,930,-520',
+  '430,330,0 450,450,-90 520,560,-190 500,700,-320 600,930,-520',
+  '130,520,0 180,640,-120 150,760,-260 210,940,-420',
+  '730,550,10 770,680,-120 850,930,-360',
 ];
 
 /** Paints the sky and the summit that the lake mirrors. They are not otherwise visible here. */
@@ -89,7 +97,7 @@ function paintReflectedScenery(): Context {
       canvasWidth: WIDTH,
       frontDepth: 560,
     }),
-    { mistLine: 0.25 },
+    { mistLine: 0.4, snowLine: 0.3 },
   );
   paintForestRidge(context, PALETTE, {
     getCrest: createProfile('0,900 400,950 800,930 1170,880'),
@@ -101,38 +109,6 @@ function paintReflectedScenery(): Context {
   });
   for (const tree of FAR_SHORE_TREES) tree.paint(context, PALETTE);
   return context;
-}
-
-function paintIsland(context: Context, palette: Palette): void {
-  const rows = { top: ISLAND.y - 320, bottom: ISLAND.y + 60 };
-  const sprite = createContext(WIDTH, rows);
-  const objects = [
-    ...scatterConifers({
-      ...ISLAND,
-      y: ISLAND.y - 22,
-      radiusX: 90,
-      radiusY: 8,
-      count: 9,
-      height: 230,
-      larchRatio: 0.4,
-    }),
-    ...scatterObjects((placement) => createBoulder({ ...placement, capRampName: 'grass' }), {
-      ...ISLAND,
-      radiusY: 12,
-      count: 26,
-      height: 40,
-    }),
-  ];
-  for (const object of objects.sort((a, b) => a.y - b.y)) object.paint(sprite, palette);
-  const source = new PixelBuffer(sprite);
-  shadeRegion(context, { top: ISLAND.y, bottom: 2 * ISLAND.y - rows.top }, (x, y) => {
-    const color = source.getColor(
-      x + 5 * sampleNoise(x / 80, y / 4),
-      2 * ISLAND.y - y + ISLAND.radiusY / 2,
-    );
-    return withAlpha(mixColors(color, sampleRamp(WATER_RAMP, 0.1), 0.45), (color[3] ?? 0) * 0.7);
-  });
-  context.drawImage(sprite.canvas, 0, rows.top);
 }
 
 function paintLakeStage(scene: StageScene): void {
@@ -172,16 +148,23 @@ function paintLakeStage(scene: StageScene): void {
           radiusY: 30,
           opacity: 0.5,
         });
-        paintIsland(context, palette);
+        paintShallows(context, palette, lake);
+        paintIsland(context, palette, ISLAND);
+        paintLilyPads(context, palette, { x: 260, y: 2600, radiusX: 230, radiusY: 70 });
+        paintLilyPads(context, palette, { x: 730, y: 1960, radiusX: 110, radiusY: 60 });
         paintJetty(context, palette, {
           start: { x: 830, y: 2410 },
           end: { x: 540, y: 2370 },
           halfSpan: { x: -9, y: 20 },
         });
-        paintRowingBoat(context, palette, { x: 560, y: 2490, halfLength: 74 });
       },
       objects: [
         ...FAR_SHORE_TREES,
+        ...resamplePoints(sampleSpline(parsePoints(OUTLINE)), 190)
+          .filter(({ x, y }) => x > 700 && y < 2300)
+          .flatMap(({ x, y }) =>
+            scatterObjects(createBoulder, { x, y, radiusX: 30, radiusY: 30, count: 3, height: 24 }),
+          ),
         ...scatterObjects(createReeds, {
           x: 810,
           y: 1620,
@@ -231,7 +214,7 @@ function paintLakeStage(scene: StageScene): void {
           y: 2000,
           radiusX: 50,
           radiusY: 700,
-          count: 12,
+          count: 7,
           height: 260,
         }),
       ],
@@ -255,6 +238,7 @@ function paintLakeStage(scene: StageScene): void {
 export const LAKE: Stage = {
   series: 'main',
   stepCount: 28,
+  cloudShadow: 0.3,
   palette: PALETTE,
   route: `280,3090 620,3030 950,2910 1030,2660 910,2430 1010,2200 1040,1900 960,1620 1030,1330
     950,1050 700,870 380,800 150,690 250,510 620,460 950,360 980,160`,

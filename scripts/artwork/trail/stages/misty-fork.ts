@@ -1,5 +1,7 @@
-import { parseHex, parseRamp } from '../../core/color';
+import { mixColors, parseHex, parseRamp, sampleRamp, type Color } from '../../core/color';
 import type { Ellipse } from '../../core/geometry';
+import { smoothstep } from '../../core/math';
+import { createNoise, sampleGrain } from '../../core/noise';
 import { mixPalettes, PALETTES, type Palette } from '../../core/palette';
 import { scatterObjects, type SceneObject } from '../../core/scene-object';
 import { createBirch } from '../../plants/broadleaf';
@@ -8,21 +10,38 @@ import { createHeather } from '../../plants/undergrowth';
 import { paintFogBank } from '../../sky/atmosphere';
 import { createBoulder, createCairn } from '../../terrain/stone';
 import { paintSlopes } from '../slopes';
-import type { Stage, StageScene } from '../stage';
+import { WIDTH, type Stage, type StageScene } from '../stage';
 
 const PALETTE: Palette = {
   ...mixPalettes(PALETTES.day, PALETTES.dawn, 0.35),
-  grass: parseRamp('#222f3c #3a4c52 #5c6e66 #899280 #b6b59c #e0d8bc'),
-  flower: parseRamp('#ecd0dc #b888b0 #6c5484'),
+  grass: parseRamp('#1c2c38 #30484e #506e64 #809680 #b0b89c #dcdcc0'),
+  flower: parseRamp('#ecd4dc #b490b4 #665880'),
   mist: parseHex('#dfe2e4'),
   haze: parseHex('#aab8c4'),
 };
+const HEATH = parseRamp('#2c2c44 #584c6c #90749c #c4a4bc #ecd4d8');
+
+const sampleHeath = createNoise({ width: 420, height: 130, octaveCount: 4 });
+
+function getMoorColor(palette: Palette, x: number, y: number, tone: number): Color {
+  const grain = sampleGrain(x / 2, y / 3);
+  const bloom = smoothstep(0, 0.3, sampleHeath(x, y) + grain * 0.25);
+  return mixColors(
+    sampleRamp(palette.grass, tone),
+    sampleRamp(HEATH, tone + grain * 0.1),
+    bloom * 0.8,
+  );
+}
+
+/** Crests are darker than hollows here, so that each stands out against the mist behind it. */
 const MOOR = {
-  crestTone: 0.82,
-  hollowTone: 0.36,
-  mistOpacity: 0.95,
-  haze: 0.1,
+  crestTone: 0.4,
+  hollowTone: 0.74,
+  mistOpacity: 1,
+  mistHeight: 190,
+  haze: 0.08,
   pebbleDensity: 0.03,
+  ground: { getColor: getMoorColor },
 };
 const FOG_BANKS: readonly Ellipse[] = [
   { x: 1130, y: 1760, radiusX: 300, radiusY: 130 },
@@ -33,7 +52,16 @@ const FOG_BANKS: readonly Ellipse[] = [
 
 function createHeath(x: number, y: number): SceneObject[] {
   return [
-    ...scatterObjects(createHeather, { x, y, radiusX: 330, radiusY: 100, count: 70, height: 28 }),
+    ...scatterConifers({
+      x: x < WIDTH / 2 ? 0 : WIDTH,
+      y: y + 120,
+      radiusX: 330,
+      radiusY: 110,
+      count: 16,
+      height: 260,
+      larchRatio: 0,
+    }),
+    ...scatterObjects(createHeather, { x, y, radiusX: 330, radiusY: 100, count: 44, height: 28 }),
     ...scatterObjects(createBoulder, {
       x,
       y: y + 1,
@@ -51,7 +79,7 @@ function paintMistyFork(scene: StageScene): void {
     {
       ...MOOR,
       crest: '0,20 280,10 600,100 900,160 1170,120',
-      mistOpacity: 0.6,
+      mistOpacity: 0.85,
       scenery: [
         ...createHeath(300, 400),
         ...scatterObjects(createBirch, {
@@ -111,6 +139,7 @@ function paintMistyFork(scene: StageScene): void {
       ...MOOR,
       crest: '0,1780 280,1770 580,1750 880,1790 1170,1760',
       haze: 0,
+      crestTone: 0.5,
       falloff: 700,
       mistOpacity: 1.1,
       clearings: [{ x: 585, y: 1960, radiusX: 150, radiusY: 40 }],
@@ -124,7 +153,7 @@ function paintMistyFork(scene: StageScene): void {
     {
       ...MOOR,
       crest: '0,2520 300,2490 650,2410 950,2350 1170,2380',
-      mistOpacity: 0.7,
+
       scenery: [
         ...createHeath(400, 2620),
         createCairn({ x: 740, y: 2590, height: 80 }),
@@ -141,7 +170,7 @@ function paintMistyFork(scene: StageScene): void {
     {
       ...MOOR,
       crest: '0,2860 300,2880 650,2920 950,2900 1170,2840',
-      mistOpacity: 0.65,
+
       scenery: [
         ...createHeath(800, 3020),
         ...scatterObjects(createBirch, {
@@ -161,6 +190,8 @@ function paintMistyFork(scene: StageScene): void {
 export const MISTY_FORK: Stage = {
   series: 'main',
   stepCount: 35,
+  cloudShadow: 0.3,
+  detailScale: 0.55,
   palette: PALETTE,
   route: `760,3190 400,3130 170,2990 280,2810 650,2750 940,2630 900,2430 620,2310 560,2090 330,1950
     160,1760 250,1540 600,1450 930,1370 1000,1180 760,1060 400,1000 200,860 300,680 660,610 950,490

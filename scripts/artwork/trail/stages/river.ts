@@ -1,8 +1,10 @@
 import { parsePoints, resamplePoints, type Ellipse } from '../../core/geometry';
+import { smoothstep } from '../../core/math';
 import { PALETTES } from '../../core/palette';
 import { scatterObjects, type SceneObject } from '../../core/scene-object';
-import { createBirch, createShrub } from '../../plants/broadleaf';
+import { createBeech, createBirch, createShrub } from '../../plants/broadleaf';
 import { scatterConifers } from '../../plants/conifer';
+import { paintFogBank } from '../../sky/atmosphere';
 import { paintCliff } from '../../terrain/cliff';
 import { addWake, buildRiver, paintRiver, paintWaterfall, type River } from '../../terrain/river';
 import { createBoulder } from '../../terrain/stone';
@@ -19,15 +21,16 @@ const RAPIDS: readonly Ellipse[] = [
   { x: 750, y: 1660, radiusX: 150, radiusY: 130 },
   { x: 270, y: 2320, radiusX: 160, radiusY: 140 },
 ];
-const STEPPING_STONE = { spacing: 66, height: 34, aspect: 0.72, offsetY: 12 };
+const STEPPING_STONE = { spacing: 76, height: 34, aspect: 0.72, offsetY: 12 };
 const BANK_STONE_SPACING = 46;
+const BANK_SHADE = { width: 150, darkness: 0.2 };
 
 function createSteppingStones(scene: StageScene, river: River): SceneObject[] {
   const { spacing, height, aspect, offsetY } = STEPPING_STONE;
   const crossings = scene.route.filter(({ x, y }) => river.getInset(x, y) > 0);
   return resamplePoints(crossings, spacing).map(({ x, y }) =>
     addWake(
-      createBoulder({ x, y: y + offsetY, height, aspect, hasFlatTop: true, toneOffset: 0.08 }),
+      createBoulder({ x, y: y + offsetY, height, aspect, flatTopAngle: 0.52, toneOffset: 0.08 }),
     ),
   );
 }
@@ -69,9 +72,14 @@ function paintRiverStage(scene: StageScene): void {
     {
       crest: '0,20 250,-10 600,70 900,130 1170,90',
       crestTone: 0.9,
-      hollowTone: 0.56,
+      hollowTone: 0.6,
       flowerDensity: 0.7,
-      ground: { isBare, adjustTone: addUndulation },
+      ground: {
+        isBare,
+        adjustTone: (x, y, tone) =>
+          addUndulation(x, y, tone) -
+          BANK_SHADE.darkness * smoothstep(-BANK_SHADE.width, 0, lower.getInset(x, y)),
+      },
       clearings: [{ x: 280, y: 720, radiusX: 440, radiusY: 190 }],
       paintSurface: (context, palette): void => {
         paintRiver(context, palette, upper);
@@ -81,7 +89,7 @@ function paintRiverStage(scene: StageScene): void {
             '-40,520,330 200,545,320 330,570,290 470,540,320 600,600,230 660,720,100',
           ),
           capRampName: 'grass',
-          capLevel: 1,
+          capLevel: 0.74,
           seed: 3,
         });
         paintWaterfall(context, WATERFALL);
@@ -94,7 +102,50 @@ function paintRiverStage(scene: StageScene): void {
         ),
         ...rapidStones.filter(({ x, y }) => lower.getInset(x, y) > 0).map(addWake),
       ],
+      paintOverlay: (context, palette): void =>
+        paintFogBank(context, palette, {
+          x: WATERFALL.x,
+          y: WATERFALL.bottom - 20,
+          radiusX: 300,
+          radiusY: 90,
+          opacity: 0.6,
+        }),
       scenery: [
+        ...scatterConifers({ x: 60, y: 540, radiusX: 150, radiusY: 12, count: 8, height: 170 }),
+        ...scatterConifers({
+          x: 420,
+          y: 2700,
+          radiusX: 200,
+          radiusY: 150,
+          count: 16,
+          height: 300,
+          larchRatio: 0.3,
+        }),
+        ...scatterConifers({ x: 60, y: 2170, radiusX: 170, radiusY: 90, count: 12, height: 260 }),
+        ...scatterObjects(createBeech, {
+          x: 790,
+          y: 1250,
+          radiusX: 130,
+          radiusY: 40,
+          count: 5,
+          height: 220,
+        }),
+        ...scatterObjects(createBirch, {
+          x: 720,
+          y: 2290,
+          radiusX: 170,
+          radiusY: 50,
+          count: 7,
+          height: 230,
+        }),
+        ...scatterObjects(createShrub, {
+          x: 560,
+          y: 1700,
+          radiusX: 700,
+          radiusY: 1100,
+          count: 70,
+          height: 48,
+        }),
         ...scatterConifers({ x: 620, y: 560, radiusX: 200, radiusY: 40, count: 14, height: 170 }),
         ...scatterConifers({ x: 1090, y: 280, radiusX: 220, radiusY: 90, count: 14, height: 240 }),
         ...scatterConifers({ x: 60, y: 1290, radiusX: 250, radiusY: 170, count: 26, height: 340 }),
@@ -151,6 +202,7 @@ function paintRiverStage(scene: StageScene): void {
 export const RIVER: Stage = {
   series: 'main',
   stepCount: 35,
+  cloudShadow: 0.8,
   palette: PALETTE,
   route: `160,3140 300,2980 720,2970 1020,2870 1000,2690 680,2630 590,2460 830,2350 1040,2230
     920,2060 620,1990 330,1920 130,1770 180,1570 450,1480 720,1390 990,1300 1040,1110 810,990

@@ -18,14 +18,14 @@ const PALETTE: Palette = {
   grass: parseRamp('#2a3040 #4c5050 #7c7858 #b0a068 #d8c284 #f6e2ac'),
   flower: parseRamp('#fde0dc #e88ca0 #a04c78'),
 };
-const IRON_STONE = parseRamp('#38304a #7a5864 #c88e6c #fad6a0');
+const IRON_STONE = parseRamp('#34304c #705a6a #c09478 #f8d8a8');
 const FRAGMENT = { width: 15, height: 10 };
 /** Snow patches thicken from the first row to the second. */
 const SNOW_ROWS = { none: 1300, full: -900 };
 
 const sampleChutes = createNoise({ width: 170, height: 1100, octaveCount: 3 });
 const sampleMinerals = createNoise({ width: 260, height: 1300, phase: 11 });
-const sampleSnowEdge = createNoise({ width: 80, height: 40 });
+const sampleSnowEdge = createNoise({ width: 480, height: 170, octaveCount: 4 });
 
 /** `fallSlope` is the horizontal drift of the stone chutes per row. */
 function createScreeGround(fallSlope: number): Ground {
@@ -52,9 +52,9 @@ function createScreeGround(fallSlope: number): Ground {
       );
       const snowScore =
         smoothstep(SNOW_ROWS.none, SNOW_ROWS.full, y) -
-        0.72 -
-        chute * 0.7 +
-        sampleSnowEdge(x, y) * 0.07;
+        0.6 -
+        chute * 0.2 +
+        sampleSnowEdge(x, y - x * 0.3) * 0.6;
       return mixColors(
         stone,
         sampleRamp(palette.snow, tone + 0.25),
@@ -135,6 +135,8 @@ function paintScree(scene: StageScene): void {
 export const SCREE: Stage = {
   series: 'main',
   stepCount: 28,
+  detailScale: 0.5,
+  cloudShadow: 0.6,
   palette: PALETTE,
   route: `190,3180 330,3000,32 700,2830,28 1000,2630,28 900,2460,28 610,2370,28 630,2190,28
     910,2080,28 930,1900,28 600,1750,28 260,1570,28 150,1390,28 400,1260,28 440,1090,28 180,960,28

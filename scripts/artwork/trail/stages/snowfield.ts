@@ -1,4 +1,4 @@
-import { parseHex, parseRamp, sampleRamp } from '../../core/color';
+import { parseHex, sampleRamp } from '../../core/color';
 import { PALETTES, type Palette } from '../../core/palette';
 import { scatterObjects, type SceneObject } from '../../core/scene-object';
 import { paintGlow } from '../../sky/atmosphere';
@@ -7,13 +7,20 @@ import { REFUGE } from '../../structures/styles';
 import { LAMPLIGHT } from '../../structures/wall';
 import { createBoulder } from '../../terrain/stone';
 import { paintSlopes } from '../slopes';
-import { createRoutePoles, createSnowSlope, createTrackPainter } from '../snow';
+import {
+  createCrags,
+  createRoutePoles,
+  createSnowSlope,
+  createTrackPainter,
+  SNOW_RAMP,
+  SNOWLIT_STONE_RAMP,
+} from '../snow';
 import { LAYER_ROWS, type Stage, type StageScene } from '../stage';
 
-const SNOW = parseRamp('#5666a0 #7886bc #a4acd6 #dcd6e6 #fbeae2 #fffaf0');
 const PALETTE: Palette = {
   ...PALETTES.dawn,
-  grass: SNOW,
+  grass: SNOW_RAMP,
+  stone: SNOWLIT_STONE_RAMP,
   mist: parseHex('#e6dcea'),
   haze: parseHex('#a4acd6'),
 };
@@ -34,13 +41,19 @@ function createOutcrop(x: number, y: number): SceneObject[] {
 function paintSnowfield(scene: StageScene): void {
   const snow = createSnowSlope(scene);
   paintSlopes(scene, [
-    { ...snow, crest: '0,170 300,150 650,60 950,10 1170,50', scenery: createOutcrop(1020, 560) },
+    {
+      ...snow,
+      crest: '0,170 300,150 650,60 950,10 1170,50',
+      objects: createCrags('1120,640,280'),
+      scenery: createOutcrop(960, 640),
+    },
     { ...snow, crest: '0,520 250,540 600,660 900,740 1170,700', scenery: createOutcrop(170, 1010) },
     {
       ...snow,
       crest: '0,1330 300,1290 600,1330 850,1260 1170,1130',
       falloff: 760,
       objects: [
+        ...createCrags('640,1570,260 770,1580,370 910,1610,230'),
         createHouse({
           x: 690,
           y: 1640,
@@ -68,7 +81,8 @@ function paintSnowfield(scene: StageScene): void {
     {
       ...snow,
       crest: '0,1930 250,1980 600,2090 900,2110 1170,2040',
-      scenery: createOutcrop(130, 2260),
+      objects: createCrags('40,2300,300 170,2320,170'),
+      scenery: createOutcrop(260, 2320),
     },
     {
       ...snow,
@@ -78,12 +92,14 @@ function paintSnowfield(scene: StageScene): void {
   ]);
   const rows = { top: 20, bottom: LAYER_ROWS.bottom };
   createTrackPainter(scene, rows)(scene.context, PALETTE);
-  for (const pole of createRoutePoles(scene, rows)) pole.paint(scene.context, PALETTE);
+  for (const pole of createRoutePoles(scene, { ...rows, bottom: 3000 }))
+    pole.paint(scene.context, PALETTE);
 }
 
 export const SNOWFIELD: Stage = {
   series: 'main',
   stepCount: 35,
+  cloudShadow: 0.3,
   palette: PALETTE,
   route: `680,3230 960,3100 940,2900 600,2820 240,2740 170,2540 420,2420 820,2360 1010,2180 890,1980
     540,1900 220,1800 140,1540 230,1290 560,1170 900,1110 1000,920 760,790 400,740 210,580 350,410

@@ -1,38 +1,25 @@
-import { parseHex, parseRamp, sampleRamp, withAlpha } from '../../core/color';
-import { getEllipseDistance, type Ellipse } from '../../core/geometry';
+import { parseHex, parseRamp } from '../../core/color';
+import { getEllipseDistance } from '../../core/geometry';
 import { smoothstep } from '../../core/math';
 import { createNoise, sampleGrain, sampleVoronoi } from '../../core/noise';
 import { PALETTES, type Palette } from '../../core/palette';
-import { getEllipseRegion, shadeRegion, type Context } from '../../core/raster';
 import { scatterObjects, type Placement, type SceneObject } from '../../core/scene-object';
 import { createBeech, createBirch, createShrub } from '../../plants/broadleaf';
 import { scatterConifers } from '../../plants/conifer';
 import { createFern } from '../../plants/undergrowth';
-import { paintSunbeams } from '../../sky/atmosphere';
-import { paintCliff } from '../../terrain/cliff';
-import {
-  buildRiver,
-  paintRiver,
-  paintWaterfall,
-  WATER_RAMP,
-  type River,
-} from '../../terrain/river';
+import { paintFogBank, paintSunbeams } from '../../sky/atmosphere';
+import { paintPool, type Pool } from '../../terrain/pool';
+import { buildRiver, paintRiver, type River } from '../../terrain/river';
 import { createBoulder } from '../../terrain/stone';
 import { paintSlopes, type Slope } from '../slopes';
 import { WIDTH, type Stage, type StageScene } from '../stage';
 
 const PALETTE: Palette = {
   ...PALETTES.day,
-  grass: parseRamp('#0f2c30 #1e4a3c #3c7444 #72a04e #b0c868 #e8ec9c'),
+  grass: parseRamp('#10292f #20463e #406c48 #729856 #aec070 #e6e8a0'),
   stone: parseRamp('#1a2c38 #3c5460 #84928a #dcdcc0'),
   mist: parseHex('#cfe6dc'),
 };
-
-interface Pool extends Ellipse {
-  /** Height of the mossy ledge behind the pool. */
-  ledgeHeight: number;
-  cascades: readonly { offsetX: number; halfWidth: number }[];
-}
 
 const UPPER_POOLS: readonly Pool[] = [
   {
@@ -94,13 +81,7 @@ const LOWER_POOLS: readonly Pool[] = [
 ];
 const OUTFLOW = '300,2230,50 240,2340,42 80,2410,44 -140,2500,50';
 
-const sampleShore = createNoise({ width: 130, height: 50 });
-const sampleRipples = createNoise({ width: 90, height: 8 });
 const sampleCushionWarp = createNoise({ width: 60, height: 40, octaveCount: 2 });
-
-function getPoolDistance(pool: Pool, x: number, y: number): number {
-  return getEllipseDistance(pool, x, y) + 0.14 * sampleShore(x, y);
-}
 
 function createMossyBoulder(placement: Placement): SceneObject {
   return createBoulder({ ...placement, capRampName: 'grass', capLevel: 0.35, toneOffset: -0.08 });
@@ -112,37 +93,6 @@ function addMossCushions(x: number, y: number, tone: number): number {
   const relief =
     -(cushion.offsetY * 0.16 + cushion.offsetX * 0.07) * smoothstep(0, 0.12, cushion.edgeDistance);
   return tone + relief + sampleGrain(x, y) * 0.03;
-}
-
-function paintPool(context: Context, palette: Palette, pool: Pool): void {
-  const { x: centerX, radiusX, radiusY, ledgeHeight } = pool;
-  const getBackShore = (offsetX: number): number =>
-    pool.y - radiusY * Math.sqrt(1 - (offsetX / radiusX) ** 2);
-  shadeRegion(context, getEllipseRegion(pool, 1.2), (x, y) => {
-    const distance = getPoolDistance(pool, x, y);
-    const ripple = sampleRipples(x, y);
-    const tone =
-      0.36 +
-      ((y - pool.y) / radiusY) * 0.14 +
-      distance ** 3 * 0.16 +
-      ripple * 0.06 +
-      smoothstep(0.35, 0.55, ripple) * 0.2;
-    return withAlpha(sampleRamp(WATER_RAMP, tone), smoothstep(1, 0.98, distance));
-  });
-  const edge = [-1, -0.7, 0, 0.7, 1].map((u) => {
-    const height = ledgeHeight * (1 - 0.55 * u ** 4);
-    return { x: centerX + u * radiusX, y: getBackShore(u * radiusX) - height, z: height };
-  });
-  paintCliff(context, palette, { edge, capRampName: 'grass', capLevel: 0.7, seed: pool.y });
-  for (const { offsetX, halfWidth } of pool.cascades) {
-    const shoreY = getBackShore(offsetX);
-    paintWaterfall(context, {
-      x: centerX + offsetX,
-      top: shoreY - ledgeHeight - 6,
-      bottom: shoreY + 26,
-      halfWidth,
-    });
-  }
 }
 
 function createSpringSlope(pools: readonly Pool[], outflow?: River): Omit<Slope, 'crest'> {
@@ -157,7 +107,7 @@ function createSpringSlope(pools: readonly Pool[], outflow?: River): Omit<Slope,
     (outflow !== undefined && outflow.getInset(x, y) > -20);
   return {
     crestTone: 0.84,
-    hollowTone: 0.42,
+    hollowTone: 0.48,
     grassDensity: 0.25,
     flowerDensity: 0.5,
     mistOpacity: 0.5,
@@ -166,11 +116,30 @@ function createSpringSlope(pools: readonly Pool[], outflow?: River): Omit<Slope,
       if (outflow) paintRiver(context, palette, outflow);
       for (const pool of pools) paintPool(context, palette, pool);
     },
+    paintOverlay: (context, palette): void => {
+      for (const pool of pools)
+        paintFogBank(context, palette, {
+          ...pool,
+          y: pool.y - pool.radiusY,
+          radiusY: 44,
+          opacity: 0.3,
+        });
+    },
     scenery: basins.flatMap((basin) => {
       const margin = { ...basin, radiusX: basin.radiusX * 1.35, radiusY: basin.radiusY * 1.3 };
+      const surroundings = { ...basin, radiusX: basin.radiusX * 2.6, radiusY: basin.radiusY * 1.6 };
       return [
-        ...scatterObjects(createFern, { ...margin, count: 60, height: 62 }),
-        ...scatterObjects(createMossyBoulder, { ...margin, x: basin.x + 1, count: 36, height: 48 }),
+        ...scatterObjects(createFern, { ...margin, count: 70, height: 62 }),
+        ...scatterObjects(createMossyBoulder, { ...margin, x: basin.x + 1, count: 50, height: 52 }),
+        ...scatterObjects(createShrub, { ...surroundings, x: basin.x + 2, count: 12, height: 54 }),
+        ...scatterConifers({
+          x: basin.x < WIDTH / 2 ? WIDTH : 0,
+          y: basin.y,
+          radiusX: 70,
+          radiusY: 170,
+          count: 4,
+          height: 330,
+        }),
       ];
     }),
   };
@@ -261,6 +230,8 @@ function paintSprings(scene: StageScene): void {
 export const SPRINGS: Stage = {
   series: 'continuation',
   stepCount: 28,
+  cloudShadow: 0.55,
+  detailScale: 0.55,
   palette: PALETTE,
   route: `730,3150 380,3060 170,2880 280,2680 660,2580 980,2430 1030,2130 970,1830 1030,1520
     940,1240 620,1110 260,1030 150,800 230,540 520,400 850,290 920,100`,

@@ -1,21 +1,22 @@
 import { applyBrushStrokes } from '../../core/brush';
-import { parseRamp } from '../../core/color';
+import { mixColors, parseRamp, sampleRamp, withAlpha } from '../../core/color';
 import { parsePoints, type Point } from '../../core/geometry';
+import { smoothstep } from '../../core/math';
 import { PALETTES, type Palette } from '../../core/palette';
-import type { SceneObject } from '../../core/scene-object';
+import { shadeRegion, strokePolyline } from '../../core/raster';
 import { paintGlow } from '../../sky/atmosphere';
 import { paintCumulus, paintStratus } from '../../sky/clouds';
 import { paintSky, paintStars } from '../../sky/sky';
-import { createPinnacle } from '../../terrain/cliff';
 import { paintMountain } from '../../terrain/mountain';
 import { buildMountain } from '../../terrain/mountain-geometry';
 import { createCairn } from '../../terrain/stone';
 import { paintSlopes } from '../slopes';
-import { createSnowSlope, createTrackPainter } from '../snow';
+import { createCrags, createSnowSlope, createTrackPainter, SNOWLIT_STONE_RAMP } from '../snow';
 import { LAYER_ROWS, WIDTH, type Stage, type StageScene } from '../stage';
 
 const PALETTE: Palette = {
   ...PALETTES.dawn,
+  stone: SNOWLIT_STONE_RAMP,
   sky: parseRamp('#56649a #6c70a4 #9484ae #c898ac #eeb0a2 #fccca2 #ffe6b4'),
   grass: parseRamp('#56629c #7880b4 #a8a2c8 #e8c0c0 #fcdcc6 #fff2dc'),
 };
@@ -24,7 +25,10 @@ const RIDGES = [
   '610,760,0 540,820,0 450,880,10 350,1040,30 270,1090,20 190,1060,0 80,1220,0 -80,1340,-20',
   '610,760,0 680,815,10 760,950,30 850,990,30 970,1160,60 1060,1190,50 1250,1380,0',
   '610,760,0 640,900,-130 740,1080,-290 790,1290,-470 880,1520,-680 900,1900,-950',
-  '350,1040,30 300,1250,-190 200,1480,-420 170,1850,-700',
+  '450,880,10 410,1080,-200 330,1290,-420 340,1500,-650 260,1950,-1000',
+  '190,1060,0 160,1260,-220 60,1480,-450 40,1900,-780',
+  '850,990,30 930,1220,-200 1040,1440,-420 1100,1880,-760',
+  '740,1080,-290 620,1380,-600 600,1900,-1050',
 ];
 const DISTANT_RIDGES = [
   '-80,1190 40,1110 150,1180 330,1260',
@@ -33,6 +37,8 @@ const DISTANT_RIDGES = [
 /** `x,y,height` of each cloud around the foot of the peak, from far to near. */
 const CLOUDS =
   '1130,1640,150 20,1680,150 1090,1850,160 100,1900,140 960,2040,140 -20,2120,160 1150,2230,170';
+const TRODDEN_SNOW = { widths: [70, 58, 48, 40, 32], opacity: 0.2 };
+const CLOUD_SEA = { top: 1560, opaqueY: 1880, bottom: 2500 };
 
 function paintPeak({ context }: StageScene): void {
   paintSky(context, PALETTE, {
@@ -77,9 +83,9 @@ function paintPeak({ context }: StageScene): void {
       canvasWidth: WIDTH,
       frontDepth: 1200,
       spurRadius: 600,
-      spurProbability: 0.16,
+      spurProbability: 0.3,
     }),
-    { snowLine: 0.36, mistLine: 0.26, snowBias: 0.05 },
+    { snowLine: 0.3, mistLine: 0.5, snowBias: 0.16 },
   );
   applyBrushStrokes(context, {
     top: PEAK.y,
@@ -90,29 +96,44 @@ function paintPeak({ context }: StageScene): void {
     getAngle: (x) => (x < PEAK.x ? -0.9 : 0.9),
     isInside: (x, y) => y > PEAK.y + 30 + Math.abs(x - PEAK.x),
   });
+  shadeRegion(context, CLOUD_SEA, (_x, y) =>
+    withAlpha(
+      mixColors(PALETTE.mist, sampleRamp(PALETTE.grass, 0.25), smoothstep(1750, 2300, y)),
+      smoothstep(CLOUD_SEA.top, CLOUD_SEA.opaqueY, y),
+    ),
+  );
   for (const { x, y, z: height } of parsePoints(CLOUDS)) {
     paintCumulus(context, PALETTE, { x, y, width: 720, height, fade: 0.75, opacity: 0.9 });
   }
 }
 
+/** Softens the gullies along the route, so that the footprints and markers stand out. */
+function paintTroddenSnow({ context, route }: StageScene): void {
+  const samples = route.filter(({ y }) => y < CLOUD_SEA.opaqueY);
+  const color = withAlpha(sampleRamp(PALETTE.grass, 0.85), TRODDEN_SNOW.opacity);
+  for (const width of TRODDEN_SNOW.widths) strokePolyline(context, samples, { color, width });
+}
+
 function paintSummit(scene: StageScene): void {
   const { context } = scene;
   const snow = createSnowSlope(scene);
-  const createCrag = (x: number, y: number, height: number): SceneObject =>
-    createPinnacle({ x, y, height, capRampName: 'grass', capLevel: 1.05 });
+
   paintPeak(scene);
-  createCairn({ x: PEAK.x, y: PEAK.y + 22, height: 104 }).paint(context, PALETTE);
+  paintTroddenSnow(scene);
+  createCairn({ x: PEAK.x, y: PEAK.y + 22, height: 104 }).paint(context, PALETTES.dawn);
   paintSlopes(scene, [
     {
       ...snow,
       crest: '0,2260 250,2030 520,1860 760,1770 950,1930 1170,2200',
       roughness: 12,
       mistOpacity: 0,
+      falloff: 480,
+      hollowTone: 0.3,
     },
     {
       ...snow,
       crest: '0,2480 300,2520 650,2470 950,2380 1170,2400',
-      objects: [createCrag(90, 2660, 210), createCrag(1090, 2960, 240)],
+      objects: createCrags('40,2680,260 190,2660,130 1130,2980,290 970,2990,150'),
     },
   ]);
   createTrackPainter(scene, { top: PEAK.y, bottom: LAYER_ROWS.bottom })(context, PALETTE);
@@ -121,6 +142,7 @@ function paintSummit(scene: StageScene): void {
 export const SUMMIT: Stage = {
   series: 'main',
   stepCount: 29,
+  cloudShadow: 0,
   palette: PALETTE,
   route: `940,3200 600,3100 230,3020 160,2830 470,2720 870,2650 1010,2470 720,2340 400,2280 320,2100
     550,1980 780,1860 740,1680 470,1570 440,1400 670,1280 690,1120 550,1000 600,860`,

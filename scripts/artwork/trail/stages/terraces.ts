@@ -1,81 +1,118 @@
-import { mixColors, parseHex, parseRamp, sampleRamp, type Color } from '../../core/color';
+import {
+  mixColors,
+  parseHex,
+  parseRamp,
+  sampleRamp,
+  withAlpha,
+  type Color,
+} from '../../core/color';
+import { buildCurveField } from '../../core/curve-field';
+import { parsePoints } from '../../core/geometry';
 import { FULL_TURN, getClampedItem, hashCell, lerp, smoothstep } from '../../core/math';
 import { createNoise, sampleGrain } from '../../core/noise';
 import { mixPalettes, PALETTES, type Palette } from '../../core/palette';
 import { scatterObjects } from '../../core/scene-object';
-import { createOak, createPoplar, createShrub } from '../../plants/broadleaf';
-import { paintSunbeams } from '../../sky/atmosphere';
+import { createBeech, createOak, createPoplar, createShrub } from '../../plants/broadleaf';
+import { paintFogBank, paintSunbeams } from '../../sky/atmosphere';
 import { createHouse } from '../../structures/building';
 import { sampleMasonry, sampleWeathering } from '../../structures/materials';
-import { TILED_HOUSE } from '../../structures/styles';
+import { BARN, TILED_HOUSE } from '../../structures/styles';
 import type { Ground } from '../../terrain/hill-types';
 import { quantizeAltitude } from '../../terrain/relief';
-import { addUndulation, buildStageRelief, paintSlopes } from '../slopes';
-import { STAGE_HEIGHT, WIDTH, type Stage, type StageScene } from '../stage';
+import { buildStageRelief, paintSlopes } from '../slopes';
+import { LAYER_ROWS, WIDTH, type Stage, type StageScene } from '../stage';
 
 const PALETTE: Palette = {
   ...mixPalettes(PALETTES.day, PALETTES.dawn, 0.3),
   grass: parseRamp('#1c3234 #38543f #667e48 #a0aa5c #d2c878 #f6e6a4'),
-  mist: parseHex('#ece2c4'),
+  mist: parseHex('#c4d4c8'),
 };
-const TERRACE = { stepHeight: 32, riserRatio: 0.1 };
-const HILLSIDE = { gradient: 0.36, spurHeight: 150 };
-const FIELD = { length: 760, furrowCount: 6, rimRatio: 0.11 };
-const FLOODED = parseRamp('#35606e #5c909c #9cc2c0 #e0e4cc #fff0cc');
-const BARLEY = parseRamp('#40402f #7c6c38 #c09c48 #e8c468 #fce8a4');
-const SEEDLINGS = parseRamp('#1a3834 #35623f #62904c #9cba64 #d8e090');
-const CROPS = [BARLEY, SEEDLINGS, PALETTE.grass, FLOODED, BARLEY, SEEDLINGS, PALETTE.grass];
+const TERRACE = { stepHeight: 27, riserRatio: 0.1 };
+/** Each knoll is steep at the back, so that it hides the foot of the one behind it. */
+const KNOLL = {
+  height: 520,
+  radiusX: 1350,
+  frontRadius: 1150,
+  backRadius: 330,
+  plateauRatio: 0.96,
+};
+/** Where the top of each knoll appears in the picture. */
+const KNOLL_TOPS = parsePoints('230,-10 1000,60 170,660 720,1470 160,2360 1080,2900');
+const VALLEY_MISTS = parsePoints('620,690 1150,1400 20,1640 520,2330');
+const FIELD = { length: 900, furrowCount: 6, rimRatio: 0.1 };
+const VERGE_WIDTH = 62;
+const FLOODED = parseRamp('#30545e #54848c #94b8b0 #d4dcc0 #fcecc4');
+const BARLEY = parseRamp('#2c3834 #68663e #ac9450 #dcbe70 #f8e4a4');
+const SEEDLINGS = parseRamp('#183234 #345840 #608450 #98b068 #d4d890');
+const CROPS = [BARLEY, SEEDLINGS, PALETTE.grass, FLOODED, BARLEY, SEEDLINGS, PALETTE.grass, BARLEY];
 
-const sampleSpurs = createNoise({ width: 950, height: 1150, octaveCount: 2, phase: 3 });
-const sampleContourWobble = createNoise({ width: 170, height: 170, octaveCount: 2 });
+const sampleSpurs = createNoise({ width: 560, height: 900, octaveCount: 2, phase: 3 });
 
 function getHillsideAltitude(x: number, groundY: number): number {
-  return (
-    (STAGE_HEIGHT / 2 - groundY) * HILLSIDE.gradient +
-    HILLSIDE.spurHeight * sampleSpurs(x, groundY) +
-    3 * sampleContourWobble(x, groundY)
-  );
+  let nearest = Infinity;
+  for (const top of KNOLL_TOPS) {
+    const offsetY = groundY - top.y - KNOLL.height;
+    const u = (x - top.x) / KNOLL.radiusX;
+    const v = offsetY / (offsetY > 0 ? KNOLL.frontRadius : KNOLL.backRadius);
+    nearest = Math.min(nearest, Math.sqrt(u * u + v * v));
+  }
+  const distance = nearest * (1 + 0.26 * sampleSpurs(x, groundY));
+  return KNOLL.height * Math.min(KNOLL.plateauRatio, 1 - distance ** 1.2);
 }
 
 function createTerracedGround(scene: StageScene): Ground {
+  const route = buildCurveField(scene.route, WIDTH, LAYER_ROWS);
   const relief = buildStageRelief(scene, {
     getAltitude: (x, groundY) => quantizeAltitude(getHillsideAltitude(x, groundY), TERRACE),
-    minAltitude: 300,
-    maxAltitude: -300,
+    minAltitude: 0,
+    maxAltitude: KNOLL.height,
   });
   const isWall = (x: number, y: number): boolean => relief(x, y).steepness > 0.3;
+  const isBeyondSkyline = (x: number, y: number): boolean => relief(x, y).groundY < 0;
   /** Returns the level of the field, plus the fraction from its outer rim to the wall behind it. */
   const getLevel = (x: number, y: number): number =>
     getHillsideAltitude(x, relief(x, y).groundY) / TERRACE.stepHeight;
   const isRim = (level: number): boolean => level - Math.floor(level) < FIELD.rimRatio;
+  const isVerge = (x: number, y: number): boolean =>
+    route.getDistance(x, y) < VERGE_WIDTH * (1 + 0.3 * sampleWeathering(x, y));
+  const getSurfaceColor = (palette: Palette, x: number, y: number, tone: number): Color => {
+    if (isWall(x, y)) {
+      const wallTone = tone + sampleMasonry(x, y);
+      return mixColors(
+        sampleRamp(palette.wood, wallTone),
+        sampleRamp(palette.grass, wallTone),
+        smoothstep(-0.7, 0.5, sampleWeathering(x, y)),
+      );
+    }
+    const level = getLevel(x, y);
+    if (isRim(level)) return sampleRamp(palette.grass, tone + 0.1);
+    if (isVerge(x, y)) return sampleRamp(palette.grass, tone - 0.16);
+    const position = level - Math.floor(level);
+    const plot = (x + position * 60) / FIELD.length + hashCell(level, 0);
+    const crop = getClampedItem(CROPS, hashCell(plot, level) * CROPS.length);
+    const furrow =
+      crop === FLOODED
+        ? 0
+        : Math.sin(position * FULL_TURN * FIELD.furrowCount) * 0.04 + sampleGrain(x, y / 3) * 0.08;
+    return sampleRamp(crop, tone + furrow + 0.08 - position * 0.2);
+  };
   return {
-    isBare: (x, y) => !isRim(getLevel(x, y)),
+    isBare: (x, y) => isBeyondSkyline(x, y) || !(isRim(getLevel(x, y)) || isVerge(x, y)),
     adjustTone: (x, y, tone): number => {
-      const { diffuse, exposure } = relief(x, y);
-      if (!isWall(x, y)) return addUndulation(x, y, tone) * lerp(0.6, 1, exposure);
-      const stairs = scene.getPath(x, y) * (0.1 + 0.2 * Math.sin(y * 0.7));
-      return 0.24 + diffuse * 0.4 * exposure + stairs;
+      const { altitude, groundY, diffuse, exposure } = relief(x, y);
+      const sideLight =
+        (getHillsideAltitude(x + 1, groundY) - getHillsideAltitude(x, groundY)) * 0.3;
+      const fieldTone = tone * lerp(0.55, 1.2, altitude / KNOLL.height) + sideLight;
+      if (!isWall(x, y)) return fieldTone * lerp(0.72, 1, exposure);
+      const stairs = scene.getPath(x, y) * (0.16 + 0.12 * Math.sin(y * 0.6));
+      return fieldTone * (0.42 + diffuse * 0.3 * exposure) + stairs;
     },
     getColor: (palette, x, y, tone): Color => {
-      if (isWall(x, y)) {
-        const wallTone = tone + sampleMasonry(x, y) * 1.3;
-        return mixColors(
-          sampleRamp(palette.stone, wallTone),
-          sampleRamp(palette.grass, wallTone),
-          smoothstep(-0.4, 0.4, sampleWeathering(x, y)),
-        );
-      }
-      const level = getLevel(x, y);
-      if (isRim(level)) return sampleRamp(palette.grass, tone + 0.1);
-      const position = level - Math.floor(level);
-      const plot = (x + position * 60) / FIELD.length + hashCell(level, 0);
-      const crop = getClampedItem(CROPS, hashCell(plot, level) * CROPS.length);
-      const furrow =
-        crop === FLOODED
-          ? 0
-          : Math.sin(position * FULL_TURN * FIELD.furrowCount) * 0.06 +
-            sampleGrain(x, y / 3) * 0.07;
-      return sampleRamp(crop, tone + furrow + 0.1 - position * 0.25);
+      const valleyMist = 0.6 * smoothstep(0.62, 0.1, relief(x, y).altitude / KNOLL.height);
+      return withAlpha(
+        mixColors(getSurfaceColor(palette, x, y, tone), palette.mist, valleyMist),
+        isBeyondSkyline(x, y) ? 0 : 1,
+      );
     },
   };
 }
@@ -84,8 +121,9 @@ function paintTerraces(scene: StageScene): void {
   const wholeStage = { x: WIDTH / 2, y: 1700, radiusX: 900, radiusY: 1700 };
   paintSlopes(scene, [
     {
-      crest: '0,110 300,50 600,40 900,110 1170,150',
-      crestTone: 0.85,
+      crest: '0,-60 1170,-60',
+      mistOpacity: 0,
+      crestTone: 0.72,
       hollowTone: 0.72,
       grassDensity: 0.9,
       ground: createTerracedGround(scene),
@@ -105,13 +143,33 @@ function paintTerraces(scene: StageScene): void {
         createPoplar({ x: 885, y: 1560, height: 270, toneOffset: -0.12 }),
         createShrub({ x: 570, y: 1550, height: 44 }),
         createShrub({ x: 770, y: 1572, height: 36 }),
-        createPoplar({ x: 130, y: 2560, height: 320, toneOffset: -0.1 }),
-        createPoplar({ x: 200, y: 2590, height: 250, toneOffset: -0.1 }),
+        createPoplar({ x: 130, y: 2430, height: 320, toneOffset: -0.1 }),
+        createPoplar({ x: 210, y: 2450, height: 250, toneOffset: -0.1 }),
         createOak({ x: 170, y: 720, height: 220 }),
+        createOak({ x: 1070, y: 2960, height: 200 }),
+        ...scatterObjects(createBeech, {
+          x: 190,
+          y: 40,
+          radiusX: 170,
+          radiusY: 24,
+          count: 6,
+          height: 190,
+        }),
+        createHouse({
+          x: 990,
+          y: 140,
+          gableWidth: 84,
+          wallHeight: 52,
+          style: BARN,
+          chimney: 'none',
+        }),
+        createBeech({ x: 1110, y: 130, height: 190 }),
       ],
-      scenery: scatterObjects(createShrub, { ...wholeStage, count: 380, height: 36 }),
+      scenery: scatterObjects(createShrub, { ...wholeStage, count: 260, height: 36 }),
     },
   ]);
+  for (const { x, y } of VALLEY_MISTS)
+    paintFogBank(scene.context, PALETTE, { x, y, radiusX: 280, radiusY: 90, opacity: 0.5 });
   paintSunbeams(scene.context, PALETTE, {
     x: 300,
     y: 1300,
@@ -124,6 +182,8 @@ function paintTerraces(scene: StageScene): void {
 export const TERRACES: Stage = {
   series: 'main',
   stepCount: 28,
+  detailScale: 0.45,
+  cloudShadow: 0.7,
   palette: PALETTE,
   route: `180,3100 400,2940 800,2870 1010,2690 950,2400 970,2150 700,2000 320,1940 150,1750 220,1480
     170,1220 400,1050 780,990 1010,810 920,560 600,430 400,240 470,40`,

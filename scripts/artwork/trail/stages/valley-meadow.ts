@@ -1,8 +1,10 @@
-import { parseRamp } from '../../core/color';
+import { parseRamp, type Ramp } from '../../core/color';
+import type { Ellipse } from '../../core/geometry';
 import { mixPalettes, PALETTES, type Palette } from '../../core/palette';
-import { scatterObjects } from '../../core/scene-object';
+import { scatterObjects, type Painter } from '../../core/scene-object';
 import { createBeech, createBirch, createOak, createShrub } from '../../plants/broadleaf';
 import { scatterConifers } from '../../plants/conifer';
+import { paintFlowerDrift } from '../../plants/flower';
 import { paintSunbeams } from '../../sky/atmosphere';
 import { createHouse } from '../../structures/building';
 import { BARN } from '../../structures/styles';
@@ -18,11 +20,26 @@ const PALETTE: Palette = {
 };
 const MEADOW = { flowerDensity: 3.2, hollowTone: 0.4 };
 
+const POPPIES = parseRamp('#b8443c #e8684c #f8a078');
+const BUTTERCUPS = parseRamp('#d8a838 #f8d860 #fff4b8');
+const CORNFLOWERS = parseRamp('#6c68b0 #9c90d8 #dccff0');
+
 function paintValleyMeadow(scene: StageScene): void {
+  const createDriftPainter =
+    (drift: Ellipse & { ramp: Ramp }): Painter =>
+    (context) =>
+      paintFlowerDrift(context, drift, (x, y) => scene.getPath(x, y) > 0);
   paintSlopes(scene, [
     {
       ...MEADOW,
       crest: '0,130 300,150 650,50 900,-10 1170,30',
+      paintSurface: createDriftPainter({
+        x: 580,
+        y: 500,
+        radiusX: 380,
+        radiusY: 140,
+        ramp: BUTTERCUPS,
+      }),
       flowerDensity: 1,
       mistOpacity: 0.55,
       scenery: [
@@ -40,6 +57,13 @@ function paintValleyMeadow(scene: StageScene): void {
     {
       ...MEADOW,
       crest: '0,540 260,560 600,660 900,690 1170,620',
+      paintSurface: createDriftPainter({
+        x: 930,
+        y: 800,
+        radiusX: 380,
+        radiusY: 130,
+        ramp: CORNFLOWERS,
+      }),
       objects: [
         createHouse({
           x: 390,
@@ -82,9 +106,17 @@ function paintValleyMeadow(scene: StageScene): void {
     },
     {
       ...MEADOW,
-      crest: '0,1700 250,1740 560,1730 850,1700 1170,1780',
+      crest: '0,1560 250,1530 560,1450 850,1460 1170,1560',
+      falloff: 900,
+      paintSurface: createDriftPainter({
+        x: 330,
+        y: 2110,
+        radiusX: 560,
+        radiusY: 220,
+        ramp: BUTTERCUPS,
+      }),
       crestTone: 1,
-      objects: [createOak({ x: 700, y: 1930, height: 540, seed: 4 })],
+      objects: [createOak({ x: 700, y: 1930, height: 540, seed: 4, toneOffset: -0.04 })],
       scenery: [
         createBoulder({ x: 560, y: 1950, height: 34 }),
         createBoulder({ x: 606, y: 1966, height: 18 }),
@@ -93,6 +125,13 @@ function paintValleyMeadow(scene: StageScene): void {
     {
       ...MEADOW,
       crest: '0,2290 300,2300 650,2240 950,2170 1170,2150',
+      paintSurface: createDriftPainter({
+        x: 600,
+        y: 2370,
+        radiusX: 420,
+        radiusY: 120,
+        ramp: CORNFLOWERS,
+      }),
       scenery: [
         ...createFieldWall('-20,2480 200,2440 420,2450 600,2540 820,2660 1190,2700'),
         ...scatterObjects(createBeech, {
@@ -108,6 +147,13 @@ function paintValleyMeadow(scene: StageScene): void {
     {
       ...MEADOW,
       crest: '0,2690 300,2720 650,2800 950,2830 1170,2790',
+      paintSurface: createDriftPainter({
+        x: 640,
+        y: 2960,
+        radiusX: 900,
+        radiusY: 190,
+        ramp: POPPIES,
+      }),
       crestTone: 0.84,
       hollowTone: 0.22,
       clearings: [{ x: 740, y: 3050, radiusX: 110, radiusY: 50 }],
@@ -131,6 +177,7 @@ function paintValleyMeadow(scene: StageScene): void {
 export const VALLEY_MEADOW: Stage = {
   series: 'main',
   stepCount: 28,
+  cloudShadow: 0.7,
   palette: PALETTE,
   route: `540,3340,96 520,3080,70 380,2890,54 330,2710,44 520,2570,40 850,2490 1010,2330 860,2160
     520,2100 230,1990 140,1760 200,1500 420,1360 760,1320 1000,1190 970,960 700,850 360,780 190,600
