@@ -1,8 +1,20 @@
-// SCAFFOLD
 import type { ReactNode } from 'react';
 
 import type { PreviewDevice } from '../previewDevice';
 
-export function AudioControls(_props: { device: PreviewDevice }): ReactNode {
-  return null;
+interface AudioControlsProps {
+  device: PreviewDevice;
+}
+
+export function AudioControls({ device: { audio } }: AudioControlsProps): ReactNode {
+  return (
+    <section>
+      <h2>Audio</h2>
+      {audio.isCallActive() ? (
+        <button onClick={audio.endCall}>End the phone call</button>
+      ) : (
+        <button onClick={audio.startCall}>Start a phone call</button>
+      )}
+    </section>
+  );
 }

@@ -1,13 +1,49 @@
-// SCAFFOLD
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
+import { Painting } from '../components/common/Painting';
 import { Screen } from '../components/common/Screen';
-import { ScreenHeader } from '../components/common/ScreenHeader';
+import { RunningTimer } from '../components/timer/RunningTimer';
+import { TimerSetup } from '../components/timer/TimerSetup';
+import { TimerSummary } from '../components/timer/TimerSummary';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import {
+  finishedTimerDismissed,
+  selectActivePlan,
+  selectFinishedTimer,
+} from '../store/slices/timer';
+import type { RootScreenProps } from '../types/navigation';
 
-export function TimerScreen(): ReactNode {
+/** Keeps the mountain above the setup panel. */
+const SETUP_PAINTING_OFFSET_Y = -40;
+/** Leaves open sky behind the countdown. */
+const RUNNING_PAINTING_OFFSET_Y = 176;
+
+export function TimerScreen({ route }: RootScreenProps<'Timer'>): ReactNode {
+  const dispatch = useAppDispatch();
+  const activePlan = useAppSelector(selectActivePlan);
+  const finishedTimer = useAppSelector(selectFinishedTimer);
+  // A user who opens this screen after a practice has finished came to begin another.
+  const [timerFinishedBeforeMount] = useState(finishedTimer);
+
+  useEffect(() => () => void dispatch(finishedTimerDismissed()), [dispatch]);
+
+  if (activePlan) {
+    return (
+      <Screen painting={<Painting offsetY={RUNNING_PAINTING_OFFSET_Y} />}>
+        <RunningTimer plan={activePlan} />
+      </Screen>
+    );
+  }
+  if (finishedTimer && finishedTimer !== timerFinishedBeforeMount) {
+    return (
+      <Screen painting={<Painting />}>
+        <TimerSummary timer={finishedTimer} />
+      </Screen>
+    );
+  }
   return (
-    <Screen>
-      <ScreenHeader />
+    <Screen painting={<Painting offsetY={SETUP_PAINTING_OFFSET_Y} />}>
+      <TimerSetup step={route.params.step} />
     </Screen>
   );
 }
