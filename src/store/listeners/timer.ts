@@ -50,10 +50,11 @@ function startTimerEngine({ services, dispatch, getState, startListening }: List
   });
   startListening({ actionCreator: audioSessionConfigured, effect: engine.synchronizeDevice });
   startListening({
-    predicate: (action, state) => isAppActivation(action) && selectIsPracticeActive(state),
+    predicate: isAppActivation,
     effect: async () => {
       engine.handleAppActivation();
-      if (getState().timer.soundError) await dispatch(configureAudioSession());
+      const shouldRetry = getState().timer.soundError && selectIsPracticeActive(getState());
+      if (shouldRetry) await dispatch(configureAudioSession());
     },
   });
 }

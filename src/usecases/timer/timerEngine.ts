@@ -68,11 +68,11 @@ export function createTimerEngine(services: Services, options: TimerEngineOption
     else options.onTick();
   }
 
-  function ringBell(bell: ScheduledBell): void {
-    const isOnlyEndSignal = bell.kind === 'end' && !notifications.isScheduled(bell);
-    const shouldPlay = !notifications.isOverdue(bell) || isOnlyEndSignal;
-    const isPlaying = shouldPlay && sounds.ringPreloadedBell();
-    unplayedBell = isPlaying ? null : bell;
+  function ringBell(dueBell: ScheduledBell): void {
+    const isOnlyEndSignal = dueBell.kind === 'end' && !notifications.isScheduled(dueBell);
+    const shouldPlay = !notifications.isOverdue(dueBell) || isOnlyEndSignal;
+    const isPlaying = shouldPlay && sounds.playBell(dueBell.bell);
+    unplayedBell = isPlaying ? null : dueBell;
   }
 
   function synchronizeTicks(): void {

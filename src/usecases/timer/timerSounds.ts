@@ -10,10 +10,10 @@ interface TimerSoundsOptions {
 interface TimerSounds {
   /** Cross-fades to `settings.sound`. */
   setBackground(settings: SoundSettings): void;
-  /** Loads the bell that `ringPreloadedBell` plays, or unloads it when `bell` is `null`. */
+  /** Loads the next bell, so that it starts without delay. `null` unloads it. */
   preloadBell(bell: Bell | null): void;
   /** Returns whether playback was started. */
-  ringPreloadedBell(): boolean;
+  playBell(bell: Bell): boolean;
   stopAll(): void;
   hasPlayers(): boolean;
 }
@@ -47,6 +47,12 @@ export function createTimerSounds(
     }
   }
 
+  function preloadBell(bell: Bell | null): void {
+    if (preloadedPlayer?.sound === bell && !preloadedPlayer.isReleased()) return;
+    preloadedPlayer?.stop();
+    preloadedPlayer = bell && loadPlayer(bell, false, 1);
+  }
+
   return {
     setBackground({ sound, volume }) {
       if (backgroundPlayer?.sound === sound && !backgroundPlayer.isReleased()) {
@@ -57,12 +63,9 @@ export function createTimerSounds(
       backgroundPlayer = sound === 'none' ? null : loadPlayer(sound, true, volume);
       backgroundPlayer?.play();
     },
-    preloadBell(bell) {
-      if (preloadedPlayer?.sound === bell && !preloadedPlayer.isReleased()) return;
-      preloadedPlayer?.stop();
-      preloadedPlayer = bell && loadPlayer(bell, false, 1);
-    },
-    ringPreloadedBell() {
+    preloadBell,
+    playBell(bell) {
+      if (preloadedPlayer?.sound !== bell) preloadBell(bell);
       const player = preloadedPlayer;
       preloadedPlayer = null;
       return player?.play() ?? false;
