@@ -17,7 +17,7 @@ import type { SqlConnection } from '../../src/types/services/storage';
 import type { LocalDate } from '../../src/types/time';
 import { createJournalStorage } from '../../src/usecases/journalStorage';
 
-const SOUNDS = ['none', 'rain', 'stream', 'none', 'birds', 'wind'];
+const SOUNDS = ['none', 'rain', 'stream', 'none', 'birds', 'wind'] as const;
 
 interface HistoryOptions {
   doneStepCount: number;

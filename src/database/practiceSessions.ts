@@ -21,3 +21,18 @@ export function getPracticeTotal(sql: SqlConnection, date: LocalDate): Promise<P
     [date],
   );
 }
+
+export async function listSessionsOnDate(
+  sql: SqlConnection,
+  date: LocalDate,
+): Promise<PracticeSession[]> {
+  const rows = await sql.getAll<Omit<PracticeSession, 'completed'> & { completed: number }>(
+    'SELECT * FROM practiceSession WHERE localDate = ? ORDER BY startedAt',
+    [date],
+  );
+  return rows.map((row) => ({ ...row, completed: row.completed === 1 }));
+}
+
+export async function deletePracticeSession(sql: SqlConnection, sessionId: string): Promise<void> {
+  await sql.run('DELETE FROM practiceSession WHERE id = ?', [sessionId]);
+}

@@ -1,4 +1,5 @@
 import { insertRowIfAbsent } from './rows';
+import { getStepIndex } from '../domain/course';
 import type { StepRef } from '../types/course';
 import type { StepDone } from '../types/records';
 import type { SqlConnection } from '../types/services/storage';
@@ -41,4 +42,13 @@ export async function listStepDoneDates(sql: SqlConnection, step: StepRef): Prom
     [step.series, step.number],
   );
   return rows.map((row) => row.date);
+}
+
+/** The indexes in `COURSE_OUTLINE` of the steps marked in the current cycle. */
+export async function listDoneStepIndexes(sql: SqlConnection): Promise<number[]> {
+  const steps = await sql.getAll<StepRef>(
+    `SELECT DISTINCT series, number FROM stepDone
+     WHERE cycleNumber = (SELECT cycleNumber FROM progress)`,
+  );
+  return steps.map(getStepIndex);
 }

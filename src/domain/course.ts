@@ -23,6 +23,10 @@ export function getStepOutline(step: StepRef): StepOutline {
   return outline;
 }
 
+export function isReviewStep(step: StepRef): boolean {
+  return getStepOutline(step).reviewFrom !== undefined;
+}
+
 /** The neighbour of `step` on the trail, across both series, or `null` at either end. */
 export function getAdjacentStep(step: StepRef, offset: -1 | 1): StepRef | null {
   const outline = COURSE_OUTLINE[getStepIndex(step) + offset];

@@ -6,6 +6,7 @@ import type { LocalDate } from '../types/time';
 const DATE_STYLES = {
   day: { day: 'numeric' },
   weekday: { weekday: 'short' },
+  weekdayInitial: { weekday: 'narrow' },
   month: { month: 'long' },
   year: { year: 'numeric' },
   monthYear: { month: 'long', year: 'numeric' },

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { STAGE_LOADERS, type StageLoaders } from '../../content';
 import type { StepLanguage } from '../constants/languages';
-import { getStepOutline } from '../domain/course';
+import { getStepOutline, isReviewStep } from '../domain/course';
 import type { Step, StepRef } from '../types/course';
 
 /** Loads only the stage that holds `stepRef`. Falls back to English when the text is missing. */
@@ -16,7 +16,7 @@ export function getStep(
     const stage = stageLoaders[candidateLanguage]?.[outline.stageNumber - 1]?.();
     const text = stage?.steps.find(({ number }) => number === stepRef.number);
     if (stage && text) {
-      const isReview = outline.reviewFrom !== undefined;
+      const isReview = isReviewStep(stepRef);
       return { ...outline, ...text, stageName: stage.name, isReview, language: candidateLanguage };
     }
   }

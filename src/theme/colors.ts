@@ -9,6 +9,7 @@ const PAINTING_COLORS = {
   scrim: 'rgba(16, 24, 30, 0.44)',
   currentMarker: '#B84A30',
   doneMarker: '#4F6148',
+  passedMarker: '#D9E2D3',
   upcomingMarker: '#FBF8EE',
   reviewMarkerOutline: '#E0A840',
 };

@@ -14,5 +14,6 @@ export const sizes = {
 
 export const shadows = {
   card: '0px 2px 12px rgba(0, 0, 0, 0.06)',
+  marker: '0px 1px 3px rgba(0, 0, 0, 0.35)',
   elevated: '0px 6px 20px rgba(0, 0, 0, 0.18)',
 } as const;

@@ -1,6 +1,7 @@
 /** The rows of the journal database. Fields that end in `At` are epoch milliseconds. */
 import type { Series } from './course';
 import type { LocalDate } from './time';
+import type { BackgroundSound } from './timer';
 import type { StepLanguage } from '../constants/languages';
 
 export interface Progress {
@@ -35,7 +36,7 @@ export interface PracticeSession {
   plannedSec: number;
   actualSec: number;
   bell: string;
-  sound: string;
+  sound: BackgroundSound;
   completed: boolean;
 }
 

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getLinkedStep } from '../../domain/course';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatStepLabel } from '../../i18n/steps';
 import { spacing } from '../../theme';
 import type { SearchResult } from '../../usecases/searchJournal';
+import { CardHeading } from '../common/CardHeading';
 import { SnippetText } from '../common/SnippetText';
 import { TagNames } from '../common/TagNames';
-import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
 interface SearchResultRowProps {
@@ -31,14 +31,7 @@ export function SearchResultRow({ result, onPress }: SearchResultRowProps): Reac
       onPress={() => onPress(result)}
       style={styles.row}
     >
-      <View style={styles.heading}>
-        <Text variant="captionStrong" color="primary">
-          {heading}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {dateText}
-        </Text>
-      </View>
+      <CardHeading title={heading} detail={dateText} />
       <SnippetText snippet={result.snippet} />
       <TagNames names={result.matchedTagNames} />
     </Touchable>
@@ -47,10 +40,4 @@ export function SearchResultRow({ result, onPress }: SearchResultRowProps): Reac
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: 14 },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
 });

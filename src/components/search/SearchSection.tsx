@@ -23,7 +23,7 @@ export function SearchSection({ title, list, children }: SearchSectionProps): Re
     <Section title={`${title} · ${formatNumber(results.length)}${hasNextPage ? '+' : ''}`}>
       {children}
       {hasNextPage && (
-        <Button label={t('search.showMore')} variant="text" onPress={fetchNextPage} />
+        <Button label={t('common.showMore')} variant="text" onPress={fetchNextPage} />
       )}
     </Section>
   );

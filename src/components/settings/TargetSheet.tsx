@@ -2,15 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_TARGET_MINUTES, MIN_TARGET_MINUTES } from '../../constants/limits';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useSheet } from '../../hooks/useSheet';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/selectors';
 import { settingsChanged } from '../../store/slices/settings';
 import { Button } from '../common/Button';
-import { MinutePresets } from '../common/MinutePresets';
+import { MinutesField } from '../common/MinutesField';
 import { Sheet } from '../common/Sheet';
-import { Stepper } from '../common/Stepper';
 import { Text } from '../common/Text';
 
 interface TargetSheetProps {
@@ -19,7 +17,6 @@ interface TargetSheetProps {
 
 export function TargetSheet({ onClose }: TargetSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   const { targetMinutes } = useAppSelector(selectSettings);
   const dispatch = useAppDispatch();
   const sheet = useSheet(onClose);
@@ -34,20 +31,12 @@ export function TargetSheet({ onClose }: TargetSheetProps): ReactNode {
       title={t('settings.target')}
       footer={<Button label={t('common.done')} onPress={sheet.dismiss} />}
     >
-      <Stepper
-        value={targetMinutes}
+      <MinutesField
+        minutes={targetMinutes}
         minimum={MIN_TARGET_MINUTES}
         maximum={MAX_TARGET_MINUTES}
         onChange={changeTarget}
-      >
-        <Text variant="numeral" isCentered>
-          {formatNumber(targetMinutes)}
-        </Text>
-        <Text color="textSecondary" isCentered>
-          {t('statistics.minutes', { count: targetMinutes })}
-        </Text>
-      </Stepper>
-      <MinutePresets minutes={targetMinutes} onChange={changeTarget} />
+      />
       <Text variant="bodySmall" color="textSecondary" isCentered>
         {t('settings.targetDescription')}
       </Text>

@@ -1,6 +1,10 @@
 import { api } from './baseApis';
 import { defineMutation, defineQuery } from './defineEndpoint';
-import { getPracticeTotal, savePracticeSession } from '../../database/practiceSessions';
+import {
+  deletePracticeSession,
+  getPracticeTotal,
+  savePracticeSession,
+} from '../../database/practiceSessions';
 import type { PracticeSession } from '../../types/records';
 import type { LocalDate } from '../../types/time';
 
@@ -16,7 +20,16 @@ export const practiceApi = api.injectEndpoints({
         database.write((sql) => savePracticeSession(sql, session)),
       ),
     ),
+    deletePracticeSession: build.mutation(
+      defineMutation(['Practice'], ({ database }, sessionId: string) =>
+        database.write((sql) => deletePracticeSession(sql, sessionId)),
+      ),
+    ),
   }),
 });
 
-export const { useGetPracticeTotalQuery, useSavePracticeSessionMutation } = practiceApi;
+export const {
+  useGetPracticeTotalQuery,
+  useSavePracticeSessionMutation,
+  useDeletePracticeSessionMutation,
+} = practiceApi;

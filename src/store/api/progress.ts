@@ -1,6 +1,6 @@
 import { getCourseTotals } from '../../database/courseTotals';
 import { findProgress, getProgress, saveProgress } from '../../database/progress';
-import { listStepDoneDates } from '../../database/stepsDone';
+import { listDoneStepIndexes, listStepDoneDates } from '../../database/stepsDone';
 import { createProgress, setPosition, startCycle } from '../../domain/progress';
 import type { Series, StepRef } from '../../types/course';
 import type { LocalDate } from '../../types/time';
@@ -28,6 +28,9 @@ export const progressApi = api.injectEndpoints({
       defineQuery(['Progress'], ({ database }, step: StepRef) =>
         database.read((sql) => listStepDoneDates(sql, step)),
       ),
+    ),
+    listDoneStepIndexes: build.query(
+      defineQuery(['Progress'], ({ database }) => database.read(listDoneStepIndexes)),
     ),
     getCourseTotals: build.query(
       defineQuery(['Progress', 'Practice', 'Entry'], ({ database }) =>
@@ -77,6 +80,7 @@ export const {
   useGetProgressQuery,
   useGetCanMarkYesterdayQuery,
   useListStepDoneDatesQuery,
+  useListDoneStepIndexesQuery,
   useGetCourseTotalsQuery,
   useStartCourseMutation,
   useMarkStepDoneMutation,

@@ -1,0 +1,53 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useListEntriesByIdQuery } from '../../store/api/reviews';
+import { Button } from '../common/Button';
+import { ErrorBanner } from '../common/ErrorBanner';
+import { EntryCard } from '../journal/EntryCard';
+
+const PAGE_SIZE = 15;
+
+interface EntryCardsProps {
+  entryIds: string[];
+  isNested?: boolean;
+}
+
+/** Entries inside another scrolling view, a page at a time. */
+export function EntryCards({ entryIds, isNested }: EntryCardsProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const {
+    data: entries,
+    error,
+    refetch,
+  } = useListEntriesByIdQuery(entryIds.slice(0, visibleCount));
+  if (error) return <ErrorBanner onRetry={refetch} />;
+
+  return (
+    <View style={styles.cards}>
+      {entries?.map((entry) => (
+        <EntryCard
+          key={entry.id}
+          entry={entry}
+          isNested={isNested}
+          onPress={() => navigation.push('Editor', { entryId: entry.id })}
+        />
+      ))}
+      {entries && entryIds.length > visibleCount && (
+        <Button
+          label={t('common.showMore')}
+          variant="text"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: 10 },
+});

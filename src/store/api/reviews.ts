@@ -1,0 +1,34 @@
+import { api, privateApi } from './baseApis';
+import { definePrivateQuery, defineQuery } from './defineEndpoint';
+import { listEntriesById } from '../../database/entriesById';
+import { getReview, listEarlierCycleEntryIds } from '../../database/reviews';
+import type { StepRef } from '../../types/course';
+
+export const reviewApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getReview: build.query(
+      defineQuery(['Progress', 'Practice', 'Entry'], ({ database }, reviewStep: StepRef) =>
+        database.read((sql) => getReview(sql, reviewStep)),
+      ),
+    ),
+    listEarlierCycleEntryIds: build.query(
+      defineQuery(['Progress', 'Entry'], ({ database }, step: StepRef) =>
+        database.read((sql) => listEarlierCycleEntryIds(sql, step)),
+      ),
+    ),
+  }),
+});
+
+export const { useGetReviewQuery, useListEarlierCycleEntryIdsQuery } = reviewApi;
+
+export const reviewQueries = privateApi.injectEndpoints({
+  endpoints: (build) => ({
+    listEntriesById: build.query(
+      definePrivateQuery(['Entry', 'Tag'], ({ database }, entryIds: string[]) =>
+        database.read((sql) => listEntriesById(sql, entryIds)),
+      ),
+    ),
+  }),
+});
+
+export const { useListEntriesByIdQuery } = reviewQueries;
