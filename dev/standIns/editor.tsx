@@ -24,7 +24,6 @@ function buildStartScript({ bridgeExtensions = [], disableColorHighlight }: Edit
   ]);
   const globals = {
     bridgeExtensionConfigMap: JSON.stringify(Object.fromEntries(configs)),
-    whiteListBridgeExtensions: bridgeExtensions.map(({ name }) => name),
     disableColorHighlight,
     editable: true,
     contentInjected: true,

@@ -1,13 +1,10 @@
-import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
-
 import type { ScreenState } from './screenState';
 import { getEditor, pasteInEditor, typeInEditor } from '../support/editor';
 import { answerPrompt, press, pressRow } from '../support/phone';
 
 type Action = NonNullable<ScreenState['open']>;
 
-const LONG_TAG_NAME = 'things I keep meaning to say to my father';
+const MAX_LENGTH_TAG_NAME = 'things I keep meaning to say to my uncle';
 const LONG_TEXT = `صباح الخير، كان الهدوء جميلاً اليوم.\n${'The path was longer than I remembered. '.repeat(30)}`;
 
 /** Makes the preview's database fail, or never answer, statements that contain `sqlFragment`. */
@@ -68,7 +65,7 @@ function typeTagName(name: string): Action {
 const writeLongEntry = chainActions(
   startEntry,
   (page) => pasteInEditor(page, 'text/plain', LONG_TEXT),
-  typeTagName(LONG_TAG_NAME.slice(0, 40)),
+  typeTagName(MAX_LENGTH_TAG_NAME),
   (page, t) => press(page, t('common.done')),
 );
 
@@ -104,7 +101,7 @@ export const JOURNAL_STATES: ScreenState[] = [
     page.getByTestId('step-link').click(),
   ),
   createState('editor-tag-picker', 'step-40', openEntry, typeTagName('mo')),
-  createState('editor-tag-too-long', 'step-40', openEntry, typeTagName(LONG_TAG_NAME)),
+  createState('editor-tag-too-long', 'step-40', openEntry, typeTagName(`${MAX_LENGTH_TAG_NAME}s`)),
   createState('editor-date', 'step-40', openEntry, (page, t) =>
     pressRow(page, t('editor.changeDate')),
   ),

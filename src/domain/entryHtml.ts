@@ -53,7 +53,7 @@ export function sanitizeEntryHtml(html: string): string {
   }
 
   const parser = new Parser({
-    onopentagname(name) {
+    onopentag(name) {
       const element = getStoredElement(name, ancestors);
       storedFlags.push(element !== undefined);
       trackLineEnd(name, element !== undefined);
@@ -91,7 +91,7 @@ export function getPlainText(bodyHtml: string): string {
   }
 
   new Parser({
-    onopentagname(name) {
+    onopentag(name) {
       if (name === 'br' || (STORED_BLOCKS.has(name) && line !== '')) endLine();
     },
     ontext(text) {
@@ -108,7 +108,7 @@ export function getPlainText(bodyHtml: string): string {
 /** The start of an entry's text on one line. `bodyHtml` may be truncated at any character. */
 export function getExcerpt(bodyHtml: string): string {
   const withoutPartialMarkup = bodyHtml.replace(/(&\w*|<\/?)$/, '');
-  const excerpt = getPlainText(withoutPartialMarkup).replace(/\s+/g, ' ').slice(0, EXCERPT_LENGTH);
+  const excerpt = getPlainText(withoutPartialMarkup).slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ');
   // The slice can end between the two halves of a surrogate pair.
   return excerpt.replace(/[\uD800-\uDBFF]$/, '');
 }

@@ -67,6 +67,7 @@ export function TagPickerSheet({
       <TagNameField
         label={t('tags.findOrCreate')}
         value={input}
+        autoFocus
         onChangeText={setInput}
         onSubmit={canAddTypedName ? () => addName(typedName) : confirmSelection}
       />

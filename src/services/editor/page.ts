@@ -39,6 +39,8 @@ export const BRIDGES = [
   HardBreakBridge,
 ];
 
+const BRIDGE_NAMES = BRIDGES.map(({ name }) => name);
+
 const CONTENT_SECURITY_POLICY = [
   "default-src 'none'",
   "script-src 'unsafe-inline'",
@@ -48,9 +50,15 @@ const CONTENT_SECURITY_POLICY = [
   "form-action 'none'",
 ].join('; ');
 
+/**
+ * The whitelist is inline because Android can inject tentap's copy after the page has read it.
+ * The page would then query extensions that are not loaded, and fail to post any state.
+ */
 export const PAGE_HTML = editorHtml.replace(
   '<head>',
-  `<head><meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">`,
+  `<head>
+    <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
+    <script>window.whiteListBridgeExtensions = ${JSON.stringify(BRIDGE_NAMES)};</script>`,
 );
 
 interface ConnectOptions {
