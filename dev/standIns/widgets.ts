@@ -1,7 +1,6 @@
-// SCAFFOLD
 import type { PreviewSystem } from './system';
-import type { WidgetService } from '../../src/types/services/widgets';
+import { createFakeWidgets } from '../../test/fakes/widgets';
 
-export function createPreviewWidgets(_system: PreviewSystem): WidgetService {
-  return {};
+export function createPreviewWidgets(system: PreviewSystem): ReturnType<typeof createFakeWidgets> {
+  return createFakeWidgets(system);
 }

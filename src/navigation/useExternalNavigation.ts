@@ -1,3 +1,40 @@
-// SCAFFOLD
-/** Follows taps on notifications and widgets. */
-export function useExternalNavigation(): void {}
+import { useEffect, useEffectEvent } from 'react';
+
+import { useServices } from '../contexts/ServicesContext';
+import { getLocalDate } from '../domain/localDate';
+import { getDisplayedStep } from '../domain/progress';
+import { getReminderKind } from '../domain/reminderPlan';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useGetProgressQuery } from '../store/api/progress';
+import { useAppSelector } from '../store/hooks';
+
+/** Follows taps on reminders and widgets. A tap on a timer bell leaves the open screen as it is. */
+export function useExternalNavigation(): void {
+  const { clock, reminderScheduler, widgets } = useServices();
+  const navigation = useAppNavigation();
+  const { data: progress } = useGetProgressQuery();
+  const dayStartHour = useAppSelector((state) => state.settings.dayStartHour);
+
+  // An open editor intercepts its own removal: it saves first, and stays open if that fails.
+  const openToday = useEffectEvent(() => navigation.popTo('Tabs', { screen: 'Today' }));
+
+  const openEditor = useEffectEvent(() => {
+    // The tap can arrive before the activation that updates the store's date.
+    const today = getLocalDate(clock.getNowMs(), dayStartHour);
+    const step = progress && getDisplayedStep(progress, today);
+    // `navigate` would replace the parameters of an editor that is already open.
+    navigation.push('Editor', { step: step ?? undefined });
+  });
+
+  useEffect(() => widgets.addTapListener(() => openToday()), [widgets]);
+
+  useEffect(
+    () =>
+      reminderScheduler.addResponseListener((id) => {
+        const kind = getReminderKind(id);
+        if (kind === 'evening') openEditor();
+        else if (kind !== null) openToday();
+      }),
+    [reminderScheduler],
+  );
+}

@@ -25,6 +25,7 @@ function getNextTriggerMs(trigger: NotificationTrigger, afterMs: number): number
 export function createFakeReminderScheduler(clock: Pick<Clock, 'getNowMs'>) {
   const pendingItems = new Map<string, TimedNotification>();
   const deliveredItems: TimedNotification[] = [];
+  const openedSettingsPages: ('permission' | 'exactAlarm')[] = [];
   const responseEmitter = createEmitter<string>();
   const sortByTime = (items: Iterable<TimedNotification>) =>
     [...items].sort((first, second) => first.timeMs - second.timeMs);
@@ -70,7 +71,17 @@ export function createFakeReminderScheduler(clock: Pick<Clock, 'getNowMs'>) {
         [...pendingItems.keys()].filter((id) => !id.startsWith(TIMER_BELL_ID_PREFIX)),
       ),
     getPending: async (): Promise<string[]> => scheduler.getPendingItems().map(({ id }) => id),
-    addResponseListener: responseEmitter.addListener,
+    /** Set before a launch: the id of the notification whose tap starts the app. */
+    launchNotificationId: null as string | null,
+    addResponseListener(listener: (id: string) => void) {
+      if (scheduler.launchNotificationId !== null) listener(scheduler.launchNotificationId);
+      scheduler.launchNotificationId = null;
+      return responseEmitter.addListener(listener);
+    },
+    openedSettingsPages,
+    openPermissionSettings: async (): Promise<void> => void openedSettingsPages.push('permission'),
+    hasExactAlarmSetting: false,
+    openExactAlarmSettings: async (): Promise<void> => void openedSettingsPages.push('exactAlarm'),
     getPendingItems() {
       deliverDueItems();
       return sortByTime(pendingItems.values());

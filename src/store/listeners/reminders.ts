@@ -1,4 +1,18 @@
-// SCAFFOLD
+import { canChangeDisplayedStep } from './stepChange';
+import { remindersApi, RESCHEDULE_OPTIONS } from '../api/reminders';
+import { remindersRestored } from '../slices/reminders';
+import { selectPracticeEndMs } from '../slices/timer';
 import type { ListenerContext } from '../types';
 
-export function registerReminderListeners(_context: ListenerContext): void {}
+export function registerReminderListeners({ startListening, dispatch }: ListenerContext): void {
+  const { rescheduleReminders } = remindersApi.endpoints;
+
+  startListening({
+    predicate: (action, state, previousState) =>
+      state.startup.status === 'open' &&
+      (canChangeDisplayedStep(action, state, previousState) ||
+        remindersRestored.match(action) ||
+        selectPracticeEndMs(state) !== selectPracticeEndMs(previousState)),
+    effect: () => void dispatch(rescheduleReminders.initiate(undefined, RESCHEDULE_OPTIONS)),
+  });
+}

@@ -1,4 +1,17 @@
-// SCAFFOLD
+import { canChangeDisplayedStep } from './stepChange';
+import { WIDGET_UPDATE_OPTIONS, widgetsApi } from '../api/widgets';
+import { dataChanged } from '../events';
 import type { ListenerContext } from '../types';
 
-export function registerWidgetListeners(_context: ListenerContext): void {}
+export function registerWidgetListeners({ startListening, dispatch }: ListenerContext): void {
+  const { updateWidgets } = widgetsApi.endpoints;
+
+  startListening({
+    predicate: (action, state, previousState) =>
+      state.startup.status === 'open' &&
+      (canChangeDisplayedStep(action, state, previousState) ||
+        (dataChanged.match(action) && action.payload.includes('Practice')) ||
+        state.settings.targetMinutes !== previousState.settings.targetMinutes),
+    effect: () => void dispatch(updateWidgets.initiate(undefined, WIDGET_UPDATE_OPTIONS)),
+  });
+}

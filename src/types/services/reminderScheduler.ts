@@ -38,4 +38,9 @@ export interface ReminderScheduler {
   getPending(): Promise<string[]>;
   /** Reports the id of each tapped notification, including the one that launched the app. */
   addResponseListener(listener: (id: string) => void): Unsubscribe;
+  /** Opens the app's page in the system settings. */
+  openPermissionSettings(): Promise<void>;
+  /** Whether the system delays notifications until the user allows exact alarms. */
+  hasExactAlarmSetting: boolean;
+  openExactAlarmSettings(): Promise<void>;
 }
