@@ -28,13 +28,19 @@ function listHourlyTimes(time: string, settings: Partial<ReminderSettings>) {
 
 test('the hourly window includes both ends and covers two days', () => {
   expect(listHourlyTimes('2027-03-08T08:30', { hourlyStart: 9, hourlyEnd: 10 })).toEqual([
-    '03-08 09:00', '03-08 10:00', '03-09 09:00', '03-09 10:00',
+    '03-08 09:00',
+    '03-08 10:00',
+    '03-09 09:00',
+    '03-09 10:00',
   ]);
 });
 
 test('the hourly window may cross midnight', () => {
   expect(listHourlyTimes('2027-03-08T08:30', { hourlyStart: 23, hourlyEnd: 0 })).toEqual([
-    '03-08 23:00', '03-09 00:00', '03-09 23:00', '03-10 00:00',
+    '03-08 23:00',
+    '03-09 00:00',
+    '03-09 23:00',
+    '03-10 00:00',
   ]);
 });
 
@@ -52,7 +58,9 @@ test('an hourly reminder less than five seconds ahead is not planned', () => {
 
 test('the hour that daylight saving skips adds no duplicate', () => {
   expect(listHourlyTimes('2027-03-27T23:30', { hourlyStart: 1, hourlyEnd: 2 })).toEqual([
-    '03-28 02:00', '03-29 01:00', '03-29 02:00',
+    '03-28 02:00',
+    '03-29 01:00',
+    '03-29 02:00',
   ]);
 });
 
@@ -71,7 +79,12 @@ describe('with every reminder on, for any time, day start, mark and practice', (
       return {
         settings: {
           ...DEFAULT_REMINDER_SETTINGS,
-          morningOn: true, eveningOn: true, eveningTime, hourlyOn: true, hourlyStart: 0, hourlyEnd: 23,
+          morningOn: true,
+          eveningOn: true,
+          eveningTime,
+          hourlyOn: true,
+          hourlyStart: 0,
+          hourlyEnd: 23,
         },
         progress: advanceProgress(buildProgress(), doneDate),
         dayStartHour,

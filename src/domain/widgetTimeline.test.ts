@@ -29,5 +29,10 @@ test('the timeline has one state for each change and ends in daylight', () => {
 });
 
 test('the timeline reaches the next step when travel put the mark two dates ahead', () => {
-  expect(planStates('2027-03-08T00:10', '2027-03-10').at(-1)).toEqual(['03-11 00:00', 41, 0, 'day']);
+  expect(planStates('2027-03-08T00:10', '2027-03-10').at(-1)).toEqual([
+    '03-11 00:00',
+    41,
+    0,
+    'day',
+  ]);
 });

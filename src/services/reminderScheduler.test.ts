@@ -12,9 +12,18 @@ const library = jest.mocked(Notifications);
 beforeEach(() => jest.clearAllMocks());
 
 test.each([
-  [{ type: 'date', timeMs: 5000 }, { type: 'date', date: 5000 }],
-  [{ type: 'daily', hour: 7, minute: 5 }, { type: 'daily', hour: 7, minute: 5 }],
-  [{ type: 'weekly', weekday: 0, hour: 7, minute: 5 }, { type: 'weekly', weekday: 1, hour: 7, minute: 5 }],
+  [
+    { type: 'date', timeMs: 5000 },
+    { type: 'date', date: 5000 },
+  ],
+  [
+    { type: 'daily', hour: 7, minute: 5 },
+    { type: 'daily', hour: 7, minute: 5 },
+  ],
+  [
+    { type: 'weekly', weekday: 0, hour: 7, minute: 5 },
+    { type: 'weekly', weekday: 1, hour: 7, minute: 5 },
+  ],
 ])('the trigger %j is scheduled as %j', async (trigger, expectedTrigger) => {
   await createReminderScheduler().schedule([buildNotificationItem({ trigger })]);
 

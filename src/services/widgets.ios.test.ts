@@ -67,7 +67,10 @@ describe('the service', () => {
 describe('the layout in the runtime of expo-widgets', () => {
   let renderLayout;
 
-  const listNodes = (node) => [node, ...[node.props.children].flat().filter(Boolean).flatMap(listNodes)];
+  const listNodes = (node) => [
+    node,
+    ...[node.props.children].flat().filter(Boolean).flatMap(listNodes),
+  ];
   const listTexts = (tree) => listNodes(tree).flatMap(({ props }) => props.text ?? []);
   const findProps = (tree, type) => listNodes(tree).find((node) => node.type === type)?.props;
 
@@ -101,7 +104,10 @@ describe('the layout in the runtime of expo-widgets', () => {
   });
 
   test('a tinted home screen gets no painting', async () => {
-    const tree = await renderEntry({ widgetFamily: 'systemSmall', widgetRenderingMode: 'accented' });
+    const tree = await renderEntry({
+      widgetFamily: 'systemSmall',
+      widgetRenderingMode: 'accented',
+    });
 
     expect(findProps(tree, 'ImageView')).toBeUndefined();
   });

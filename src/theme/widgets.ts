@@ -16,6 +16,8 @@ export const WIDGET_METRICS = {
   padding: 16,
   textGap: 4,
   cornerRadius: 22,
+  /** The share of the painting's excess width that is cropped on the left. It centres the peak. */
+  leftCropRatio: 0.64,
   overlineFontSize: 12,
   title: {
     small: { fontSize: 15, lineHeight: 20, maxLineCount: 3 },

@@ -64,8 +64,9 @@ export function StepWidget({ entry, size, width, height }: StepWidgetProps): JSX
   const heading = renderHeading(entry, size);
   const isRightToLeft = entry.direction === 'rtl';
   const [topColor, bottomColor] = getWidgetShadeColors(entry.skyPhase) as [HexColor, HexColor];
-  // The library stretches the bitmap to this size before it crops, so the size keeps the ratio.
+  // The library stretches the bitmap to the given size, so margins and the parent crop it.
   const imageHeight = Math.max(height, width / WIDGET_PAINTING_ASPECT_RATIO);
+  const imageWidth = imageHeight * WIDGET_PAINTING_ASPECT_RATIO;
 
   return (
     <OverlapWidget
@@ -81,10 +82,14 @@ export function StepWidget({ entry, size, width, height }: StepWidgetProps): JSX
     >
       <ImageWidget
         image={WIDGET_PAINTINGS[entry.skyPhase]}
-        imageWidth={imageHeight * WIDGET_PAINTING_ASPECT_RATIO}
+        imageWidth={imageWidth}
         imageHeight={imageHeight}
-        resizeMode="cover"
-        style={FILL_PARENT}
+        style={{
+          width: imageWidth,
+          height: imageHeight,
+          marginHorizontal: (width - imageWidth) * WIDGET_METRICS.leftCropRatio,
+          marginTop: (height - imageHeight) / 2,
+        }}
       />
       <FlexWidget
         style={{

@@ -13,6 +13,7 @@ import {
   lineLimit,
   minimumScaleFactor,
   multilineTextAlignment,
+  offset,
   padding,
   resizable,
   scaleEffect,
@@ -48,12 +49,14 @@ export function StepWidget(
   }
 
   const SYSTEM_GAUGE_DIAMETER = 58;
+  const SMALL_EXCESS_WIDTH = 180;
   const { entry, metrics } = props;
   const size = environment.widgetFamily === 'systemSmall' ? 'small' : 'medium';
   const isRightToLeft = entry.direction === 'rtl';
   const alignment = isRightToLeft ? 'trailing' : 'leading';
   // A tinted home screen would draw the painting as a solid block over the text.
   const isFullColor = (environment.widgetRenderingMode ?? 'fullColor') === 'fullColor';
+  const paintingOffsetX = size === 'small' ? SMALL_EXCESS_WIDTH * (0.5 - metrics.leftCropRatio) : 0;
   const singleLineModifiers = [lineLimit(1), minimumScaleFactor(0.7)];
 
   function renderRing(ring: WidgetRing): JSX.Element {
@@ -94,6 +97,7 @@ export function StepWidget(
         modifiers={[
           resizable(),
           aspectRatio({ contentMode: 'fill' }),
+          offset({ x: paintingOffsetX }),
           frame({ minWidth: 0, maxWidth: Infinity, minHeight: 0, maxHeight: Infinity }),
           clipped(),
         ]}

@@ -26,6 +26,7 @@ export function WidgetPreview({ entry, size }: WidgetPreviewProps): ReactNode {
       <Image
         source={WIDGET_PAINTINGS[skyPhase]}
         accessibilityLabel=""
+        contentPosition={{ left: `${WIDGET_METRICS.leftCropRatio * 100}%` }}
         style={StyleSheet.absoluteFill}
       />
       <LinearGradient colors={getWidgetShadeColors(skyPhase)} style={StyleSheet.absoluteFill} />

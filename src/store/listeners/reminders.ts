@@ -6,15 +6,18 @@ import type { ListenerContext } from '../types';
 
 export function registerReminderListeners({ startListening, dispatch }: ListenerContext): void {
   const { rescheduleReminders } = remindersApi.endpoints;
-  const selectLastRun = rescheduleReminders.select(RESCHEDULE_OPTIONS.fixedCacheKey);
+  let hasLastRunFailed = false;
 
   startListening({
     predicate: (action, state, previousState) =>
       state.startup.status === 'open' &&
       (canChangeDisplayedStep(action, state, previousState) ||
         remindersRestored.match(action) ||
-        (remindersSaved.match(action) && selectLastRun(state).isError) ||
+        (remindersSaved.match(action) && hasLastRunFailed) ||
         selectPracticeEndMs(state) !== selectPracticeEndMs(previousState)),
-    effect: () => void dispatch(rescheduleReminders.initiate(undefined, RESCHEDULE_OPTIONS)),
+    effect: async () => {
+      const { error } = await dispatch(rescheduleReminders.initiate(undefined, RESCHEDULE_OPTIONS));
+      hasLastRunFailed = error !== undefined;
+    },
   });
 }

@@ -24,7 +24,10 @@ test('ten days without an open bring ten morning reminders', async () => {
 });
 
 test('step 40 marked done in the evening puts 41 in the next morning’s reminder', async () => {
-  const { device } = await renderAppWithReminders({ morningOn: true }, { time: '2027-03-08T20:00' });
+  const { device } = await renderAppWithReminders(
+    { morningOn: true },
+    { time: '2027-03-08T20:00' },
+  );
   await press('Mark done');
   await closeAppUntil(device, '2027-03-09T08:00');
 
@@ -92,7 +95,9 @@ test('hourly reminders are silent with the chime off', async () => {
   const { device } = await renderAppWithReminders({ hourlyOn: true, chime: false });
   await closeAppUntil(device, '2027-03-08T10:00');
 
-  expect(device.reminderScheduler.getDeliveredItems()).toMatchObject([{ channel: { sound: null } }]);
+  expect(device.reminderScheduler.getDeliveredItems()).toMatchObject([
+    { channel: { sound: null } },
+  ]);
 });
 
 test('a new step language reaches the pending reminders', async () => {

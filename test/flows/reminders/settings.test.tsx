@@ -7,7 +7,13 @@ import {
   renderAppWithReminders,
 } from '../../reminderActions';
 import { relaunchApp, renderApp } from '../../renderApp';
-import { backgroundAppFor, flushUpdates, pickDateTime, press, setAppStatus } from '../../userActions';
+import {
+  backgroundAppFor,
+  flushUpdates,
+  pickDateTime,
+  press,
+  setAppStatus,
+} from '../../userActions';
 
 const SCHEDULING_ERROR_TEXT = 'Your reminders couldn’t be set.';
 const PERMISSION_BANNER_TEXT = 'Notifications are turned off';

@@ -51,7 +51,10 @@ test('a step that is not done stays after midnight, with an empty ring', async (
   const { device } = await renderApp({ seed: seedSixMinutes });
   await closeAppUntil(device, '2027-03-09T00:00');
 
-  expect(device.widgets.getCurrentEntry()).toMatchObject({ overline: 'STEP 40', ring: { ratio: 0 } });
+  expect(device.widgets.getCurrentEntry()).toMatchObject({
+    overline: 'STEP 40',
+    ring: { ratio: 0 },
+  });
 });
 
 test.each([
