@@ -1,0 +1,39 @@
+import { screen } from '@testing-library/react-native';
+
+import { saveHighlight } from '../../../src/database/highlights';
+import { buildHighlight, seedEntry } from '../../fixtures/records';
+import { renderApp } from '../../renderApp';
+import { findStep } from '../../trailActions';
+
+const SECOND_CYCLE = {
+  progress: { cycleNumber: 2 },
+  async seed(sql) {
+    await seedEntry(sql, { stepNumber: 40, cycleNumber: 1, bodyHtml: '<p>First time</p>' });
+    await seedEntry(sql, { stepNumber: 40, cycleNumber: 2, bodyHtml: '<p>Second time</p>' });
+    await saveHighlight(sql, buildHighlight({ note: 'Me, at every meal.' }));
+  },
+};
+
+test('a step shows only the entries from earlier cycles', async () => {
+  await renderApp(SECOND_CYCLE);
+
+  expect(screen.getByText('First time')).toBeOnTheScreen();
+  expect(screen.queryByText('Second time')).toBeNull();
+});
+
+test('entries from earlier cycles are behind the lock', async () => {
+  await renderApp({ ...SECOND_CYCLE, lockOn: true });
+
+  expect(screen.getByText('WHEN YOU WERE HERE BEFORE')).toBeOnTheScreen();
+  expect(screen.queryByText('First time')).toBeNull();
+});
+
+test.each(['190', '١٩٠', 'find what you MEAN', 'brother cancelled speech'])(
+  'the query %j finds step 190 first',
+  async (query) => {
+    await renderApp();
+    await findStep(query);
+
+    expect(screen.getAllByLabelText(/^Step \d+,/)[0]).toHaveAccessibleName(/^Step 190,/);
+  },
+);
