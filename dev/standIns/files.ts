@@ -1,3 +1,4 @@
+import { printHtml } from './printDialog';
 import { callSqliteWorker } from './sqlite';
 import type { FileService, PickedFile } from '../../src/types/services/storage';
 
@@ -69,6 +70,8 @@ export const files: FileService = {
       input.click();
     }),
   async shareFile(path, mimeType) {
+    // The printing stand-in writes HTML in place of a PDF.
+    if (mimeType === 'application/pdf') return printHtml(await files.readText(path));
     const href = URL.createObjectURL(new Blob([await readBlob(path)], { type: mimeType }));
     Object.assign(document.createElement('a'), { href, download: path.split('/').at(-1) }).click();
   },

@@ -1,6 +1,38 @@
-// SCAFFOLD
-import type { PrintService } from '../../src/types/services/printing';
+import { base64 } from '@scure/base';
+import { Asset } from 'expo-asset';
 
-export function createPreviewPrinting(): PrintService {
-  return {};
+import { files } from './files';
+import { printHtml } from './printDialog';
+import { PRINT_ASSETS } from '../../src/services/printAssets';
+import type { PrintJob, PrintService } from '../../src/types/services/printing';
+
+interface PreviewPrinting extends PrintService {
+  /** For the end-to-end tests, which render it with Chromium. */
+  lastJob: PrintJob | null;
+}
+
+/** A web page cannot write a PDF, so the file holds HTML, and sharing it opens the print dialog. */
+export function createPreviewPrinting(): PreviewPrinting {
+  const printing: PreviewPrinting = {
+    lastJob: null,
+    outputDirectory: `${files.cacheDirectory}/Print`,
+    supportsPageRule: true,
+    async loadAsset(name) {
+      const { moduleId, mimeType } = PRINT_ASSETS[name];
+      const response = await fetch(Asset.fromModule(moduleId).uri);
+      const bytes = new Uint8Array(await response.arrayBuffer());
+      return `data:${mimeType};base64,${base64.encode(bytes)}`;
+    },
+    async createPdf(job) {
+      printing.lastJob = job;
+      const path = `${printing.outputDirectory}/${crypto.randomUUID()}.pdf`;
+      await files.writeText(path, job.html);
+      return path;
+    },
+    async openPrintDialog(job) {
+      printing.lastJob = job;
+      printHtml(job.html);
+    },
+  };
+  return printing;
 }

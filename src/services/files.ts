@@ -1,9 +1,11 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { toFilePath, toFileUri } from './fileUri';
 import type { FileService, PickedFile } from '../types/services/storage';
+
+const CLOSED_DESCRIPTOR_PATTERN = /bad file descriptor|EBADF/i;
 
 const getFile = (path: string): File => new File(toFileUri(path));
 const getDirectory = (path: string): Directory => new Directory(toFileUri(path));
@@ -14,19 +16,44 @@ function prepareDestination(path: string): File {
   return file;
 }
 
+function runWithHandle<Result>(file: File, task: (handle: FileHandle) => Result): Result {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    return task(handle);
+  } finally {
+    handle.close();
+  }
+}
+
+/**
+ * The handle of an Android content URI does not retain its descriptor, so garbage collection can
+ * close it at any time. Each read therefore opens its own handle, and is repeated if that happens.
+ */
+function readRange(file: File, offset: number, byteCount: number): Uint8Array {
+  function readFromHandle(handle: FileHandle): Uint8Array {
+    handle.offset = offset;
+    return handle.readBytes(byteCount);
+  }
+
+  try {
+    return runWithHandle(file, readFromHandle);
+  } catch (error) {
+    if (!CLOSED_DESCRIPTOR_PATTERN.test(String(error))) throw error;
+    return runWithHandle(file, readFromHandle);
+  }
+}
+
+/** The last segment of a content URI is a document id, such as `primary:Download/a.zip`. */
+function getPickedName(file: File): string {
+  return Platform.OS === 'android' ? file.name.replace(/^.*[:/]/, '') : file.name;
+}
+
 function toPickedFile(file: File): PickedFile {
   return {
-    name: file.name,
-    byteCount: file.size,
-    async readBytes(offset, byteCount) {
-      const handle = file.open(FileMode.ReadOnly);
-      try {
-        handle.offset = offset;
-        return handle.readBytes(byteCount);
-      } finally {
-        handle.close();
-      }
-    },
+    name: getPickedName(file),
+    // An Android document provider may not report a size.
+    byteCount: file.size || (runWithHandle(file, (handle) => handle.size) ?? 0),
+    readBytes: async (offset, byteCount) => readRange(file, offset, byteCount),
     copyTo: (path) => file.copy(prepareDestination(path), { overwrite: true }),
     async release() {
       // iOS picks a temporary copy; Android's content URI is the user's own file.

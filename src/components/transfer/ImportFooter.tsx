@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TaskProgress } from './TaskProgress';
+import type { DayOneImport } from '../../hooks/useDayOneImport';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { Footer } from '../common/Footer';
+
+interface ImportFooterProps {
+  controller: DayOneImport;
+}
+
+export function ImportFooter({ controller }: ImportFooterProps): ReactNode {
+  const { t } = useTranslation();
+  const { state, errorCode, progressRatio, chooseFile, confirmImport, cancelTask } = controller;
+  const isPreview = state.phase === 'preview';
+  const entryCount = isPreview ? state.summary.entryCount : 0;
+
+  if (progressRatio !== null) {
+    const label = t(isPreview ? 'import.addingProgress' : 'import.readingProgress');
+    return <TaskProgress label={label} ratio={progressRatio} onCancel={cancelTask} />;
+  }
+  return (
+    <Footer isBar>
+      {errorCode && (
+        <Banner
+          tone="error"
+          icon="alert-circle-outline"
+          title={t('import.failedTitle')}
+          message={t(`errors.${errorCode}`)}
+        />
+      )}
+      {entryCount > 0 && (
+        <Button label={t('import.confirm', { count: entryCount })} onPress={confirmImport} />
+      )}
+      <Button
+        label={t(isPreview ? 'import.chooseAnotherFile' : 'import.chooseFile')}
+        variant={entryCount > 0 ? 'text' : 'filled'}
+        onPress={chooseFile}
+      />
+    </Footer>
+  );
+}
