@@ -69,7 +69,8 @@ function buildUnion(
 ): { query: string; parameters: SqlValue[] } {
   const sources = listSources(selection);
   const selects = sources.map(
-    (source) => `SELECT ${getColumns(source)} ${source.clauses} AND (${source.sortKey}) > (?, ?, ?)`,
+    (source) =>
+      `SELECT ${getColumns(source)} ${source.clauses} AND (${source.sortKey}) > (?, ?, ?)`,
   );
   return {
     query: selects.join(' UNION ALL '),

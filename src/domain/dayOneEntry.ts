@@ -40,11 +40,14 @@ const entrySchema = z.object({
 const richTextSchema = z.object({ contents: z.array(z.object({ text: z.string().default('') })) });
 
 export type EntryConversion = { attachmentCount: number } & (
-  | { entry: ImportedEntry; hasShortenedTags: boolean }
-  | { entry: null; skipReason: SkipReason }
+  { entry: ImportedEntry; hasShortenedTags: boolean } | { entry: null; skipReason: SkipReason }
 );
 
-export const INVALID_ENTRY: EntryConversion = { entry: null, skipReason: 'invalid', attachmentCount: 0 };
+export const INVALID_ENTRY: EntryConversion = {
+  entry: null,
+  skipReason: 'invalid',
+  attachmentCount: 0,
+};
 
 /** The text of Day One's `richText` JSON, or `null` when it is malformed. */
 function parseRichText(richText: string): string | null {

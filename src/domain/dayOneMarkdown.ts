@@ -17,7 +17,8 @@ const markdownParser = new Marked({
 });
 
 /** Day One escapes punctuation inside code too, where Markdown keeps the backslash. */
-const unescapePunctuation = (text: string): string => text.replace(ESCAPED_PUNCTUATION_PATTERN, '$1');
+const unescapePunctuation = (text: string): string =>
+  text.replace(ESCAPED_PUNCTUATION_PATTERN, '$1');
 
 function renderLink({ href, title, tokens }: Tokens.Link | Tokens.Image): string {
   const labelHtml = renderInlines(tokens);

@@ -50,7 +50,10 @@ export function convertHtmlToText(bodyHtml: string): string {
   return lines.join('\n').trimEnd();
 }
 
-export function renderTextItem(item: ExportItem, formatTags: (tagNames: string[]) => string): string {
+export function renderTextItem(
+  item: ExportItem,
+  formatTags: (tagNames: string[]) => string,
+): string {
   const heading = [item.dateLine, item.stepHeading].filter(Boolean).join('\n');
   const quotation = item.quotedText?.replace(/^/gm, '> ');
   const tagLine = item.tagNames.length > 0 && formatTags(item.tagNames);

@@ -17,7 +17,10 @@ function getPeriod(entries: ImportedEntry[]): ImportSummary['period'] {
 }
 
 /** Selects the entries to add: those not yet imported, and each `importSourceId` only once. */
-export function planImport(conversions: EntryConversion[], importedSourceIds: string[]): ImportPlan {
+export function planImport(
+  conversions: EntryConversion[],
+  importedSourceIds: string[],
+): ImportPlan {
   const knownSourceIds = new Set(importedSourceIds);
   const entries: ImportedEntry[] = [];
   const skippedCounts = { duplicate: 0, attachment: 0, empty: 0, tooLong: 0, invalid: 0 };

@@ -25,7 +25,9 @@ export function useDayOneImport(): DayOneImport {
   const [errorCode, setErrorCode] = useState<ErrorCode | null>(null);
   const [prepareImport] = usePrepareImportMutation();
   const [importEntries] = useImportEntriesMutation();
-  const { progressRatio, runTask, cancelTask } = useCancellableTask(({ code }) => setErrorCode(code));
+  const { progressRatio, runTask, cancelTask } = useCancellableTask(({ code }) =>
+    setErrorCode(code),
+  );
 
   async function chooseFile(): Promise<void> {
     setErrorCode(null);

@@ -12,7 +12,13 @@ import { resolveExportScope } from '../domain/exportScope';
 
 const WHOLE_JOURNAL: ExportSelection = { scope: { kind: 'all' }, includesNotes: true };
 
-const EMPTY_SUMMARY: ExportSummary = { entryCount: 0, noteCount: 0, monthCount: 0, firstDate: null, lastDate: null };
+const EMPTY_SUMMARY: ExportSummary = {
+  entryCount: 0,
+  noteCount: 0,
+  monthCount: 0,
+  firstDate: null,
+  lastDate: null,
+};
 
 interface ExportSelectionQuery {
   isLoading: boolean;

@@ -24,7 +24,10 @@ export interface ExportLocale {
   regionCode: string | null;
 }
 
-const RANGE_KEYS = { main: 'step.range', continuation: 'export.document.continuationRange' } as const;
+const RANGE_KEYS = {
+  main: 'step.range',
+  continuation: 'export.document.continuationRange',
+} as const;
 
 /** Joins the labels that are present with a middle dot. */
 function joinLabels(labels: (string | false | null)[]): string {
@@ -32,7 +35,9 @@ function joinLabels(labels: (string | false | null)[]): string {
 }
 
 function formatStepRange(t: TFunction, steps: StepRef[], series: Series): string | null {
-  const numbers = new Set(steps.filter((step) => step.series === series).map(({ number }) => number));
+  const numbers = new Set(
+    steps.filter((step) => step.series === series).map(({ number }) => number),
+  );
   if (numbers.size === 0) return null;
   const firstNumber = Math.min(...numbers);
   const lastNumber = Math.max(...numbers);

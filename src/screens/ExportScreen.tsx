@@ -24,7 +24,10 @@ export function ExportScreen(): ReactNode {
     <Screen>
       <ScreenHeader title={t('export.title')} />
       <LockGate>
-        <ExportForm choices={choices} onChange={(changes) => setChoices({ ...choices, ...changes })} />
+        <ExportForm
+          choices={choices}
+          onChange={(changes) => setChoices({ ...choices, ...changes })}
+        />
       </LockGate>
     </Screen>
   );

@@ -37,7 +37,11 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactNo
         ) : (
           <>
             <ScrollContent key={state.phase} hasFooter>
-              {state.phase === 'preview' ? <ImportPreview summary={state.summary} /> : <ImportInstructions />}
+              {state.phase === 'preview' ? (
+                <ImportPreview summary={state.summary} />
+              ) : (
+                <ImportInstructions />
+              )}
             </ScrollContent>
             <ImportFooter controller={dayOneImport} />
           </>

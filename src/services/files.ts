@@ -43,9 +43,9 @@ function readRange(file: File, offset: number, byteCount: number): Uint8Array {
   }
 }
 
-/** The last segment of a content URI is a document id, such as `primary:Download/a.zip`. */
+/** Android gives a document id, such as `primary:a.zip` or `msf:1042`, not the display name. */
 function getPickedName(file: File): string {
-  return Platform.OS === 'android' ? file.name.replace(/^.*[:/]/, '') : file.name;
+  return Platform.OS === 'android' ? file.name.replace(/^.*:/, '') : file.name;
 }
 
 function toPickedFile(file: File): PickedFile {

@@ -8,9 +8,7 @@ export interface DateRange {
 }
 
 export type ExportScope =
-  | { kind: 'all' }
-  | ({ kind: 'dateRange' } & DateRange)
-  | { kind: 'tag'; tagId: string };
+  { kind: 'all' } | ({ kind: 'dateRange' } & DateRange) | { kind: 'tag'; tagId: string };
 
 export type ExportFormat = 'pdf' | 'text' | 'book';
 

@@ -4,7 +4,7 @@
  */
 import { Inflate, strFromU8, ZipPassThrough } from 'fflate';
 
-import { readFileChunks } from './fileChunks';
+import { readFileChunks, splitIntoChunks } from './fileChunks';
 import type { PickedFile } from '../types/services/storage';
 
 const LOCAL_HEADER = { signature: 0x04034b50, length: 30 };
@@ -48,7 +48,8 @@ async function readRecord(file: PickedFile, offset: number, length: number): Pro
     getUint16: (index) => view.getUint16(index, true),
     getUint32: (index) => view.getUint32(index, true),
     getUint64: (index) => view.getUint32(index, true) + view.getUint32(index + 4, true) * 2 ** 32,
-    getLatin1Text: (index, textLength) => strFromU8(bytes.subarray(index, index + textLength), true),
+    getLatin1Text: (index, textLength) =>
+      strFromU8(bytes.subarray(index, index + textLength), true),
   };
 }
 
@@ -70,7 +71,11 @@ async function readCentralDirectory(file: PickedFile): Promise<BinaryRecord> {
 }
 
 /** The 64-bit values of the ZIP64 field among the extra fields between the two offsets. */
-function listZip64Values(directory: BinaryRecord, startOffset: number, endOffset: number): number[] {
+function listZip64Values(
+  directory: BinaryRecord,
+  startOffset: number,
+  endOffset: number,
+): number[] {
   let offset = startOffset;
   while (offset + 4 <= endOffset) {
     const dataOffset = offset + 4;
@@ -135,7 +140,7 @@ export async function listZipMembers(file: PickedFile): Promise<ZipMember[]> {
 
 async function* inflateChunks(chunks: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array> {
   const outputChunks: Uint8Array[] = [];
-  const inflater = new Inflate((chunk) => outputChunks.push(chunk));
+  const inflater = new Inflate((bytes) => outputChunks.push(...splitIntoChunks(bytes)));
   for await (const chunk of chunks) {
     inflater.push(chunk);
     yield* outputChunks.splice(0);
@@ -151,7 +156,11 @@ export async function* readZipMember(
 ): AsyncGenerator<Uint8Array> {
   const header = await readRecord(file, member.headerOffset, LOCAL_HEADER.length);
   const headerLength = LOCAL_HEADER.length + header.getUint16(26) + header.getUint16(28);
-  const chunks = readFileChunks(file, member.headerOffset + headerLength, member.compressedByteCount);
+  const chunks = readFileChunks(
+    file,
+    member.headerOffset + headerLength,
+    member.compressedByteCount,
+  );
 
   // fflate exposes its CRC-32 only through this stream, which also counts the bytes.
   const verifier = new ZipPassThrough(member.name);

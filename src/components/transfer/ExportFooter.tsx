@@ -33,7 +33,9 @@ export function ExportFooter({ format, selection, countLabel }: ExportFooterProp
     if (!selection) return;
     // On Android, the receiving app may read the file after the share sheet has closed.
     const deletesAfterSharing = Platform.OS === 'ios';
-    void runTask((onProgress) => shareExport({ selection, format, deletesAfterSharing, onProgress }));
+    void runTask((onProgress) =>
+      shareExport({ selection, format, deletesAfterSharing, onProgress }),
+    );
   }
 
   function handlePrint(): void {
@@ -41,11 +43,19 @@ export function ExportFooter({ format, selection, countLabel }: ExportFooterProp
   }
 
   if (progressRatio !== null) {
-    return <TaskProgress label={t('export.progress')} ratio={progressRatio} onCancel={cancelTask} />;
+    return (
+      <TaskProgress label={t('export.progress')} ratio={progressRatio} onCancel={cancelTask} />
+    );
   }
   return (
     <Footer isBar>
-      <Text aria-live="polite" variant="bodySmall" color="textSecondary" isCentered style={styles.count}>
+      <Text
+        aria-live="polite"
+        variant="bodySmall"
+        color="textSecondary"
+        isCentered
+        style={styles.count}
+      >
         {countLabel}
       </Text>
       <View style={styles.buttons}>

@@ -42,7 +42,11 @@ export function ImportPreview({ summary }: ImportPreviewProps): ReactNode {
     const countText = formatNumber(count);
     return (
       <View key={title} accessible role="group" aria-label={`${title}, ${countText}`}>
-        <RowContent icon={icon} title={title} accessory={<Text variant="label">{countText}</Text>} />
+        <RowContent
+          icon={icon}
+          title={title}
+          accessory={<Text variant="label">{countText}</Text>}
+        />
       </View>
     );
   }
@@ -60,7 +64,9 @@ export function ImportPreview({ summary }: ImportPreviewProps): ReactNode {
             {renderCountRow('book-outline', t('import.entries'), entryCount)}
             {tagCount > 0 && renderCountRow('pricetag-outline', t('import.tags'), tagCount)}
           </ListGroup>
-          {hasShortenedTags && <Footnote text={t('import.shortenedTags', { limit: MAX_TAG_LENGTH })} />}
+          {hasShortenedTags && (
+            <Footnote text={t('import.shortenedTags', { limit: MAX_TAG_LENGTH })} />
+          )}
         </Section>
       )}
       {skippedRows.length > 0 && (

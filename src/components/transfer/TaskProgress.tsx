@@ -30,7 +30,12 @@ export function TaskProgress({ label, ratio, onCancel }: TaskProgressProps): Rea
         </Text>
       </View>
       <ProgressBar ratio={ratio} label={label} />
-      <Button label={t('common.cancel')} variant="text" isDisabled={ratio === 1} onPress={onCancel} />
+      <Button
+        label={t('common.cancel')}
+        variant="text"
+        isDisabled={ratio === 1}
+        onPress={onCancel}
+      />
     </Footer>
   );
 }

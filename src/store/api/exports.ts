@@ -49,8 +49,10 @@ function createExportContext(
 export const exportQueries = privateApi.injectEndpoints({
   endpoints: (build) => ({
     getExportSummary: build.query(
-      definePrivateQuery(['Entry', 'Tag', 'Highlight'], ({ database }, selection: ExportSelection) =>
-        database.read((sql) => getExportSummary(sql, selection)),
+      definePrivateQuery(
+        ['Entry', 'Tag', 'Highlight'],
+        ({ database }, selection: ExportSelection) =>
+          database.read((sql) => getExportSummary(sql, selection)),
       ),
     ),
   }),

@@ -11,7 +11,8 @@ export interface PrintJob {
   page: PageLayout;
 }
 
-export type PrintAssetName = 'cover' | 'sansSemiBold' | 'serifBold' | 'serifItalic' | 'serifRegular';
+export type PrintAssetName =
+  'cover' | 'sansSemiBold' | 'serifBold' | 'serifItalic' | 'serifRegular';
 
 export interface PrintService {
   /** Where `createPdf` writes. The print library never deletes these files. */

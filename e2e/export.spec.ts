@@ -1,0 +1,98 @@
+import { expect, test, type Page } from '@playwright/test';
+import { extractImages, extractText, getDocumentProxy } from 'unpdf';
+
+import { openScenario, press } from './support/phone';
+import { openExportWithEntries, openSettingsRow } from './support/transfer';
+import { getTranslator } from '../src/i18n';
+import { buildDayOneEntry } from '../test/fixtures/dayOne';
+
+const t = getTranslator('en');
+
+/** Renders the app's latest print job with Chromium, as Android's WebView does. */
+async function renderLastJob(page: Page) {
+  const htmlHandle = await page.waitForFunction(() => window.previewDevice.printing.lastJob?.html);
+  const printPage = await page.context().newPage();
+  await printPage.setContent((await htmlHandle.jsonValue()) ?? '');
+  const path = test.info().outputPath('export.pdf');
+  const bytes = await printPage.pdf({ path, preferCSSPageSize: true });
+  const pdf = await getDocumentProxy(new Uint8Array(bytes));
+  return { printPage, pdf, pageTexts: (await extractText(pdf)).text };
+}
+
+async function renderBook(page: Page) {
+  await press(page, 'Book', 'radio');
+  await press(page, 'Print book');
+  return renderLastJob(page);
+}
+
+/** One entry a day from 1 January 2024. */
+async function openExportWithTexts(page: Page, texts: string[], tags: string[] = []) {
+  const entries = texts.map((text, index) =>
+    buildDayOneEntry({ text, tags, creationDate: new Date(Date.UTC(2024, 0, index + 1, 9)) }),
+  );
+  await openScenario(page, 'empty-journal');
+  await openExportWithEntries(page, t, entries);
+}
+
+test('the book is A5, with a painted title page and a new page for each chapter', async ({ page }) => {
+  await openScenario(page, 'one-year-history');
+  await openSettingsRow(page, t, 'Export');
+  const { pdf, pageTexts } = await renderBook(page);
+  const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 });
+
+  expect([Math.round(width), Math.round(height)]).toEqual([420, 595]);
+  expect(pageTexts[0]).toContain('My Journal\nOctober 2026 to September 2027');
+  expect(await extractImages(pdf, 1)).toHaveLength(1);
+  expect(pageTexts.filter((text) => /^\d*CHAPTER/.test(text.replace(/\s/g, '')))).toHaveLength(12);
+});
+
+test('no page of the book ends with a heading', async ({ page }) => {
+  const texts = Array.from({ length: 300 }, (_, index) => 'rain '.repeat(1 + ((index * 37) % 90)));
+  await openExportWithTexts(page, texts);
+  const { pageTexts } = await renderBook(page);
+
+  expect(pageTexts.length).toBeGreaterThan(50);
+  expect(pageTexts.slice(1).filter((text) => !/rain\s*\d*$/.test(text))).toEqual([]);
+});
+
+test('a PDF of 1,000 entries of 300 words holds the first and the last', async ({ page }) => {
+  const texts = Array.from({ length: 1000 }, (_, index) => `start${index + 1} ${'rain '.repeat(298)}end${index + 1}`);
+  await openExportWithTexts(page, texts);
+  await press(page, 'Export PDF');
+  const { pageTexts } = await renderLastJob(page);
+
+  expect(pageTexts[0]).toContain('start1 rain');
+  expect(pageTexts.at(-1)).toContain('end1000');
+});
+
+test('typed markup comes out as text', async ({ page }) => {
+  await openExportWithTexts(page, ['<script>a & b</script> <!-- c'], ['</footer><h1>']);
+  const { pageTexts } = await renderBook(page);
+
+  expect(pageTexts[1]).toContain('<script>a & b</script> <!-- c\n</footer><h1>');
+});
+
+test('each paragraph of the book keeps its script and takes its direction', async ({ page }) => {
+  const paragraphs = [
+    { side: 'right', text: 'مشيت هذا الصباح إلى النهر، وكان الهواء باردًا.' },
+    { side: 'right', text: 'הבוקר הלכתי אל הנהר (3 ק״מ), והאוויר היה קר.' },
+    { side: 'left', text: 'आज सुबह मैं नदी तक गया; प्रकृति में शांति थी।' },
+    { side: 'left', text: 'เช้านี้ฉันเดินไปที่แม่น้ำ อากาศเย็นสบาย' },
+    { side: 'left', text: '今天早上我走到河边，空气很冷。' },
+    { side: 'left', text: '오늘 아침 강까지 걸었다. 공기가 차가웠다.' },
+    { side: 'left', text: '🌄 🙏🏽 👨‍👩‍👧' },
+  ];
+  await openExportWithTexts(page, [paragraphs.map(({ text }) => text).join('\n\n')]);
+  const { printPage, pageTexts } = await renderBook(page);
+  const renderedParagraphs = await printPage.locator('article p').evaluateAll((elements) =>
+    elements.map((element) => {
+      const range = new Range();
+      range.selectNodeContents(element);
+      const indentation = range.getBoundingClientRect().left - element.getBoundingClientRect().left;
+      return { side: indentation > 1 ? 'right' : 'left', text: element.textContent };
+    }),
+  );
+
+  expect(renderedParagraphs).toEqual(paragraphs);
+  console.log(pageTexts[1]);
+});
