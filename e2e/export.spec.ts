@@ -34,7 +34,9 @@ async function openExportWithTexts(page: Page, texts: string[], tags: string[] =
   await openExportWithEntries(page, t, entries);
 }
 
-test('the book is A5, with a painted title page and a new page for each chapter', async ({ page }) => {
+test('the book is A5, with a painted title page and a new page for each chapter', async ({
+  page,
+}) => {
   await openScenario(page, 'one-year-history');
   await openSettingsRow(page, t, 'Export');
   const { pdf, pageTexts } = await renderBook(page);
@@ -56,7 +58,10 @@ test('no page of the book ends with a heading', async ({ page }) => {
 });
 
 test('a PDF of 1,000 entries of 300 words holds the first and the last', async ({ page }) => {
-  const texts = Array.from({ length: 1000 }, (_, index) => `start${index + 1} ${'rain '.repeat(298)}end${index + 1}`);
+  const texts = Array.from(
+    { length: 1000 },
+    (_, index) => `start${index + 1} ${'rain '.repeat(298)}end${index + 1}`,
+  );
   await openExportWithTexts(page, texts);
   await press(page, 'Export PDF');
   const { pageTexts } = await renderLastJob(page);

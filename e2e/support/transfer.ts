@@ -13,7 +13,11 @@ export async function chooseImportFile(page: Page, t: TFunction, content: string
   const chooserPromise = page.waitForEvent('filechooser');
   await press(page, t('import.chooseFile'));
   const chooser = await chooserPromise;
-  await chooser.setFiles({ name: 'Journal.json', mimeType: 'application/json', buffer: Buffer.from(content) });
+  await chooser.setFiles({
+    name: 'Journal.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(content),
+  });
 }
 
 /** Starts on Today, and ends on the import's confirmation. */

@@ -2,12 +2,17 @@ import { convertDayOneEntry } from './dayOneEntry';
 import { planImport } from './importPlan';
 import { buildDayOneEntry } from '../../test/fixtures/dayOne';
 
-const convertFields = (fields: Record<string, unknown>) => convertDayOneEntry(buildDayOneEntry(fields));
+const convertFields = (fields: Record<string, unknown>) =>
+  convertDayOneEntry(buildDayOneEntry(fields));
 
 test.each([
   ['a legacy zone name', { timeZone: 'US/Pacific' }, '2024-02-29'],
   ['a fixed offset', { timeZone: 'GMT-0330' }, '2024-02-29'],
-  ['only a location', { timeZone: undefined, location: { timeZoneName: 'America/Lima' } }, '2024-02-29'],
+  [
+    'only a location',
+    { timeZone: undefined, location: { timeZoneName: 'America/Lima' } },
+    '2024-02-29',
+  ],
   ['an unknown zone', { timeZone: 'Mars/Olympus' }, '2024-03-01'],
 ])('dates an entry with %s', (_name, fields, expectedDate) => {
   const { entry } = convertFields({ creationDate: '2024-03-01T03:15:00Z', ...fields });
@@ -35,7 +40,9 @@ test('turns Unicode line separators into line breaks and drops control character
 });
 
 test('ignores tags that are blank or not strings', () => {
-  expect(convertFields({ tags: [' ', null, ' long  walks '] }).entry.tagNames).toEqual(['long walks']);
+  expect(convertFields({ tags: [' ', null, ' long  walks '] }).entry.tagNames).toEqual([
+    'long walks',
+  ]);
 });
 
 test('an entry that occurs twice in an export is planned once', () => {

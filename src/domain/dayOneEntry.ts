@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
 import { convertMarkdownToHtml } from './dayOneMarkdown';
+import { getPlainText } from './entryHtml';
 import { cleanTagName } from './tagName';
 import { convertTextToHtml } from './textToHtml';
 import { getDateInTimeZone } from './zonedDate';
 import { MAX_ENTRY_LENGTH, MAX_TAG_LENGTH } from '../constants/limits';
 import type { ImportedEntry, SkipReason } from '../types/import';
-import { getPlainText } from './entryHtml';
 
 /** Control characters other than tab and line feed, and the placeholder of an attachment. */
 const UNPRINTABLE_PATTERN = /[\0-\x08\x0B-\x1F\x7F\uFFFC]/g;
@@ -15,6 +15,7 @@ const LINE_SEPARATOR_PATTERN = /\r\n?|[\v\f\u2028\u2029]/g;
 /** The bounds keep the year at four digits in every time zone. */
 const timeSchema = z.iso
   .datetime({ offset: true })
+  .or(z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }))
   .transform((text) => new Date(text))
   .pipe(z.date().min(new Date('1600-01-01')).max(new Date('9999-01-01')));
 

@@ -1,6 +1,7 @@
 import type { SerializedError } from '@reduxjs/toolkit';
 import { skipToken } from '@reduxjs/toolkit/query';
 
+import { resolveExportScope } from '../domain/exportScope';
 import { useGetExportSummaryQuery } from '../store/api/exports';
 import { useListTagsQuery } from '../store/api/tags';
 import { useAppSelector } from '../store/hooks';
@@ -8,7 +9,6 @@ import { selectToday } from '../store/selectors';
 import type { ErrorDetails } from '../types/errors';
 import type { ExportChoices, ExportSelection, ExportSummary } from '../types/export';
 import type { TagSummary } from '../types/journal';
-import { resolveExportScope } from '../domain/exportScope';
 
 const WHOLE_JOURNAL: ExportSelection = { scope: { kind: 'all' }, includesNotes: true };
 

@@ -107,7 +107,9 @@ test('a directory path is decoded and has no trailing slash', () => {
 test('shareFile passes an encoded file URI', async () => {
   await createFiles().shareFile('/cache/100% #1.txt', 'text/plain');
 
-  expect(shareAsync).toHaveBeenCalledWith('file:///cache/100%25%20%231.txt', { mimeType: 'text/plain' });
+  expect(shareAsync).toHaveBeenCalledWith('file:///cache/100%25%20%231.txt', {
+    mimeType: 'text/plain',
+  });
 });
 
 test('writeText creates the missing directories', async () => {
@@ -115,7 +117,10 @@ test('writeText creates the missing directories', async () => {
   jest.mocked(File).mockReturnValueOnce(file);
   await createFiles().writeText('/cache/exports/a.txt', 'Rain');
 
-  expect(file.parentDirectory.create).toHaveBeenCalledWith({ intermediates: true, idempotent: true });
+  expect(file.parentDirectory.create).toHaveBeenCalledWith({
+    intermediates: true,
+    idempotent: true,
+  });
   expect(file.write).toHaveBeenCalledWith('Rain');
 });
 

@@ -59,7 +59,12 @@ test('Android takes the margins from CSS and ignores the system font size', asyn
   await printing.openPrintDialog(JOB);
 
   expect(printing.supportsPageRule).toBe(true);
-  expect(printAsync).toHaveBeenLastCalledWith({ html: '<p>Rain</p>', width: 420, height: 595, textZoom: 100 });
+  expect(printAsync).toHaveBeenLastCalledWith({
+    html: '<p>Rain</p>',
+    width: 420,
+    height: 595,
+    textZoom: 100,
+  });
 });
 
 test('Android refuses more than 15 MB of HTML, counted in UTF-8', async () => {
@@ -70,7 +75,9 @@ test('Android refuses more than 15 MB of HTML, counted in UTF-8', async () => {
 });
 
 test('createPdf resolves a path in the output directory', async () => {
-  jest.mocked(printToFileAsync).mockResolvedValueOnce({ uri: 'file:///cache/Print/a.pdf', numberOfPages: 1 });
+  jest
+    .mocked(printToFileAsync)
+    .mockResolvedValueOnce({ uri: 'file:///cache/Print/a.pdf', numberOfPages: 1 });
   const printing = createPrinting();
 
   expect(await printing.createPdf(JOB)).toBe('/cache/Print/a.pdf');
@@ -86,5 +93,7 @@ test('cancelling the iOS print dialog is not an error', async () => {
 test('a failed print job rejects', async () => {
   jest.mocked(printAsync).mockRejectedValueOnce({ code: 'ERR_PRINTING_JOB_FAILED' });
 
-  await expect(createPrinting().openPrintDialog(JOB)).rejects.toEqual({ code: 'ERR_PRINTING_JOB_FAILED' });
+  await expect(createPrinting().openPrintDialog(JOB)).rejects.toEqual({
+    code: 'ERR_PRINTING_JOB_FAILED',
+  });
 });

@@ -1,5 +1,6 @@
 import type { Database } from '../database/database';
 import { getExportSummary, listExportRecords } from '../database/exportRecords';
+import { getLinkedStep } from '../domain/course';
 import {
   renderChapter,
   renderHtmlDocument,
@@ -16,7 +17,6 @@ import {
   formatExportItem,
   type ExportLocale,
 } from '../i18n/exportLabels';
-import { getLinkedStep } from '../domain/course';
 import type { StepRef } from '../types/course';
 import type { ExportHeading, ExportRecord, ExportSelection } from '../types/export';
 import type { ProgressReporter } from '../types/progressReporter';

@@ -17,7 +17,10 @@ const JOURNAL_JSON = buildDayOneJson([buildDayOneEntry({ uuid: 'A1', text: 'Rain
 const path = join(createTemporaryDirectory(), 'export');
 const ignoreProgress = () => undefined;
 
-function readContent(content: string | Uint8Array, reportProgress: (ratio: number) => void = ignoreProgress) {
+function readContent(
+  content: string | Uint8Array,
+  reportProgress: (ratio: number) => void = ignoreProgress,
+) {
   fs.writeFileSync(path, content);
   return readDayOneExport(createPickedFile(path), reportProgress);
 }
@@ -27,18 +30,27 @@ test('reads a journal at offset 5 GB of a ZIP64 archive, and under 100 kB beside
   const file = createPickedFile(path);
   const readBytes = jest.spyOn(file, 'readBytes');
 
-  expect(await readDayOneExport(file, ignoreProgress)).toMatchObject([{ entry: { bodyHtml: '<p>Rain</p>' } }]);
-  expect(readBytes.mock.calls.reduce((sum, [, byteCount]) => sum + byteCount, 0)).toBeLessThan(100_000);
+  expect(await readDayOneExport(file, ignoreProgress)).toMatchObject([
+    { entry: { bodyHtml: '<p>Rain</p>' } },
+  ]);
+  expect(readBytes.mock.calls.reduce((sum, [, byteCount]) => sum + byteCount, 0)).toBeLessThan(
+    100_000,
+  );
 });
 
 test.each([
   [200_000_001, 'importTooLarge'],
   [10, 'importUnreadable'],
-])('a member that falsely declares %d bytes is rejected with %s', async (declaredByteCount, code) => {
-  writeSparseZip(path, JOURNAL_JSON, { declaredByteCount });
+])(
+  'a member that falsely declares %d bytes is rejected with %s',
+  async (declaredByteCount, code) => {
+    writeSparseZip(path, JOURNAL_JSON, { declaredByteCount });
 
-  await expect(readDayOneExport(createPickedFile(path), ignoreProgress)).rejects.toMatchObject({ code });
-});
+    await expect(readDayOneExport(createPickedFile(path), ignoreProgress)).rejects.toMatchObject({
+      code,
+    });
+  },
+);
 
 test('ignores JSON in a zip that is not a journal', async () => {
   const zip = buildZip({ 'settings.json': '{"theme":"dark"}', 'Journal.json': JOURNAL_JSON }, 0);
@@ -68,7 +80,10 @@ test.each([
   ['Latin-1 text', Buffer.from(JOURNAL_JSON.replace('Rain', 'Café'), 'latin1')],
   ['a zip without JSON', buildZip({ 'Journal.txt': 'Rain' })],
   ['a truncated zip', buildZip({ 'Journal.json': JOURNAL_JSON }).subarray(0, 120)],
-  ['a zip with one damaged journal', buildZip({ 'A.json': JOURNAL_JSON, 'B.json': '{"entries":[' })],
+  [
+    'a zip with one damaged journal',
+    buildZip({ 'A.json': JOURNAL_JSON, 'B.json': '{"entries":[' }),
+  ],
 ])('rejects %s', async (_name, content) => {
   await expect(readContent(content)).rejects.toMatchObject({ code: 'importUnreadable' });
 });
@@ -99,7 +114,9 @@ describe('fuzzing', () => {
       fc.oneof({ arbitrary, weight: 4 }, fc.jsonValue({ maxDepth: 2 }));
     const element = fc.record({
       uuid: orAnyJson(fc.uuid()),
-      creationDate: orAnyJson(fc.date({ min: new Date('0000-01-01'), max: new Date('9999-12-31') })),
+      creationDate: orAnyJson(
+        fc.date({ min: new Date('0000-01-01'), max: new Date('9999-12-31') }),
+      ),
       timeZone: orAnyJson(fc.constantFrom('Pacific/Kiritimati', 'Etc/GMT+12', 'GMT-0330')),
       text: orAnyJson(text),
       richText: orAnyJson(fc.json({ maxDepth: 2 })),

@@ -19,6 +19,8 @@ export async function* readFileChunks(
 ): AsyncGenerator<Uint8Array> {
   const endOffset = Math.min(startOffset + byteCount, file.byteCount);
   for (let offset = startOffset; offset < endOffset; offset += READ_BYTE_COUNT) {
-    yield* splitIntoChunks(await file.readBytes(offset, Math.min(READ_BYTE_COUNT, endOffset - offset)));
+    yield* splitIntoChunks(
+      await file.readBytes(offset, Math.min(READ_BYTE_COUNT, endOffset - offset)),
+    );
   }
 }

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { exportText, getSharedText, listBookSections, openExport, printBook } from './exportActions';
+import {
+  exportText,
+  getSharedText,
+  listBookSections,
+  openExport,
+  printBook,
+} from './exportActions';
 import { saveEntry } from '../../../src/database/entries';
 import { saveHighlight } from '../../../src/database/highlights';
 import type { SqlConnection } from '../../../src/types/services/storage';
@@ -12,7 +18,9 @@ async function seed(sql: SqlConnection) {
   await seedEntry(sql, { localDate: '2027-03-01', bodyHtml: '<p>Crocus</p>' }, ['garden']);
   await seedEntry(sql, { localDate: '2027-01-11', bodyHtml: '<p>Frost</p>' }, ['garden']);
   await seedEntry(sql, { localDate: '2027-02-14', bodyHtml: '<p>Letter</p>' }, ['family']);
-  await seedEntry(sql, { bodyHtml: '<p>Deleted</p>', deletedAt: Date.parse('2027-03-08') }, ['garden']);
+  await seedEntry(sql, { bodyHtml: '<p>Deleted</p>', deletedAt: Date.parse('2027-03-08') }, [
+    'garden',
+  ]);
   await saveHighlight(sql, buildHighlight({ localDate: '2027-01-20', note: 'Commute' }));
   await saveHighlight(sql, buildHighlight({ note: null }));
 }
@@ -34,7 +42,12 @@ describe('scope', () => {
   test('entries and margin notes run oldest first', async () => {
     const { device } = await openExport({ seed });
 
-    expect(listSeededWords(await exportText(device))).toEqual(['Frost', 'Commute', 'Letter', 'Crocus']);
+    expect(listSeededWords(await exportText(device))).toEqual([
+      'Frost',
+      'Commute',
+      'Letter',
+      'Crocus',
+    ]);
   });
 
   test('margin notes can be switched off', async () => {

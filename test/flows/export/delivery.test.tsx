@@ -26,7 +26,9 @@ test.each([
   await press(format, 'radio');
   await press(action);
 
-  expect(device.files.sharedFiles).toMatchObject([{ path: expect.stringContaining(fileName), mimeType }]);
+  expect(device.files.sharedFiles).toMatchObject([
+    { path: expect.stringContaining(fileName), mimeType },
+  ]);
 });
 
 test('no plaintext file is left after the share sheet closes', async () => {

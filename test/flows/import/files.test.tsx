@@ -70,7 +70,9 @@ test('a zip yields every journal, whatever photos and macOS metadata it holds', 
   const { device } = await openImport();
   const zip = buildZip({
     'Export/Journal.json': buildDayOneJson([buildDayOneEntry()]),
-    'Export/Voyages d’été.json': buildDayOneJson([buildDayOneEntry({ creationDate: '2019-08-02T10:00:00Z' })]),
+    'Export/Voyages d’été.json': buildDayOneJson([
+      buildDayOneEntry({ creationDate: '2019-08-02T10:00:00Z' }),
+    ]),
     'Export/photos/0a1b.jpeg': Buffer.alloc(4096, 0xff),
     'Export/.DS_Store': Buffer.alloc(64),
     '__MACOSX/Export/._Journal.json': Buffer.from([0, 5, 22, 7]),

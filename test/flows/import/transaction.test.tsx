@@ -78,7 +78,9 @@ test('a failed import can be repeated without choosing the file again', async ()
 
 test('cancelling after the first batch adds nothing', async () => {
   const { device } = await openImport();
-  runBeforeSecondBatch(device, () => fireEvent.press(screen.getByRole('button', { name: 'Cancel' })));
+  runBeforeSecondBatch(device, () =>
+    fireEvent.press(screen.getByRole('button', { name: 'Cancel' })),
+  );
   await importEntries(device, buildEntries(450));
 
   expect(screen.getByRole('button', { name: 'Add 450 entries' })).toBeEnabled();
