@@ -8,10 +8,11 @@ import { checkAndroid } from './checkAndroid';
 import { checkBundles } from './checkBundles';
 import { checkIos } from './checkIos';
 import { checkNativeModules } from './checkNativeModules';
+import { checkWidgets } from './checkWidgets';
 import { generateNativeProjects } from './project';
 
 const { values: options } = parseArgs({ options: { 'skip-bundles': { type: 'boolean' } } });
-const checks = [checkAndroid, checkIos, checkNativeModules];
+const checks = [checkAndroid, checkIos, checkNativeModules, checkWidgets];
 if (!options['skip-bundles']) checks.push(checkBundles);
 
 const projectDirectory = mkdtempSync(join(tmpdir(), 'daycairn-native-'));

@@ -118,11 +118,14 @@ export async function insertAbsentRows<Table extends MergedTable>(
   table: Table,
   rows: MergedRows[Table][],
 ): Promise<void> {
-  if (rows.length === 0) return;
   const placeholders = `(${COLUMNS[table].map(() => '?').join()})`;
-  await sql.run(
-    `INSERT INTO ${table} (${formatColumns(table)}) VALUES ${rows.map(() => placeholders).join()}
-     ON CONFLICT DO NOTHING`,
-    rows.flatMap((row) => COLUMNS[table].map((column) => row[column] as SqlValue)),
-  );
+  // A page of entries can have more tags than one statement can bind.
+  for (let offset = 0; offset < rows.length; offset += PAGE_ROW_COUNT) {
+    const batch = rows.slice(offset, offset + PAGE_ROW_COUNT);
+    await sql.run(
+      `INSERT INTO ${table} (${formatColumns(table)})
+       VALUES ${batch.map(() => placeholders).join()} ON CONFLICT DO NOTHING`,
+      batch.flatMap((row) => COLUMNS[table].map((column) => row[column] as SqlValue)),
+    );
+  }
 }

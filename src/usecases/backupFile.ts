@@ -36,12 +36,12 @@ export async function shareBackupFile(
   passphrase: string,
   preferences: BackupPreferences,
 ): Promise<void> {
-  const { clock, files } = services;
+  const { clock, files, sqlite } = services;
   const nowMs = clock.getNowMs();
   const path = `${createTemporaryPath(services)}/backup-${toLocalDate(new Date(nowMs))}.daycairn`;
   try {
-    // ATTACH does not create a missing directory.
-    await files.writeText(path, '');
+    // Opening creates the missing directory, which ATTACH does not.
+    await (await sqlite.open(path)).close();
     await database.read((sql) => exportBackup(sql, path, passphrase, preferences));
     await files.shareFile(path, 'application/octet-stream');
   } catch (error) {

@@ -8,6 +8,9 @@ const KEY_ID_NAME = 'key-id';
 const EARLIER_DIRECTORY_PREFIX = 'earlier-';
 const KEY_ID_PATTERN = /^[\w-]+$/;
 
+/** Android's quota is 25 MB, so the warning starts at 20 MB. */
+const QUOTA_WARNING_RATIO = 0.8;
+
 /** Android's backup rules, in plugins/withBackupRules.js, name this directory. */
 export function getJournalDirectory(files: FileService): string {
   return `${files.documentDirectory}/journal`;
@@ -62,9 +65,6 @@ export async function listEarlierDirectories(files: FileService): Promise<string
 export async function listJournalDirectories(files: FileService): Promise<string[]> {
   return [getJournalDirectory(files), ...(await listEarlierDirectories(files))];
 }
-
-/** Android's quota is 25 MB, so the warning starts at 20 MB. */
-const QUOTA_WARNING_RATIO = 0.8;
 
 export async function isNearBackupQuota({ files, keyBackup }: Services): Promise<boolean> {
   if (keyBackup.fileQuotaByteCount === null) return false;

@@ -27,7 +27,7 @@ export function BackupFileSheet({
   return (
     <RestoreSheet
       title={t('restore.title')}
-      message={t('restore.passphraseMessage', { fileName: file.name })}
+      message={t('restore.passphraseMessage')}
       SecretField={PassphraseField}
       secretLabel={t('backup.passphrase')}
       adoptionLabel={hasLocalProgress ? t('restore.adoptBackup') : undefined}

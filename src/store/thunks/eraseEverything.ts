@@ -2,13 +2,26 @@ import { adoptPreferences } from './restore';
 import { api, privateApi } from '../api/baseApis';
 import { DEFAULT_SETTINGS } from '../slices/settings';
 import { journalClosed, openJournal } from '../slices/startup';
+import { finishedTimerDismissed, oldestSessionSaved, selectHasUnsavedSessions, timerStopped } from '../slices/timer';
 import type { AppThunk } from '../types';
+
+/** Keeps a running or unsaved practice session out of the new journal. */
+function discardPractice(): AppThunk {
+  return (dispatch, getState, { services }) => {
+    dispatch(timerStopped({ nowMs: services.clock.getNowMs() }));
+    dispatch(finishedTimerDismissed());
+    while (selectHasUnsavedSessions(getState())) dispatch(oldestSessionSaved());
+  };
+}
 
 /** Returns the app to its first launch, with an empty journal under a new key. */
 export function eraseEverything(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { journal, searchIndex }) => {
     dispatch(journalClosed());
+    dispatch(discardPractice());
     try {
+      // Closed first, so that nothing can rebuild the index after its deletion.
+      await journal.close();
       await searchIndex.deleteIndex();
       await journal.erase();
       dispatch(adoptPreferences({ settings: DEFAULT_SETTINGS, reminders: {}, timer: {} }));
