@@ -6,12 +6,14 @@ import { getDisplayedStep } from '../domain/progress';
 import { getReminderKind } from '../domain/reminderPlan';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useGetProgressQuery } from '../store/api/progress';
-import { useAppSelector } from '../store/hooks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { clockTicked } from '../store/slices/device';
 
 /** Follows taps on reminders and widgets. A tap on a timer bell leaves the open screen as it is. */
 export function useExternalNavigation(): void {
   const { clock, reminderScheduler, widgets } = useServices();
   const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
   const { data: progress } = useGetProgressQuery();
   const dayStartHour = useAppSelector((state) => state.settings.dayStartHour);
 
@@ -19,9 +21,10 @@ export function useExternalNavigation(): void {
   const openToday = useEffectEvent(() => navigation.popTo('Tabs', { screen: 'Today' }));
 
   const openEditor = useEffectEvent(() => {
-    // The tap can arrive before the activation that updates the store's date.
-    const today = getLocalDate(clock.getNowMs(), dayStartHour);
-    const step = progress && getDisplayedStep(progress, today);
+    const nowMs = clock.getNowMs();
+    // The tap can arrive before the activation, while the store still holds an earlier date.
+    dispatch(clockTicked(nowMs));
+    const step = progress && getDisplayedStep(progress, getLocalDate(nowMs, dayStartHour));
     // `navigate` would replace the parameters of an editor that is already open.
     navigation.push('Editor', { step: step ?? undefined });
   });

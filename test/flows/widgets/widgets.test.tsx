@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { savePracticeSession } from '../../../src/database/practiceSessions';
 import { practiceApi } from '../../../src/store/api/practice';
@@ -16,6 +17,8 @@ async function openWidgetHelp() {
   await press('Settings');
   await press('Widgets');
 }
+
+afterEach(() => void jest.replaceProperty(Platform, 'OS', 'ios'));
 
 test('the widget shows a welcome without a ring before onboarding', async () => {
   const { device } = await renderApp({ progress: null });
@@ -107,8 +110,8 @@ test('the day after the last step shows "Course complete"', async () => {
 
 test('a tap opens Today from a screen above another tab', async () => {
   const { device } = await renderApp();
-  await press('Trail', 'tab');
-  await flushUpdates(() => device.reminderScheduler.tapNotification('evening-daily'));
+  await press('Journal', 'tab');
+  await press('Write');
   await flushUpdates(() => device.widgets.tapWidget());
 
   expect(screen.getByRole('button', { name: 'Start practice' })).toBeOnTheScreen();
@@ -122,11 +125,16 @@ test('the help screen previews today’s step and ring', async () => {
   expect(screen.getByLabelText('6 of 15 minutes today')).toBeOnTheScreen();
 });
 
-test('the help screen gives the steps for iOS', async () => {
+test.each([
+  ['ios', 'Tap Edit and Add Widget, or tap +.'],
+  ['android', 'Tap Widgets.'],
+])('the help screen gives the steps for %s', async (platform, expectedText) => {
   await renderApp();
-  await openWidgetHelp();
+  await press('Settings');
+  jest.replaceProperty(Platform, 'OS', platform);
+  await press('Widgets');
 
-  expect(screen.getByText('Tap Edit and Add Widget, or tap +.')).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('a failed update can be retried from the help screen', async () => {
