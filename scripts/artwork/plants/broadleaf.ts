@@ -1,12 +1,13 @@
 import { parseRamp, sampleRamp, type Color, type Ramp } from '../core/color';
-import { sampleSpline, type Point } from '../core/geometry';
-import { createRandom, FULL_TURN, lerp, type Random } from '../core/math';
+import { sampleSpline, type Point, type Point3 } from '../core/geometry';
+import { createRandom, FULL_TURN, getClampedItem, lerp, type Random } from '../core/math';
 import type { Palette, RampName } from '../core/palette';
-import { fillEllipse, fillPolygon, type Context } from '../core/raster';
+import { fillEllipse, fillPolygon, strokePolyline, type Context } from '../core/raster';
 import { getSeed, type Placement, type SceneObject } from '../core/scene-object';
 
 const GOLDEN_ANGLE = 2.4;
 const CLUSTERS_PER_LOBE = 11;
+const FURROW = { minTrunkRadius: 16, countPerLimb: 60, sampleSpan: 2, maxWidth: 3 };
 const FRUIT = { radius: 2.8, probability: 0.22 };
 /** Strips of a limb from its lit edge (1) toward its shaded edge (-1), in painting order. */
 const BARK_STRIPS = [
@@ -157,6 +158,28 @@ function paintCluster(
   }
 }
 
+/** Paints short strokes of bark along `limb`, whose `z` is the half width. */
+function paintFurrows(
+  context: Context,
+  palette: Palette,
+  limb: readonly Point3[],
+  random: Random,
+): void {
+  for (let count = 0; count < FURROW.countPerLimb; count++) {
+    const index = random(0, limb.length);
+    const offset = random(-1.05, 1.05);
+    const points = [index, index + FURROW.sampleSpan].map((position) => {
+      const { x, y, z } = getClampedItem(limb, position);
+      return { x: x + z * offset + random(-1, 1), y: y + random(-2, 5) };
+    });
+    const tone = 0.3 + offset * palette.light.x * 0.3 + random(-0.16, 0.16);
+    strokePolyline(context, points, {
+      color: sampleRamp(palette.wood, tone),
+      width: random(1, FURROW.maxWidth),
+    });
+  }
+}
+
 /** Paints one tapering limb from the roots to each lobe. They merge into the trunk. */
 function paintLimbs(
   context: Context,
@@ -194,6 +217,9 @@ function paintLimbs(
         sampleRamp(species.barkRamp ?? palette.wood, tone),
       );
     }
+  }
+  if (radius > FURROW.minTrunkRadius) {
+    for (const limb of limbs) paintFurrows(context, palette, limb, random);
   }
 }
 

@@ -1,5 +1,4 @@
 import path from 'node:path';
-
 import sharp, { type Sharp } from 'sharp';
 
 import { paintStageLayer } from './layer';
@@ -12,7 +11,7 @@ import { ASSET_DIRECTORY, CACHE_DIRECTORY, toSharp, writeAsset, writeOutput } fr
 const TILE_HEIGHT = 1600;
 const OVERVIEW_WIDTH = 117;
 const THUMBNAIL_SIZE = 240;
-const WEBP_FORMAT = { quality: 78, smartSubsample: true };
+const WEBP_FORMAT = { quality: 80, smartSubsample: true };
 
 function formatNumber(value: number): string {
   return String(value).padStart(2, '0');

@@ -21,6 +21,7 @@ const PALETTE: Palette = {
   ...mixPalettes(PALETTES.day, PALETTES.dawn, 0.55),
   light: { x: -0.85, y: 0.5, z: -0.3 },
   grass: parseRamp('#232e36 #434c44 #73744f #a89c64 #d4bc80 #f6dea6'),
+  wood: parseRamp('#1c1c2c #38303c #6c5448 #f0dcb4'),
   stone: parseRamp('#2c2a44 #5e4a60 #b47c66 #f4c898'),
 };
 const STRATA = [
@@ -39,12 +40,13 @@ const FLOOR_RATIO = 0.26;
 const LEDGES = { stepHeight: 96, riserRatio: 0.55 };
 const BED_THICKNESS = 21;
 const BLOCK_SIZE = 64;
+const ROCK_FACET = { width: 17, height: 38, contrast: 0.12 };
 const RIM_ALTITUDE = -3;
 const RIVER_MISTS = parsePoints('40,1420 560,1980 1050,2560');
 /** `x,y,height` of the sandstone stacks on the plateau. */
 const STACKS = parsePoints('350,600,370 520,630,250 200,590,190 1130,1680,280 40,2480,320');
 const BRIDGE: Deck = {
-  start: { x: 250, y: 1725 },
+  start: { x: 205, y: 1755 },
   end: { x: 850, y: 1425 },
   halfSpan: { x: 15, y: 23 },
   sag: 26,
@@ -62,15 +64,20 @@ function getRiverColor(palette: Palette, x: number, y: number): Color {
 
 function getWallColor(palette: Palette, surface: ReliefSample, { x, y }: Point): Color {
   const { altitude, steepness, diffuse, exposure } = surface;
-  const bed = (altitude + 16 * sampleBedding(x, altitude)) / BED_THICKNESS;
+  const facet = sampleVoronoi(x / ROCK_FACET.width, y / ROCK_FACET.height).cellValue - 0.5;
+  const grain = sampleGrain(x / 2, y / 2);
+  const bed =
+    (altitude + 16 * sampleBedding(x, altitude)) / BED_THICKNESS + facet * 0.35 + grain * 0.08;
   const seam = smoothstep(0.75, 1, bed - Math.floor(bed)) * hashCell(bed, 1);
   const sunlight = exposure * smoothstep(0.1, 0.3, diffuse);
   const shadowTone = 0.28 + diffuse * 0.16;
   const litTone = 0.46 + diffuse * 0.5;
-  const tone = lerp(shadowTone, litTone, sunlight) - seam * 0.2 + sampleGrain(x, y) * 0.025;
+  const tone =
+    lerp(shadowTone, litTone, sunlight) - seam * 0.2 + facet * ROCK_FACET.contrast + grain * 0.04;
   const rock = sampleRamp(getClampedItem(STRATA, hashCell(bed, 0) * STRATA.length), tone);
-  const turf = smoothstep(0.25, 0.05, steepness) * smoothstep(-0.3, 0.1, sampleButtresses(y, x));
-  const color = mixColors(rock, sampleRamp(palette.grass, tone * 0.85), turf);
+  const turf =
+    smoothstep(0.16, 0.1, steepness + grain * 0.14) * smoothstep(-0.3, 0.1, sampleButtresses(y, x));
+  const color = mixColors(rock, sampleRamp(palette.grass, tone * 0.85 + grain * 0.1), turf);
   return mixColors(color, palette.haze, 0.42 * smoothstep(-DEPTH * 0.3, -DEPTH, altitude));
 }
 
