@@ -1,4 +1,5 @@
 import path from 'node:path';
+
 import sharp, { type Sharp } from 'sharp';
 
 import { paintStageLayer } from './layer';
