@@ -22,7 +22,6 @@ export const startupSlice = createSlice({
     keyBackupFailed(state, action: PayloadAction<ErrorDetails>) {
       if (state.status === 'open') state.keyBackupError = action.payload;
     },
-    journalClosed: (): StartupState => ({ status: 'opening' }),
   },
   extraReducers: (builder) => builder.addCase(journalOpened, () => ({ status: 'open' })),
   selectors: {
@@ -30,7 +29,7 @@ export const startupSlice = createSlice({
   },
 });
 
-export const { keyBackupFailed, journalClosed } = startupSlice.actions;
+export const { keyBackupFailed } = startupSlice.actions;
 export const { selectIsKeyBackupFailing } = startupSlice.selectors;
 
 /** Resolves whether the journal is open. A failure is recorded in the slice. */

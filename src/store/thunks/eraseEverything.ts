@@ -1,7 +1,7 @@
 import { adoptPreferences } from './restore';
 import { api, privateApi } from '../api/baseApis';
 import { DEFAULT_SETTINGS } from '../slices/settings';
-import { journalClosed, openJournal } from '../slices/startup';
+import { openJournal } from '../slices/startup';
 import { finishedTimerDismissed, oldestSessionSaved, selectHasUnsavedSessions, timerStopped } from '../slices/timer';
 import type { AppThunk } from '../types';
 
@@ -17,7 +17,6 @@ function discardPractice(): AppThunk {
 /** Returns the app to its first launch, with an empty journal under a new key. */
 export function eraseEverything(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { journal, searchIndex }) => {
-    dispatch(journalClosed());
     dispatch(discardPractice());
     try {
       // Closed first, so that nothing can rebuild the index after its deletion.
@@ -26,9 +25,10 @@ export function eraseEverything(): AppThunk<Promise<void>> {
       await journal.erase();
       dispatch(adoptPreferences({ settings: DEFAULT_SETTINGS, reminders: {}, timer: {} }));
     } finally {
+      await dispatch(openJournal());
+      // Last, because the mounted queries run again at once.
       dispatch(api.util.resetApiState());
       dispatch(privateApi.util.resetApiState());
-      await dispatch(openJournal());
     }
   };
 }

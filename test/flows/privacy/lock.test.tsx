@@ -82,7 +82,7 @@ describe('while every prompt is cancelled', () => {
 });
 
 describe('after an unlock', () => {
-  test.each(['Reader', 'Editor', 'Tags', 'Highlights', 'RecentlyDeleted', 'Month'])(
+  test.each(['Editor', 'Tags', 'Highlights', 'RecentlyDeleted', 'Month'])(
     'relocking removes the writing from %s and the screens under it',
     async (routeName) => {
       const { device } = await renderUnlockedApp();
@@ -93,6 +93,16 @@ describe('after an unlock', () => {
       expect(isSentinelRendered()).toBe(false);
     },
   );
+
+  test('relocking removes an open margin note', async () => {
+    const { device } = await renderUnlockedApp();
+    await navigateTo('Reader');
+    await press('Margin note');
+    expect(screen.getByDisplayValue(`A note about ${SENTINEL}.`)).toBeOnTheScreen();
+    await backgroundAppFor(device, 60_000);
+
+    expect(isSentinelRendered()).toBe(false);
+  });
 
   test('relocking removes a search and its results from the screen and the store', async () => {
     const { device, store } = await renderUnlockedApp();

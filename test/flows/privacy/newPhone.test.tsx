@@ -26,7 +26,7 @@ async function expectSameSearchableJournal(device: FakeDevice, oldDevice: FakeDe
   await searchJournal(device, SENTINEL);
   expect(screen.getByText(`An entry about ${SENTINEL}.`)).toBeOnTheScreen();
   expect(screen.getByText(`A note about ${SENTINEL}.`)).toBeOnTheScreen();
-  expect(screen.getByText(new RegExp(`${SENTINEL} tag`))).toBeOnTheScreen();
+  expect(screen.getByText(new RegExp(`${SENTINEL} tag.*1 entry`))).toBeOnTheScreen();
 }
 
 async function submitRecoveryCode(code: string) {
