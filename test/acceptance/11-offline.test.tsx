@@ -65,7 +65,7 @@ test('in airplane mode every feature works for a day, and nothing calls the netw
 
   await relaunchApp(device, '2027-03-09T07:30');
   expect(screen.getByText('STEP 2 · VALLEY MEADOW')).toBeOnTheScreen();
-  expect(device.widgets.getCurrentEntry().stepLabel).toBe('STEP 2');
+  expect(device.widgets.getCurrentEntry().overline).toBe('STEP 2');
   expect(device.reminderScheduler.getDeliveredItems()).toHaveLength(2);
   expect(callNetwork).not.toHaveBeenCalled();
 });

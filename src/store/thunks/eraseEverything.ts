@@ -1,5 +1,6 @@
 import { adoptPreferences } from './restore';
-import { api, privateApi } from '../api/baseApis';
+import { privateApi } from '../api/baseApis';
+import { DATA_TAGS, dataChanged } from '../events';
 import { DEFAULT_SETTINGS } from '../slices/settings';
 import { openJournal } from '../slices/startup';
 import { finishedTimerDismissed, oldestSessionSaved, selectHasUnsavedSessions, timerStopped } from '../slices/timer';
@@ -26,9 +27,8 @@ export function eraseEverything(): AppThunk<Promise<void>> {
       dispatch(adoptPreferences({ settings: DEFAULT_SETTINGS, reminders: {}, timer: {} }));
     } finally {
       await dispatch(openJournal());
-      // Last, because the mounted queries run again at once.
-      dispatch(api.util.resetApiState());
       dispatch(privateApi.util.resetApiState());
+      dispatch(dataChanged(DATA_TAGS));
     }
   };
 }

@@ -131,6 +131,17 @@ describe('"Erase everything"', () => {
     expect(Object.keys(readDeviceFiles(device))).toEqual(['documents/journal/journal.db', 'documents/journal/key-id']);
   });
 
+  test('leaves no cached writing for the next journal', async () => {
+    const { store } = await renderApp({ seed: seedPrivateJournal });
+    for (const tab of ['Trail', 'Year', 'Journal']) await press(tab, 'tab');
+    await eraseEverything();
+    expect(JSON.stringify(store.getState())).not.toContain(SENTINEL);
+
+    for (const label of ['Begin', 'Continue', 'Skip']) await press(label);
+    await openJournalTab();
+    expect(screen.getByText('Nothing written yet')).toBeOnTheScreen();
+  });
+
   test('discards a running practice', async () => {
     const { device } = await renderApp();
     await startPractice(5);
