@@ -10,7 +10,7 @@ import {
   readEntries,
 } from '../../journalActions';
 import { relaunchApp, renderApp } from '../../renderApp';
-import { backgroundAppFor, pickDateTime, press } from '../../userActions';
+import { advanceTime, backgroundAppFor, pickDateTime, press, typeText } from '../../userActions';
 
 const DAY_MS = 86_400_000;
 
@@ -34,6 +34,14 @@ describe('changing the date of an entry', () => {
 
     expect(screen.getByText('FEBRUARY 2027')).toBeOnTheScreen();
     expect(screen.queryByText('MARCH 2027')).toBeNull();
+  });
+
+  test('moves it in the calendar', async () => {
+    await moveEntryToFebruary();
+    await press('Year', 'tab');
+
+    expect(screen.getByRole('button', { name: /^February.*written: 1/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^March.*written: 0/ })).toBeOnTheScreen();
   });
 
   test('keeps its time of day', async () => {
@@ -85,6 +93,21 @@ describe('Recently deleted', () => {
     await press('gratitude', 'radio');
 
     expect(screen.getByRole('button', { name: /A quiet walk.*gratitude$/ })).toBeOnTheScreen();
+  });
+
+  test('restores an entry to the search results', async () => {
+    const { device } = await deleteOnlyEntry();
+    // Lets the search index process the deletion.
+    await advanceTime(device, 5000);
+    await openJournalMenuItem('Recently deleted');
+    await press(/A quiet walk/);
+    await press('Restore');
+    await press('Back');
+    await press(/^Search/);
+    await typeText(/^Search/, 'sunrise');
+    await advanceTime(device, 1000);
+
+    expect(screen.getByText('sunrise')).toBeOnTheScreen();
   });
 
   test('erases one entry after a confirmation', async () => {

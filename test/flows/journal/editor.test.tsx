@@ -118,6 +118,19 @@ describe('autosave', () => {
     ]);
   });
 
+  test('succeeds while the search index is unreadable', async () => {
+    const { device } = await openNewEntry();
+    device.sqlite.beforeStatement = (_source, path) => {
+      if (path.startsWith(device.files.cacheDirectory)) throw new Error('file is not a database');
+    };
+    await typeEntryText('First');
+    await advanceTime(device, 10_000);
+    await typeEntryText('First light');
+    await press('Back');
+
+    expect(await readEntries(device)).toMatchObject([{ bodyHtml: '<p>First light</p>' }]);
+  });
+
   test('reopens the latest text of an edited entry', async () => {
     const text = `"It's" \\n \`\${x}\` </script> & 👩🏽‍🌾\nصباح الخير\nGood morning`;
     await openExistingEntry();
