@@ -1,5 +1,7 @@
 import { useState, type ReactNode, type RefObject } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { shallowEqual } from 'react-redux';
 
 import { EditorToolbar } from './EditorToolbar';
@@ -10,6 +12,9 @@ import { getLinkedStep } from '../../domain/course';
 import type { EntryForm } from '../../hooks/useEntryForm';
 import type { EditorState, RichTextEditorHandle } from '../../types/services/editor';
 import { TagPickerSheet } from '../tags/TagPickerSheet';
+
+/** With less height above the keyboard, the step link and the tag chips are hidden while typing. */
+const MIN_FULL_LAYOUT_HEIGHT = 440;
 
 const IDLE_EDITOR_STATE: Omit<EditorState, 'isEmpty'> = {
   bold: false,
@@ -37,6 +42,10 @@ export function EntryFields({ form, editorRef }: EntryFieldsProps): ReactNode {
     isEmpty: initialHtml === '',
   });
   const [isTagPickerOpen, setIsTagPickerOpen] = useState(false);
+  const { height, fontScale } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const isTyping = editorState.isFocused && keyboardHeight > 0;
+  const isCompact = isTyping && height - keyboardHeight < MIN_FULL_LAYOUT_HEIGHT * fontScale;
   const blurEditor = (): void => editorRef.current?.blur();
 
   function openTagPicker(): void {
@@ -46,16 +55,18 @@ export function EntryFields({ form, editorRef }: EntryFieldsProps): ReactNode {
 
   return (
     <>
-      <StepLinkField
-        step={step}
-        onChange={(linkedStep) =>
-          updateDraft({
-            series: linkedStep?.series ?? null,
-            stepNumber: linkedStep?.number ?? null,
-          })
-        }
-        onOpenModal={blurEditor}
-      />
+      {!isCompact && (
+        <StepLinkField
+          step={step}
+          onChange={(linkedStep) =>
+            updateDraft({
+              series: linkedStep?.series ?? null,
+              stepNumber: linkedStep?.number ?? null,
+            })
+          }
+          onOpenModal={blurEditor}
+        />
+      )}
       <EntryBodyField
         ref={editorRef}
         initialHtml={initialHtml}
@@ -65,7 +76,7 @@ export function EntryFields({ form, editorRef }: EntryFieldsProps): ReactNode {
           setEditorState((previous) => (shallowEqual(previous, state) ? previous : state))
         }
       />
-      <EntryTagChips tagNames={tagNames} onPress={openTagPicker} />
+      {!isCompact && <EntryTagChips tagNames={tagNames} onPress={openTagPicker} />}
       <EditorToolbar
         state={editorState}
         onToggleFormat={(format) => editorRef.current?.toggleFormat(format)}

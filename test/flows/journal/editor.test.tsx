@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { journalLocked } from '../../../src/store/slices/lock';
 import { settingsChanged } from '../../../src/store/slices/settings';
@@ -341,6 +342,18 @@ test('the toolbar sends its commands to the editor', async () => {
   await press('Hide keyboard');
 
   expect(device.editor.commands).toEqual(['bold', 'undo', 'blur']);
+});
+
+test('the step link and the tag chips are hidden while a tall keyboard is open', async () => {
+  await jest.mocked(useKeyboardState).withImplementation(
+    (selector) => selector({ isVisible: true, height: 900 }),
+    async () => {
+      await openNewEntry();
+      await typeEntryText('First light');
+    },
+  );
+
+  expect(screen.queryByRole('button', { name: /^(Step 40|Add tag)/ })).toBeNull();
 });
 
 test('the editor follows the theme', async () => {
