@@ -11,6 +11,7 @@ import {
 } from '../../journalActions';
 import { relaunchApp, renderApp } from '../../renderApp';
 import { advanceTime, backgroundAppFor, pickDateTime, press, typeText } from '../../userActions';
+import { listBookSections, printBook } from '../export/exportActions';
 
 const DAY_MS = 86_400_000;
 
@@ -42,6 +43,15 @@ describe('changing the date of an entry', () => {
 
     expect(screen.getByRole('button', { name: /^February.*written: 1/ })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^March.*written: 0/ })).toBeOnTheScreen();
+  });
+
+  test('moves it in the book', async () => {
+    const { device } = await moveEntryToFebruary();
+    await press('Export');
+
+    expect(listBookSections(await printBook(device)).slice(1)).toEqual([
+      ['Chapter 1', 'February', '2027', 'Sunday 28 February', 'A quiet walk before sunrise.'],
+    ]);
   });
 
   test('keeps its time of day', async () => {
