@@ -1,8 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
-import { extractImages, extractText, getDocumentProxy } from 'unpdf';
 
+import { readPdf } from './support/pdf';
 import { openScenario, press } from './support/phone';
-import { openExportWithEntries, openSettingsRow } from './support/transfer';
+import { openExportWithEntries } from './support/transfer';
 import { getTranslator } from '../src/i18n';
 import { buildDayOneEntry } from '../test/fixtures/dayOne';
 
@@ -15,8 +15,7 @@ async function renderLastJob(page: Page) {
   await printPage.setContent((await htmlHandle.jsonValue()) ?? '');
   const path = test.info().outputPath('export.pdf');
   const bytes = await printPage.pdf({ path, preferCSSPageSize: true });
-  const pdf = await getDocumentProxy(new Uint8Array(bytes));
-  return { printPage, pdf, pageTexts: (await extractText(pdf)).text };
+  return { printPage, ...(await readPdf(page.context(), bytes)) };
 }
 
 async function renderBook(page: Page) {
@@ -37,15 +36,15 @@ async function openExportWithTexts(page: Page, texts: string[], tags: string[] =
 test('the book is A5, with a painted title page and a new page for each chapter', async ({
   page,
 }) => {
-  await openScenario(page, 'one-year-history');
-  await openSettingsRow(page, t, 'Export');
-  const { pdf, pageTexts } = await renderBook(page);
-  const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 });
+  await openExportWithTexts(page, Array(70).fill('Rain'));
+  const { firstPage, pageTexts } = await renderBook(page);
+  const chapterNumbers = pageTexts.flatMap(
+    (text) => /^\d*CHAPTER(\d)/.exec(text.replace(/\s/g, ''))?.[1] ?? [],
+  );
 
-  expect([Math.round(width), Math.round(height)]).toEqual([420, 595]);
-  expect(pageTexts[0]).toContain('My Journal\nOctober 2026 to September 2027');
-  expect(await extractImages(pdf, 1)).toHaveLength(1);
-  expect(pageTexts.filter((text) => /^\d*CHAPTER/.test(text.replace(/\s/g, '')))).toHaveLength(12);
+  expect(firstPage).toEqual({ widthPt: 420, heightPt: 595, hasImage: true });
+  expect(pageTexts[0]).toContain('My Journal\nJanuary to March 2024\n70 entries');
+  expect(chapterNumbers).toEqual(['1', '2', '3']);
 });
 
 test('no page of the book ends with a heading', async ({ page }) => {
@@ -88,7 +87,7 @@ test('each paragraph of the book keeps its script and takes its direction', asyn
     { side: 'left', text: '🌄 🙏🏽 👨‍👩‍👧' },
   ];
   await openExportWithTexts(page, [paragraphs.map(({ text }) => text).join('\n\n')]);
-  const { printPage, pageTexts } = await renderBook(page);
+  const { printPage } = await renderBook(page);
   const renderedParagraphs = await printPage.locator('article p').evaluateAll((elements) =>
     elements.map((element) => {
       const range = new Range();
@@ -99,5 +98,4 @@ test('each paragraph of the book keeps its script and takes its direction', asyn
   );
 
   expect(renderedParagraphs).toEqual(paragraphs);
-  console.log(pageTexts[1]);
 });

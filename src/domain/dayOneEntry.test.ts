@@ -20,6 +20,20 @@ test.each([
   expect(entry.localDate).toBe(expectedDate);
 });
 
+test.each(['2024-05-04T08:15Z', '2024-05-04 08:15:00.000Z', '2024-05-04T10:15:00+0200'])(
+  'reads the time %s',
+  (creationDate) => {
+    expect(convertFields({ creationDate }).entry.createdAt).toBe(Date.UTC(2024, 4, 4, 8, 15));
+  },
+);
+
+test.each(['2024-05-04T08:15:00', '2023-02-29T08:15:00Z'])(
+  'skips an entry made at %s',
+  (creationDate) => {
+    expect(convertFields({ creationDate })).toMatchObject({ skipReason: 'invalid' });
+  },
+);
+
 test('takes the text from richText when text is empty', () => {
   const contents = [{ text: 'Title\n' }, { embeddedObjects: [] }, { text: '2 * 3 < 7' }];
   const { entry } = convertFields({ text: '', richText: JSON.stringify({ contents }) });

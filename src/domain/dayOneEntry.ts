@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 import { convertMarkdownToHtml } from './dayOneMarkdown';
@@ -11,12 +12,14 @@ import type { ImportedEntry, SkipReason } from '../types/import';
 /** Control characters other than tab and line feed, and the placeholder of an attachment. */
 const UNPRINTABLE_PATTERN = /[\0-\x08\x0B-\x1F\x7F\uFFFC]/g;
 const LINE_SEPARATOR_PATTERN = /\r\n?|[\v\f\u2028\u2029]/g;
+/** ISO 8601. A time without an offset would be ambiguous. */
+const TIME_WITH_OFFSET_PATTERN = /^\d{4}-\d\d-\d\d[T ][\d:.]+(Z|[+-]\d\d:?\d\d)$/;
 
 /** The bounds keep the year at four digits in every time zone. */
-const timeSchema = z.iso
-  .datetime({ offset: true })
-  .or(z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }))
-  .transform((text) => new Date(text))
+const timeSchema = z
+  .string()
+  .regex(TIME_WITH_OFFSET_PATTERN)
+  .transform((text) => parseISO(text))
   .pipe(z.date().min(new Date('1600-01-01')).max(new Date('9999-01-01')));
 
 const optionalTextSchema = z.string().optional().catch(undefined);

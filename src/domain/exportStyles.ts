@@ -53,7 +53,7 @@ blockquote {
 }
 footer { break-before: avoid; font-size: 8.5pt; color: ${SECONDARY_TEXT_COLOR}; }`;
 
-/** Letter spacing would break the joined letters of Arabic and Indic scripts. */
+/** These scripts have no capitals, and letter spacing would break their joined letters. */
 const SYSTEM_FONT_RULES = '.overline:not(.imprint) { font-size: 9pt; }';
 
 const EMBEDDED_FONT_RULES = `

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '../components/common/Banner';
 import { EmptyState } from '../components/common/EmptyState';
 import { IconDisc } from '../components/common/IconDisc';
 import { Screen } from '../components/common/Screen';
@@ -17,7 +18,7 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactNo
   const { t } = useTranslation();
   // Above the gate: on Android, a minute in the file picker locks the journal.
   const dayOneImport = useDayOneImport();
-  const { state } = dayOneImport;
+  const { state, errorCode } = dayOneImport;
 
   return (
     <Screen>
@@ -36,7 +37,16 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactNo
           />
         ) : (
           <>
-            <ScrollContent key={state.phase} hasFooter>
+            {/* A new key scrolls back to the top, where an error appears. */}
+            <ScrollContent key={`${state.phase}:${errorCode}`} hasFooter>
+              {errorCode && (
+                <Banner
+                  tone="error"
+                  icon="alert-circle-outline"
+                  title={t('import.failedTitle')}
+                  message={t(`errors.${errorCode}`)}
+                />
+              )}
               {state.phase === 'preview' ? (
                 <ImportPreview summary={state.summary} />
               ) : (

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { TaskProgress } from './TaskProgress';
 import type { DayOneImport } from '../../hooks/useDayOneImport';
-import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Footer } from '../common/Footer';
 
@@ -13,7 +12,7 @@ interface ImportFooterProps {
 
 export function ImportFooter({ controller }: ImportFooterProps): ReactNode {
   const { t } = useTranslation();
-  const { state, errorCode, progressRatio, chooseFile, confirmImport, cancelTask } = controller;
+  const { state, progressRatio, chooseFile, confirmImport, cancelTask } = controller;
   const isPreview = state.phase === 'preview';
   const entryCount = isPreview ? state.summary.entryCount : 0;
 
@@ -23,14 +22,6 @@ export function ImportFooter({ controller }: ImportFooterProps): ReactNode {
   }
   return (
     <Footer isBar>
-      {errorCode && (
-        <Banner
-          tone="error"
-          icon="alert-circle-outline"
-          title={t('import.failedTitle')}
-          message={t(`errors.${errorCode}`)}
-        />
-      )}
       {entryCount > 0 && (
         <Button label={t('import.confirm', { count: entryCount })} onPress={confirmImport} />
       )}

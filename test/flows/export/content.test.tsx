@@ -92,6 +92,26 @@ describe('scope', () => {
     expect(listSeededWords(await exportText(device))).toEqual(['Letter']);
   });
 
+  test('tags after the twelfth appear on request', async () => {
+    await openExport({ seed: (sql) => seedEntry(sql, {}, [...'abcdefghijklm']) });
+    await press('Tag', 'radio');
+    expect(screen.queryByText('m')).not.toBeOnTheScreen();
+    await press('More tags');
+
+    expect(screen.getByText('m')).toBeOnTheScreen();
+  });
+
+  test('a failed count can be retried', async () => {
+    const { device } = await openExport({ seed });
+    jest.spyOn(device.sqlite, 'beforeStatement').mockImplementationOnce(() => {
+      throw new Error('disk I/O error');
+    });
+    await press('Margin notes', 'switch');
+    await press('Try again');
+
+    expect(screen.getByText('3 entries')).toBeOnTheScreen();
+  });
+
   test('an empty date range disables the export', async () => {
     await openExport({ seed });
     await press('Date range', 'radio');

@@ -48,6 +48,14 @@ test('a second import of the same file has nothing to add', async () => {
   expect(screen.getByLabelText('Entries already imported, 2')).toBeOnTheScreen();
 });
 
+test('the confirmation leads to the journal, which lists the imported entry', async () => {
+  const { device } = await openImport();
+  await importEntries(device, buildEntries(1));
+  await press('Open journal');
+
+  expect(screen.getByText('Rain on the allotment.')).toBeOnTheScreen();
+});
+
 test('progress on the trail is untouched', async () => {
   const { device } = await openImport();
   const progressBefore = await readTable(device, 'progress');
