@@ -4,12 +4,8 @@ import type { TFunction } from 'i18next';
 import type { ScreenState } from './screenState';
 import { buildDayOneEntry, buildDayOneJson } from '../../test/fixtures/dayOne';
 import { answerPrompt, press, pressRow } from '../support/phone';
-import {
-  chooseImportFile,
-  importEntries,
-  openExportWithEntries,
-  openSettingsRow,
-} from '../support/transfer';
+import { openSettingsRow } from '../support/privacy';
+import { chooseImportFile, importEntries, openExportWithEntries } from '../support/transfer';
 
 const LONG_TAG_NAME = 'letters that I meant to send and never did, year';
 

@@ -2,12 +2,8 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { press, pressRow } from './phone';
+import { openSettingsRow } from './privacy';
 import { buildDayOneJson } from '../../test/fixtures/dayOne';
-
-export async function openSettingsRow(page: Page, t: TFunction, title: string) {
-  await press(page, t('settings.title'));
-  await pressRow(page, title);
-}
 
 export async function chooseImportFile(page: Page, t: TFunction, content: string) {
   const chooserPromise = page.waitForEvent('filechooser');
