@@ -18,7 +18,11 @@ export async function openSettingsRow(title: string | RegExp) {
 }
 
 /** Leads from a tab to the Backup screen, and resolves the content of the shared file. */
-export async function saveBackupFile(device: FakeDevice, passphrase = PASSPHRASE, confirmation = passphrase) {
+export async function saveBackupFile(
+  device: FakeDevice,
+  passphrase = PASSPHRASE,
+  confirmation = passphrase,
+) {
   await openSettingsRow(/^Backup file/);
   await typeText('Passphrase', passphrase);
   await typeText('Repeat passphrase', confirmation);

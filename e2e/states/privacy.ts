@@ -63,7 +63,7 @@ export const PRIVACY_STATES: ScreenState[] = [
   },
   { name: 'privacy-restore-sheet', scenario: 'empty-journal', open: openRestoreSheet },
   {
-    name: 'privacy-restore-wrong-passphrase',
+    name: 'privacy-restore-error',
     scenario: 'empty-journal',
     async open(page, t) {
       await openRestoreSheet(page, t);

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '../components/common/Banner';
 import { Button } from '../components/common/Button';
 import { ErrorState } from '../components/common/ErrorState';
-import { Footer } from '../components/common/Footer';
 import { IconDisc } from '../components/common/IconDisc';
 import { Introduction } from '../components/common/Introduction';
 import { Screen } from '../components/common/Screen';
@@ -29,24 +29,26 @@ function RecoveryCodeContent(): ReactNode {
   }
 
   return (
-    <>
-      <ScrollContent hasFooter>
-        <Introduction
-          illustration={<IconDisc icon="key-outline" />}
-          title={t('recoveryCode.heading')}
-          message={t('recoveryCode.message')}
-        />
-        {code !== undefined && <RecoveryCodeCard code={code} />}
-        <Banner
-          icon="information-circle-outline"
-          tone="secondary"
-          message={t('recoveryCode.advice')}
-        />
-      </ScrollContent>
-      <Footer>
-        <Button label={t('recoveryCode.saved')} isBusy={isLoading} onPress={confirmSaved} />
-      </Footer>
-    </>
+    <ScrollContent>
+      <Introduction
+        illustration={<IconDisc icon="key-outline" />}
+        title={t('recoveryCode.heading')}
+        message={t('recoveryCode.message')}
+      />
+      {code !== undefined && <RecoveryCodeCard code={code} />}
+      <Banner
+        icon="information-circle-outline"
+        tone="secondary"
+        message={t('recoveryCode.advice')}
+      />
+      {/* Not in a footer, which would hide the end of the code on a small screen. */}
+      <Button
+        label={t('recoveryCode.saved')}
+        isBusy={isLoading}
+        onPress={confirmSaved}
+        style={styles.confirm}
+      />
+    </ScrollContent>
   );
 }
 
@@ -62,3 +64,7 @@ export function RecoveryCodeScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  confirm: { marginTop: 'auto' },
+});

@@ -4,7 +4,13 @@ import { buildDayOneEntry } from '../fixtures/dayOne';
 import { exportText, printBook } from '../flows/export/exportActions';
 import { importEntries } from '../flows/import/importActions';
 import { writeEntry } from '../journalActions';
-import { openSettingsRow, pickBackupFile, saveBackupFile, searchJournal, submitPassphrase } from '../privacyActions';
+import {
+  openSettingsRow,
+  pickBackupFile,
+  saveBackupFile,
+  searchJournal,
+  submitPassphrase,
+} from '../privacyActions';
 import { relaunchApp, renderApp } from '../renderApp';
 import { completePractice } from '../timerActions';
 import { flushUpdates, press, typeText } from '../userActions';

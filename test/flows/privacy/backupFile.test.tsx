@@ -5,9 +5,19 @@ import { screen } from '@testing-library/react-native';
 import { openPassphraseConnection } from '../../../src/database/cipher';
 import { remindersRestored } from '../../../src/store/slices/reminders';
 import { timerPreferencesRestored } from '../../../src/store/slices/timer';
-import { createBackupContent, createSeededDevice, PASSPHRASE, readDeviceFiles } from '../../fixtures/privateJournal';
+import {
+  createBackupContent,
+  createSeededDevice,
+  PASSPHRASE,
+  readDeviceFiles,
+} from '../../fixtures/privateJournal';
 import { seedEntry } from '../../fixtures/records';
-import { openSettingsRow, pickBackupFile, saveBackupFile, submitPassphrase } from '../../privacyActions';
+import {
+  openSettingsRow,
+  pickBackupFile,
+  saveBackupFile,
+  submitPassphrase,
+} from '../../privacyActions';
 import { killApp, renderApp } from '../../renderApp';
 import { createTestDevice, readTable } from '../../testDevice';
 import { backgroundAppFor, flushUpdates, press } from '../../userActions';
@@ -21,7 +31,10 @@ beforeAll(async () => {
   backup = await createBackupContent(await createSeededDevice());
 });
 
-async function openRestoreSheet(content: Buffer | string, options?: Parameters<typeof renderApp>[0]) {
+async function openRestoreSheet(
+  content: Buffer | string,
+  options?: Parameters<typeof renderApp>[0],
+) {
   const app = await renderApp({ seed: seedEntry, ...options });
   await openSettingsRow('Backup file');
   await pickBackupFile(app.device, content);
@@ -31,7 +44,9 @@ async function openRestoreSheet(content: Buffer | string, options?: Parameters<t
 async function createForeignDatabase(passphrase?: string) {
   const { files, sqlite } = createTestDevice();
   const path = `${files.cacheDirectory}/foreign.db`;
-  const sql = await (passphrase ? openPassphraseConnection(sqlite, path, passphrase) : sqlite.open(path));
+  const sql = await (passphrase
+    ? openPassphraseConnection(sqlite, path, passphrase)
+    : sqlite.open(path));
   await sql.execute('CREATE TABLE recipe (name TEXT)');
   return fs.readFileSync(path);
 }
@@ -87,7 +102,10 @@ describe('restoring in Settings', () => {
   });
 
   test('adopts the step, settings, reminders and timer preferences when asked', async () => {
-    const oldApp = await renderApp({ progress: { currentNumber: 90 }, settings: { targetMinutes: 25 } });
+    const oldApp = await renderApp({
+      progress: { currentNumber: 90 },
+      settings: { targetMinutes: 25 },
+    });
     await flushUpdates(() => {
       oldApp.store.dispatch(remindersRestored({ morningTime: '05:45' }));
       oldApp.store.dispatch(timerPreferencesRestored({ sound: 'birds' }));
@@ -139,7 +157,11 @@ describe('restoring in Settings', () => {
   });
 
   test.each([
-    ['a wrong passphrase', () => createBackupContent(createTestDevice(), { passphrase: 'another passphrase' }), 'This passphrase doesn’t open this file.'],
+    [
+      'a wrong passphrase',
+      () => createBackupContent(createTestDevice(), { passphrase: 'another passphrase' }),
+      'This passphrase doesn’t open this file.',
+    ],
     ['an empty file', () => '', 'This file is empty. Try another copy of your backup.'],
     ['a file cut between pages', () => backup.subarray(0, -4096), DAMAGED_MESSAGE],
     ['a file cut inside a page', () => backup.subarray(0, -100), DAMAGED_MESSAGE],
@@ -147,7 +169,11 @@ describe('restoring in Settings', () => {
     ['a text file', () => 'Eggs, milk, oats', FOREIGN_MESSAGE],
     ['a plain database', () => createForeignDatabase(), FOREIGN_MESSAGE],
     ['another app’s encrypted database', () => createForeignDatabase(PASSPHRASE), FOREIGN_MESSAGE],
-    ['a newer version’s file', () => createBackupContent(createTestDevice(), { modifySql: 'PRAGMA user_version = 999' }), 'This journal was saved by a newer version of Daycairn. Update the app to open it.'],
+    [
+      'a newer version’s file',
+      () => createBackupContent(createTestDevice(), { modifySql: 'PRAGMA user_version = 999' }),
+      'This journal was saved by a newer version of Daycairn. Update the app to open it.',
+    ],
   ])('explains %s and changes nothing', async (_description, createContent, message) => {
     const { device } = await openRestoreSheet(await createContent());
     const expectedFiles = readDeviceFiles(device);

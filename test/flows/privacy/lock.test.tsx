@@ -40,10 +40,10 @@ describe('while every prompt is cancelled', () => {
   test('no tab or route renders writing', async () => {
     await renderLockedApp();
     for (const tab of ['Journal', 'Trail', 'Year']) await press(tab, 'tab');
-    const [_tabs, ...routeNames] = getRootNavigation().getState().routeNames;
+    const { routeNames } = getRootNavigation().getState();
     expect(routeNames).toContain('Editor');
 
-    for (const routeName of routeNames) {
+    for (const routeName of routeNames.filter((name) => name !== 'Tabs')) {
       await navigateTo(routeName);
       expect([routeName, isSentinelRendered()]).toEqual([routeName, false]);
       await flushUpdates(getRootNavigation().pop);
@@ -220,16 +220,21 @@ describe('the switch', () => {
     { lockOn: false, isAccepting: false, expected: false },
     { lockOn: true, isAccepting: false, expected: true },
     { lockOn: true, isAccepting: true, expected: false },
-  ])('from $lockOn with isAccepting $isAccepting stores $expected', async ({ lockOn, isAccepting, expected }) => {
-    const { device } = await renderApp({ lockOn });
-    device.authenticator.isAccepting = isAccepting;
-    await press('Settings');
-    await press('Journal lock', 'switch');
-    await relaunchApp(device);
-    await press('Settings');
+  ])(
+    'from $lockOn with isAccepting $isAccepting stores $expected',
+    async ({ lockOn, isAccepting, expected }) => {
+      const { device } = await renderApp({ lockOn });
+      device.authenticator.isAccepting = isAccepting;
+      await press('Settings');
+      await press('Journal lock', 'switch');
+      await relaunchApp(device);
+      await press('Settings');
 
-    expect(screen.getByRole('switch', { name: 'Journal lock', checked: expected })).toBeOnTheScreen();
-  });
+      expect(
+        screen.getByRole('switch', { name: 'Journal lock', checked: expected }),
+      ).toBeOnTheScreen();
+    },
+  );
 
   test('is disabled with an explanation until biometrics are enrolled', async () => {
     const { device } = await renderApp();

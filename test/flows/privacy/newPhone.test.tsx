@@ -3,8 +3,21 @@ import fs from 'node:fs';
 import { screen } from '@testing-library/react-native';
 
 import type { FakeDevice } from '../../fakes/device';
-import { createBackupContent, createRestoredDevice, createSeededDevice, readAllRecords, readDeviceFiles, SENTINEL } from '../../fixtures/privateJournal';
-import { openSettingsRow, pickBackupFile, saveBackupFile, searchJournal, submitPassphrase } from '../../privacyActions';
+import {
+  createBackupContent,
+  createRestoredDevice,
+  createSeededDevice,
+  readAllRecords,
+  readDeviceFiles,
+  SENTINEL,
+} from '../../fixtures/privateJournal';
+import {
+  openSettingsRow,
+  pickBackupFile,
+  saveBackupFile,
+  searchJournal,
+  submitPassphrase,
+} from '../../privacyActions';
 import { killApp, launchApp, relaunchApp, renderApp } from '../../renderApp';
 import { runInJournal } from '../../testDevice';
 import { press, typeText } from '../../userActions';

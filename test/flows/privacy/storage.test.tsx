@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { readAllRecords, readDeviceFiles, seedPrivateJournal, SENTINEL } from '../../fixtures/privateJournal';
+import {
+  readAllRecords,
+  readDeviceFiles,
+  seedPrivateJournal,
+  SENTINEL,
+} from '../../fixtures/privateJournal';
 import { seedEntry } from '../../fixtures/records';
 import { openJournalTab, writeEntry } from '../../journalActions';
 import { openSettingsRow, saveBackupFile } from '../../privacyActions';
@@ -14,7 +19,11 @@ const OFFER_PATTERN = /^Save your recovery code/;
 const KEY_WARNING_PATTERN = /key isn’t in this phone’s backup/;
 
 test('writing reaches no file, stored setting, notification or widget as plaintext', async () => {
-  const { device } = await renderAppWithReminders({ morningOn: true, eveningOn: true, hourlyOn: true });
+  const { device } = await renderAppWithReminders({
+    morningOn: true,
+    eveningOn: true,
+    hourlyOn: true,
+  });
   await writeEntry(SENTINEL, [SENTINEL]);
   await flushUpdates(() => fireEvent(screen.getAllByTestId('paragraph')[0], 'longPress'));
   await typeText(/note/i, SENTINEL);
@@ -32,12 +41,11 @@ test('writing reaches no file, stored setting, notification or widget as plainte
   for (const table of ['journalEntry', 'highlight', 'tag']) {
     expect(JSON.stringify(await readTable(device, table))).toContain(SENTINEL);
   }
-  expect(Object.keys(files).map((path) => path.split('/').at(-1)).sort()).toEqual([
-    'backup-2027-03-08.daycairn',
-    'index.db',
-    'journal.db',
-    'key-id',
-  ]);
+  expect(
+    Object.keys(files)
+      .map((path) => path.split('/').at(-1))
+      .sort(),
+  ).toEqual(['backup-2027-03-08.daycairn', 'index.db', 'journal.db', 'key-id']);
   // The index splits words into trigrams, so its header is what would show it unencrypted.
   const plaintextPattern = new RegExp(`${SENTINEL}|SQLite format`);
   expect(Object.keys(files).filter((path) => plaintextPattern.test(files[path]))).toEqual([]);
@@ -45,18 +53,23 @@ test('writing reaches no file, stored setting, notification or widget as plainte
   expect(JSON.stringify(payloads)).not.toContain(SENTINEL);
 });
 
-test.each(['Close', 'See my code'])('the recovery code is offered after the third entry, until "%s"', async (label) => {
-  const { device } = await renderApp({ seed: (sql) => seedEntry(sql).then(() => seedEntry(sql)) });
-  await openJournalTab();
-  expect(screen.queryByText(OFFER_PATTERN)).not.toBeOnTheScreen();
-  await writeEntry('The third');
-  expect(screen.getByText(OFFER_PATTERN)).toBeOnTheScreen();
+test.each(['Close', 'See my code'])(
+  'the recovery code is offered after the third entry, until "%s"',
+  async (label) => {
+    const { device } = await renderApp({
+      seed: (sql) => seedEntry(sql).then(() => seedEntry(sql)),
+    });
+    await openJournalTab();
+    expect(screen.queryByText(OFFER_PATTERN)).not.toBeOnTheScreen();
+    await writeEntry('The third');
+    expect(screen.getByText(OFFER_PATTERN)).toBeOnTheScreen();
 
-  await press(label);
-  await relaunchApp(device);
-  await openJournalTab();
-  expect(screen.queryByText(OFFER_PATTERN)).not.toBeOnTheScreen();
-});
+    await press(label);
+    await relaunchApp(device);
+    await openJournalTab();
+    expect(screen.queryByText(OFFER_PATTERN)).not.toBeOnTheScreen();
+  },
+);
 
 test('Settings reports a failing key backup until a later launch repairs it', async () => {
   const device = createTestDevice();
@@ -128,7 +141,10 @@ describe('"Erase everything"', () => {
     const storedKeys = [...device.keyStorage.items.values(), ...device.keyBackup.items.values()];
     expect(storedKeys).toHaveLength(2);
     expect(storedKeys).not.toContain(oldKey);
-    expect(Object.keys(readDeviceFiles(device))).toEqual(['documents/journal/journal.db', 'documents/journal/key-id']);
+    expect(Object.keys(readDeviceFiles(device))).toEqual([
+      'documents/journal/journal.db',
+      'documents/journal/key-id',
+    ]);
   });
 
   test('leaves no cached writing for the next journal', async () => {
@@ -140,6 +156,15 @@ describe('"Erase everything"', () => {
     for (const label of ['Begin', 'Continue', 'Skip']) await press(label);
     await openJournalTab();
     expect(screen.getByText('Nothing written yet')).toBeOnTheScreen();
+  });
+
+  test('deletes the journal despite a keychain error, and restarts the app', async () => {
+    const { device } = await renderApp();
+    device.keyStorage.error = new Error('User interaction is not allowed');
+    await eraseEverything();
+
+    expect(readDeviceFiles(device)).toEqual({});
+    expect(device.lifecycle.reloadCount).toBe(1);
   });
 
   test('discards a running practice', async () => {
