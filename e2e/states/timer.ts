@@ -70,7 +70,9 @@ export const TIMER_STATES: ScreenState[] = [
   createState('sound', selectRain, beginPractice, (page, t) => pressRow(page, t('timer.sound'))),
   createState('instructions', beginPractice, (page, t) => press(page, t('timer.instructions'))),
   createState('audio-error', startCall, beginPractice),
-  createState('finished', beginPractice, advanceToEnd),
+  createState('finished', beginPractice, advanceToEnd, (page, t) =>
+    page.getByText(t('timer.prompt')).waitFor(),
+  ),
   createState('overtime', beginPractice, advanceToEnd, (page, t) =>
     press(page, t('timer.keepSitting')),
   ),

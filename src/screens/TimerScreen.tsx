@@ -5,6 +5,7 @@ import { Screen } from '../components/common/Screen';
 import { RunningTimer } from '../components/timer/RunningTimer';
 import { TimerSetup } from '../components/timer/TimerSetup';
 import { TimerSummary } from '../components/timer/TimerSummary';
+import { getStepOutline } from '../domain/course';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import {
   finishedTimerDismissed,
@@ -16,12 +17,14 @@ import type { RootScreenProps } from '../types/navigation';
 /** Keeps the mountain above the setup panel. */
 const SETUP_PAINTING_OFFSET_Y = -40;
 /** Leaves open sky behind the countdown. */
-const RUNNING_PAINTING_OFFSET_Y = 176;
+const RUNNING_PAINTING_OFFSET_Y = 192;
 
 export function TimerScreen({ route }: RootScreenProps<'Timer'>): ReactNode {
+  const { step } = route.params;
   const dispatch = useAppDispatch();
   const activePlan = useAppSelector(selectActivePlan);
   const finishedTimer = useAppSelector(selectFinishedTimer);
+  const [minutes, setMinutes] = useState(getStepOutline(step).suggestedMinutes);
   // A user who opens this screen after a practice has finished came to begin another.
   const [timerFinishedBeforeMount] = useState(finishedTimer);
 
@@ -43,7 +46,7 @@ export function TimerScreen({ route }: RootScreenProps<'Timer'>): ReactNode {
   }
   return (
     <Screen painting={<Painting offsetY={SETUP_PAINTING_OFFSET_Y} />}>
-      <TimerSetup step={route.params.step} />
+      <TimerSetup step={step} minutes={minutes} onMinutesChange={setMinutes} />
     </Screen>
   );
 }

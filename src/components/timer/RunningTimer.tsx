@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
   shade: { position: 'absolute', bottom: 0, width: '100%', height: '42%', pointerEvents: 'none' },
   content: {
     alignItems: 'center',
-    gap: spacing.xl,
+    gap: spacing.lg,
     paddingHorizontal: spacing.xl,
     paddingBottom: spacing.sm,
   },

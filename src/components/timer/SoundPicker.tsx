@@ -32,6 +32,7 @@ export function SoundPicker({ isNested, onChange }: SoundPickerProps): ReactNode
   const dispatch = useAppDispatch();
   const { sound, volume } = useAppSelector(selectTimerPreferences);
   const isSilent = sound === 'none';
+  const volumePercent = Math.round(volume * MAX_VOLUME_PERCENT);
 
   function changeSettings(settings: SoundSettings): void {
     dispatch(timerPreferencesChanged(settings));
@@ -71,8 +72,9 @@ export function SoundPicker({ isNested, onChange }: SoundPickerProps): ReactNode
         <Icon name="volume-low-outline" color="textSecondary" />
         <Slider
           accessibilityLabel={t('timer.volume')}
+          aria-valuenow={volumePercent}
           disabled={isSilent}
-          value={Math.round(volume * MAX_VOLUME_PERCENT)}
+          value={volumePercent}
           maximumValue={MAX_VOLUME_PERCENT}
           step={VOLUME_STEP_PERCENT}
           tapToSeek

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +8,6 @@ import { SoundPicker } from './SoundPicker';
 import { TimerHeader } from './TimerHeader';
 import { MAX_PRACTICE_MINUTES } from '../../constants/limits';
 import { useTheme } from '../../contexts/ThemeContext';
-import { getStepOutline } from '../../domain/course';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSoundPreview } from '../../hooks/useSoundPreview';
@@ -25,15 +24,16 @@ import { Text } from '../common/Text';
 
 interface TimerSetupProps {
   step: StepRef;
+  minutes: number;
+  onMinutesChange: (minutes: number) => void;
 }
 
-export function TimerSetup({ step }: TimerSetupProps): ReactNode {
+export function TimerSetup({ step, minutes, onMinutesChange }: TimerSetupProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatNumber } = useFormatters();
   const navigation = useAppNavigation();
   const preview = useSoundPreview();
-  const [minutes, setMinutes] = useState(getStepOutline(step).suggestedMinutes);
 
   return (
     <>
@@ -60,7 +60,7 @@ export function TimerSetup({ step }: TimerSetupProps): ReactNode {
               minimum={1}
               maximum={MAX_PRACTICE_MINUTES}
               variant="overPainting"
-              onChange={setMinutes}
+              onChange={onMinutesChange}
             >
               <Text testID="timer-minutes" variant="numeral" color="onPainting" isCentered>
                 {formatNumber(minutes)}
@@ -74,7 +74,7 @@ export function TimerSetup({ step }: TimerSetupProps): ReactNode {
       >
         <View style={styles.sections}>
           <Section title={t('timer.minutes')}>
-            <MinutePresets minutes={minutes} onChange={setMinutes} />
+            <MinutePresets minutes={minutes} onChange={onMinutesChange} />
           </Section>
           <Section title={t('timer.bellSection')}>
             <BellTiles onBellSelected={preview.playBell} />

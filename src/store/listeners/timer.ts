@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { findDueBell } from '../../domain/timerBells';
 import { getTranslator } from '../../i18n';
 import type { ErrorDetails } from '../../types/errors';
 import { createTimerEngine } from '../../usecases/timer/timerEngine';
@@ -17,6 +18,7 @@ import {
   sessionSaveRetried,
   soundFailed,
   timerRecovered,
+  type TimerState,
 } from '../slices/timer';
 import {
   advancePractice,
@@ -85,6 +87,13 @@ function registerSaveListener({ dispatch, getState, startListening }: ListenerCo
   });
 }
 
+/** Whether a kill before `next` is persisted would change the saved sessions. */
+function affectsRecovery(previous: TimerState, next: TimerState): boolean {
+  if (next.unsavedSessions !== previous.unsavedSessions) return true;
+  const isIntervalBell = findDueBell(previous.current, next.current)?.kind === 'interval';
+  return next.current !== previous.current && !isIntervalBell;
+}
+
 export function registerTimerListeners(context: ListenerContext): void {
   const { services, dispatch, startListening, flushPersistedState } = context;
 
@@ -92,9 +101,7 @@ export function registerTimerListeners(context: ListenerContext): void {
 
   // redux-persist writes through `setInterval`, which Android stops in the background.
   startListening({
-    predicate: (_action, { timer }, { timer: previousTimer }) =>
-      timer.current !== previousTimer.current ||
-      timer.unsavedSessions !== previousTimer.unsavedSessions,
+    predicate: (_action, state, previousState) => affectsRecovery(previousState.timer, state.timer),
     effect: flushPersistedState,
   });
 

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS, readSessions, renderRunningTimer, SECOND_MS } from './timerSetup';
 import { getStep } from '../../../src/i18n/steps';
+import { readEntries, typeEntryText } from '../../journalActions';
 import { relaunchApp, renderApp } from '../../renderApp';
 import { advancePlayback, lockPhoneFor, openTimer, setDuration } from '../../timerActions';
 import { flushUpdates, press, setAppStatus } from '../../userActions';
@@ -153,6 +154,17 @@ describe('a running timer', () => {
     expect(screen.getByText('10 quiet minutes')).toBeOnTheScreen();
     expect(screen.getByText('10 of 15 minutes today')).toBeOnTheScreen();
   });
+});
+
+test('"Write now" links the entry to the step and the practice', async () => {
+  const { device } = await renderRunningTimer({ minutes: 5 });
+  await advancePlayback(device, 5 * MINUTE_MS);
+  await press('Write now');
+  await typeEntryText('The rain slowed.');
+  await press('Back');
+
+  const [session] = await readSessions(device);
+  expect(await readEntries(device)).toMatchObject([{ stepNumber: 40, sessionId: session.id }]);
 });
 
 describe('a hidden timer', () => {
