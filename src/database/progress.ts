@@ -1,4 +1,4 @@
-import { findRow, upsertRow } from './rows';
+import { findRow, getRow, upsertRow } from './rows';
 import type { Progress } from '../types/records';
 import type { SqlConnection } from '../types/services/storage';
 
@@ -34,4 +34,18 @@ export async function getProgress(sql: SqlConnection): Promise<Progress> {
 export function saveProgress(sql: SqlConnection, progress: Progress): Promise<void> {
   const previousState = JSON.stringify(progress.previousState);
   return upsertRow(sql, 'progress', { ...progress, id: 1, previousState });
+}
+
+/** Higher than every stored cycle: a restore can bring in records of cycles after the current one. */
+export async function getUnusedCycleNumber(sql: SqlConnection): Promise<number> {
+  const row = await getRow<{ cycleNumber: number }>(
+    sql,
+    `SELECT max(cycleNumber) + 1 AS cycleNumber FROM (
+       SELECT cycleNumber FROM progress
+       UNION ALL SELECT max(cycleNumber) FROM stepDone
+       UNION ALL SELECT max(cycleNumber) FROM practiceSession
+       UNION ALL SELECT max(cycleNumber) FROM journalEntry
+       WHERE deletedAt IS NULL AND series IS NOT NULL)`,
+  );
+  return row.cycleNumber;
 }

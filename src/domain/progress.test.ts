@@ -53,7 +53,7 @@ test('a new position is displayed at once', () => {
 });
 
 test('a new cycle keeps the continuation unlocked', () => {
-  expect(startCycle(buildProgress({ series: 'continuation' }), 'main')).toMatchObject({
+  expect(startCycle(buildProgress({ series: 'continuation' }), 'main', 2)).toMatchObject({
     series: 'main',
     currentNumber: 1,
     cycleNumber: 2,

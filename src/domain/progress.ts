@@ -30,8 +30,8 @@ export function setPosition(progress: Progress, step: StepRef): Progress {
   return { ...progress, ...createPosition(step, progress.continuationUnlocked) };
 }
 
-export function startCycle(progress: Progress, series: Series): Progress {
-  return { ...setPosition(progress, { series, number: 1 }), cycleNumber: progress.cycleNumber + 1 };
+export function startCycle(progress: Progress, series: Series, cycleNumber: number): Progress {
+  return { ...setPosition(progress, { series, number: 1 }), cycleNumber };
 }
 
 export function getCurrentStep(progress: Progress): StepRef {

@@ -7,6 +7,7 @@ import { listHourStartsMs } from './hourStarts';
 import { getLocalDate } from './localDate';
 import { getCurrentStep, getDisplayedStep } from './progress';
 import { parseReminderTime, REMINDER_KINDS, toReminderTime } from './reminderSettings';
+import { MAX_INTERVAL_NOTIFICATION_COUNT } from '../constants/notifications';
 import type { StepRef } from '../types/course';
 import type { Progress } from '../types/records';
 import type { DailyReminderKind, ReminderKind, ReminderSettings } from '../types/reminders';
@@ -14,8 +15,8 @@ import type { NotificationTrigger } from '../types/services/reminderScheduler';
 
 /** iOS silently drops the requests above this count. */
 const MAX_PENDING_COUNT = 64;
-/** Reserved for the timer's end bell and its next six interval bells. */
-const TIMER_BELL_COUNT = 7;
+/** Reserved for the timer's end bell and its next interval bells. */
+const TIMER_BELL_COUNT = MAX_INTERVAL_NOTIFICATION_COUNT + 1;
 const HOURLY_HORIZON_HOURS = 48;
 /** iOS rejects a date trigger that has passed by the time it is scheduled. */
 const MIN_LEAD_TIME_MS = 5000;

@@ -39,7 +39,7 @@ export function createFormatters(
   // Calendars and chapters are Gregorian months, also where the locale's default calendar differs.
   const dateLocale = `${locale}-u-ca-gregory`;
   const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
-  const numberFormat = new Intl.NumberFormat(language);
+  const numberFormat = new Intl.NumberFormat(locale);
   const timeFormat = new Intl.DateTimeFormat(locale, {
     hour: uses24HourClock ? '2-digit' : 'numeric',
     minute: '2-digit',

@@ -1,9 +1,9 @@
 import type { ResourceKey } from 'i18next';
 
 import type { UiLanguage } from '../constants/languages';
-import english from './locales/en';
 
 /** `require` inside a function evaluates a locale only when it is first used. */
 export const LOCALE_LOADERS: Partial<Record<UiLanguage, () => ResourceKey>> = {
-  en: () => english,
+  de: () => require('./locales/de.json'),
+  en: () => require('./locales/en.json'),
 };

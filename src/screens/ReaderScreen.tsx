@@ -39,7 +39,7 @@ export function ReaderScreen({ route, navigation }: RootScreenProps<'Reader'>): 
           <IconButton
             icon="create-outline"
             label={t('reader.write')}
-            onPress={() => navigation.push('Editor', { step: stepRef })}
+            onPress={() => navigation.navigate('Editor', { step: stepRef })}
           />
         }
       />

@@ -1,5 +1,5 @@
 import { combineReducers, type Reducer } from '@reduxjs/toolkit';
-import { persistReducer } from 'redux-persist';
+import { FLUSH, persistReducer } from 'redux-persist';
 
 import { api, privateApi } from './api/baseApis';
 import { deviceSlice, type DeviceState } from './slices/device';
@@ -30,7 +30,12 @@ function persistSlice<State>(
 ): Reducer<State> {
   // With a timeout, a slow read would be replaced by the defaults, which are then stored.
   const config = { key: slice.name, version: PERSISTED_SLICE_VERSION, storage, timeout: 0 };
-  return persistReducer(config, slice.reducer) as unknown as Reducer<State>;
+  const reducer = persistReducer(config, slice.reducer) as unknown as Reducer<State>;
+  return (state, action) => {
+    const nextState = reducer(state, action);
+    // A flush changes nothing, yet returns a copy that would render every subscriber again.
+    return action.type === FLUSH ? (state ?? nextState) : nextState;
+  };
 }
 
 /** Slices are persisted one by one, never the root: its query cache holds the user's writing. */

@@ -1,4 +1,4 @@
-import type english from '../i18n/locales/en';
+import type english from '../i18n/locales/en.json';
 
 /** Every error code has a message for the user under `errors` in the locale files. */
 export type ErrorCode = keyof typeof english.errors;

@@ -10,7 +10,6 @@ import { STAGES } from './stages';
 import { ASSET_DIRECTORY, CACHE_DIRECTORY, toSharp, writeAsset, writeOutput } from '../core/output';
 
 const TILE_HEIGHT = 1600;
-const OVERVIEW_WIDTH = 117;
 const THUMBNAIL_SIZE = 240;
 const WEBP_FORMAT = { quality: 80, smartSubsample: true };
 
@@ -60,7 +59,7 @@ export async function renderLayers(stages: readonly Stage[]): Promise<void> {
   }
 }
 
-/** Writes the tiles, the overview and the thumbnails. Requires a cached layer for every stage. */
+/** Writes the tiles and the thumbnails. Requires a cached layer for every stage. */
 export async function renderTiles(): Promise<void> {
   const openPainting = await compositeLayers();
   for (let index = 0; index < PAINTING_HEIGHT / TILE_HEIGHT; index++) {
@@ -85,5 +84,4 @@ export async function renderTiles(): Promise<void> {
       openPainting().extract(square).resize(THUMBNAIL_SIZE).webp(WEBP_FORMAT),
     );
   }
-  await writeAsset('trail/overview.webp', openPainting().resize(OVERVIEW_WIDTH).webp(WEBP_FORMAT));
 }

@@ -31,7 +31,7 @@ export function HighlightCard({ highlight, isNested, onPress }: HighlightCardPro
   return (
     <Touchable
       label={[title, quotedText, note].filter(Boolean).join(', ')}
-      onPress={onPress ?? (() => navigation.push('Reader', { step, language }))}
+      onPress={onPress ?? (() => navigation.navigate('Reader', { step, language }))}
     >
       <Card isNested={isNested} style={styles.card}>
         <CardHeading title={title} detail={formatDate(highlight.localDate, 'medium')} />

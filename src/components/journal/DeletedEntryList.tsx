@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { DeletedEntrySheet } from './DeletedEntrySheet';
 import { EntryCard } from './EntryCard';
 import { EraseButton } from './EraseButton';
-import { RetryBanner } from './RetryBanner';
 import { useToast } from '../../contexts/ToastContext';
 import { countRetentionDaysLeft } from '../../domain/entryRetention';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -18,6 +17,7 @@ import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme';
 import type { EntrySummary } from '../../types/records';
 import { EmptyState } from '../common/EmptyState';
+import { ErrorBanner } from '../common/ErrorBanner';
 import { ErrorState } from '../common/ErrorState';
 import { Footer } from '../common/Footer';
 import { IconDisc } from '../common/IconDisc';
@@ -80,7 +80,7 @@ export function DeletedEntryList(): ReactNode {
                 {t('recentlyDeleted.description')}
               </Text>
             }
-            ListFooterComponent={error ? <RetryBanner onRetry={refetch} /> : null}
+            ListFooterComponent={error ? <ErrorBanner onRetry={refetch} /> : null}
             contentContainerStyle={styles.content}
           />
           <Footer isBar>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EraseButton } from './EraseButton';
-import { RetryBanner } from './RetryBanner';
 import { useToast } from '../../contexts/ToastContext';
 import { getPlainText } from '../../domain/entryHtml';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -16,6 +15,7 @@ import {
 import { spacing } from '../../theme';
 import type { EntrySummary } from '../../types/records';
 import { Button } from '../common/Button';
+import { ErrorBanner } from '../common/ErrorBanner';
 import { Sheet } from '../common/Sheet';
 import { UserText } from '../common/UserText';
 
@@ -66,7 +66,7 @@ export function DeletedEntrySheet({ entry, onClose }: DeletedEntrySheetProps): R
           <UserText key={index} variant="reading" text={line} />
         ))}
       </View>
-      {isError && !fullEntry && <RetryBanner onRetry={refetch} />}
+      {isError && !fullEntry && <ErrorBanner onRetry={refetch} />}
     </Sheet>
   );
 }

@@ -10,7 +10,8 @@ import { formatStepHeading } from '../../i18n/steps';
 import { radii, spacing } from '../../theme';
 import type { EntrySummary } from '../../types/records';
 import { Card } from '../common/Card';
-import { Icon } from '../common/Icon';
+import { CardHeading } from '../common/CardHeading';
+import { TagNames } from '../common/TagNames';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { UserText } from '../common/UserText';
@@ -42,27 +43,9 @@ export function EntryCard({ entry, isNested, onPress }: EntryCardProps): ReactNo
           </Text>
         </View>
         <View style={styles.texts}>
-          <View style={styles.headingRow}>
-            <Text variant="captionStrong" color="primary" numberOfLines={1} style={styles.heading}>
-              {heading}
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {formatTime(entry.createdAt)}
-            </Text>
-          </View>
+          <CardHeading title={heading} detail={formatTime(entry.createdAt)} />
           <UserText variant="bodySmall" numberOfLines={2} text={entry.excerpt} />
-          {entry.tagNames.length > 0 && (
-            <View style={styles.tags}>
-              {entry.tagNames.map((name) => (
-                <View key={name} style={styles.tag}>
-                  <Icon name="pricetag-outline" size={13} color="textSecondary" />
-                  <Text variant="caption" color="textSecondary" style={styles.tagName}>
-                    {name}
-                  </Text>
-                </View>
-              ))}
-            </View>
-          )}
+          <TagNames names={entry.tagNames} />
         </View>
       </Card>
     </Touchable>
@@ -80,9 +63,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
   },
   texts: { flex: 1, gap: spacing.xs, paddingVertical: 2 },
-  headingRow: { flexDirection: 'row', gap: spacing.sm },
-  heading: { flex: 1 },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, paddingVertical: 2 },
-  tag: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  tagName: { flexShrink: 1 },
 });

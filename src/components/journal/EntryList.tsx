@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyJournal } from './EmptyJournal';
 import { EntryCard } from './EntryCard';
 import { OnThisDay } from './OnThisDay';
-import { RetryBanner } from './RetryBanner';
 import { buildEntryListItems, type EntryListItem } from '../../domain/entryListItems';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -16,6 +15,7 @@ import { radii, shadows, sizes, spacing } from '../../theme';
 import type { EntrySummary } from '../../types/records';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
+import { ErrorBanner } from '../common/ErrorBanner';
 import { ErrorState } from '../common/ErrorState';
 import { IconDisc } from '../common/IconDisc';
 import { LoadingPlaceholder } from '../common/LoadingPlaceholder';
@@ -91,7 +91,7 @@ export function EntryList({ tagId, onWrite }: EntryListProps): ReactNode {
           </>
         }
         ListHeaderComponentStyle={styles.header}
-        ListFooterComponent={error ? <RetryBanner onRetry={refetch} /> : null}
+        ListFooterComponent={error ? <ErrorBanner onRetry={refetch} /> : null}
         contentContainerStyle={styles.content}
       />
       <Button

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EntryCard } from './EntryCard';
-import { RetryBanner } from './RetryBanner';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useListEntriesOnThisDayQuery } from '../../store/api/entries';
@@ -12,6 +11,7 @@ import { selectToday } from '../../store/selectors';
 import { radii, spacing } from '../../theme';
 import type { EntrySummary } from '../../types/records';
 import { Button } from '../common/Button';
+import { ErrorBanner } from '../common/ErrorBanner';
 import { Text } from '../common/Text';
 
 const REVEALED_ENTRY_COUNT = 5;
@@ -29,7 +29,7 @@ export function OnThisDay({ onOpenEntry }: OnThisDayProps): ReactNode {
   const { data: entries = [], isError, refetch } = useListEntriesOnThisDayQuery(today);
   const [visibleCount, setVisibleCount] = useState(1);
 
-  if (isError) return <RetryBanner onRetry={refetch} />;
+  if (isError) return <ErrorBanner onRetry={refetch} />;
   if (entries.length === 0) return null;
 
   return (
@@ -47,7 +47,7 @@ export function OnThisDay({ onOpenEntry }: OnThisDayProps): ReactNode {
       ))}
       {visibleCount < entries.length && (
         <Button
-          label={t('journal.showMore')}
+          label={t('common.showMore')}
           variant="text"
           onPress={() => setVisibleCount(visibleCount + REVEALED_ENTRY_COUNT)}
           style={styles.button}

@@ -34,7 +34,7 @@ export function EntryCards({ entryIds, isNested }: EntryCardsProps): ReactNode {
           key={entry.id}
           entry={entry}
           isNested={isNested}
-          onPress={() => navigation.push('Editor', { entryId: entry.id })}
+          onPress={() => navigation.navigate('Editor', { entryId: entry.id })}
         />
       ))}
       {entries && entryIds.length > visibleCount && (

@@ -15,11 +15,11 @@ import { useListTagsQuery } from '../../store/api/tags';
 import { spacing } from '../../theme';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
+import { ErrorBanner } from '../common/ErrorBanner';
 import { Icon } from '../common/Icon';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
-import { RetryBanner } from '../journal/RetryBanner';
 
 interface TagPickerSheetProps {
   selectedNames: string[];
@@ -85,7 +85,7 @@ export function TagPickerSheet({
           ))}
         </View>
       )}
-      {tagsQuery.isError && <RetryBanner onRetry={tagsQuery.refetch} />}
+      {tagsQuery.isError && <ErrorBanner onRetry={tagsQuery.refetch} />}
       {(suggestions.length > 0 || canCreateTag) && (
         <ListGroup isNested hasIcons={false}>
           {suggestions.map((tag) => (

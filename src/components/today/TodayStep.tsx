@@ -25,8 +25,8 @@ import { SkyTitle } from '../common/SkyTitle';
 
 /** Where the reading card rests, as a share of the screen's height. */
 const CARD_REST_RATIO = 0.62;
-/** On a short screen the card rests higher, to fit both bars and the first lines. */
-const MIN_HEIGHT_BELOW_CARD_TOP = 250;
+/** On a short screen the card rests higher, so that its first lines show. */
+const MIN_VISIBLE_CARD_HEIGHT = 124;
 /** The scroll offsets over which the sky title fades out, and then the header title fades in. */
 const SKY_TITLE_FADE_OFFSETS = [40, 140];
 const HEADER_TITLE_FADE_OFFSETS = [140, 200];
@@ -44,8 +44,12 @@ export function TodayStep({ step }: TodayStepProps): ReactNode {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollY = useSharedValue(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
-  const cardTop = Math.min(height * CARD_REST_RATIO, height - MIN_HEIGHT_BELOW_CARD_TOP);
-  const skyHeight = cardTop - insets.top - sizes.header - spacing.sm;
+  const [viewportHeight, setViewportHeight] = useState(height);
+  const viewportTop = insets.top + sizes.header + spacing.sm;
+  const skyHeight = Math.min(
+    height * CARD_REST_RATIO - viewportTop,
+    viewportHeight - MIN_VISIBLE_CARD_HEIGHT,
+  );
 
   const handleScroll = useAnimatedScrollHandler((event) => scrollY.set(event.contentOffset.y));
   const skyTitleStyle = useAnimatedStyle(() => ({
@@ -66,7 +70,12 @@ export function TodayStep({ step }: TodayStepProps): ReactNode {
     <>
       <TodayHeader step={step} isCollapsed={isCollapsed} titleStyle={headerTitleStyle} />
       {/* Its rounded corners clip the card, which so appears to stop under the header. */}
-      <View style={styles.viewport}>
+      <View
+        onLayout={({ nativeEvent }) =>
+          setViewportHeight(nativeEvent.layout.height || viewportHeight)
+        }
+        style={styles.viewport}
+      >
         <Animated.ScrollView
           ref={scrollRef}
           testID="today-scroll"

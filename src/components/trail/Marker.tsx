@@ -19,7 +19,7 @@ const STATUS_COLORS: Record<StepStatus, Record<'fill' | 'number' | 'outline', Co
   done: { fill: 'doneMarker', number: 'onPainting', outline: 'onPainting' },
   passed: { fill: 'passedMarker', number: 'doneMarker', outline: 'doneMarker' },
   current: { fill: 'currentMarker', number: 'onPainting', outline: 'onPainting' },
-  upcoming: { fill: 'upcomingMarker', number: 'doneMarker', outline: 'upcomingMarker' },
+  upcoming: { fill: 'upcomingMarker', number: 'doneMarker', outline: 'accent' },
 };
 
 interface MarkerProps {
@@ -44,7 +44,7 @@ export function Marker({ step, status, centerX, centerY }: MarkerProps): ReactNo
     <Touchable
       testID="trail-marker"
       label={`${formatStepLabel(t, step)}, ${describeStepStatus(t, step, status)}`}
-      onPress={() => navigation.push('Reader', { step: toStepRef(step) })}
+      onPress={() => navigation.navigate('Reader', { step: toStepRef(step) })}
       style={[styles.target, { left: centerX - radius, top: centerY - radius }]}
     >
       {isCurrent && <View style={[styles.halo, { backgroundColor: colors.onPaintingTrack }]} />}
@@ -53,6 +53,7 @@ export function Marker({ step, status, centerX, centerY }: MarkerProps): ReactNo
           styles.shape,
           isCurrent && styles.current,
           isReview && styles.diamond,
+          status === 'upcoming' && !isReview && styles.thinOutline,
           status === 'passed' && styles.dashed,
           {
             backgroundColor: colors[fill],
@@ -89,6 +90,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.badge,
     transform: [{ rotate: '45deg' }, { scale: 0.92 }],
   },
+  thinOutline: { borderWidth: 1 },
   dashed: { borderStyle: 'dashed' },
   tick: { position: 'absolute', top: 3, right: 3, padding: 1, borderRadius: radii.full },
 });

@@ -53,7 +53,7 @@ export function DayPractice({ marks, sessions, onOpenSession }: DayPracticeProps
             icon="checkmark-circle-outline"
             title={formatStepLabel(t, mark)}
             value={t('trail.status.done')}
-            onPress={() => navigation.push('Reader', { step: toStepRef(mark) })}
+            onPress={() => navigation.navigate('Reader', { step: toStepRef(mark) })}
           />
         ))}
       </ListGroup>

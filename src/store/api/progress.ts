@@ -1,5 +1,10 @@
 import { getCourseTotals } from '../../database/courseTotals';
-import { findProgress, getProgress, saveProgress } from '../../database/progress';
+import {
+  findProgress,
+  getProgress,
+  getUnusedCycleNumber,
+  saveProgress,
+} from '../../database/progress';
 import { listDoneStepIndexes, listStepDoneDates } from '../../database/stepsDone';
 import { createProgress, setPosition, startCycle } from '../../domain/progress';
 import type { Series, StepRef } from '../../types/course';
@@ -69,7 +74,10 @@ export const progressApi = api.injectEndpoints({
     startCycle: build.mutation(
       defineMutation(['Progress'], ({ database }, series: Series) =>
         database.write(async (sql) =>
-          saveProgress(sql, startCycle(await getProgress(sql), series)),
+          saveProgress(
+            sql,
+            startCycle(await getProgress(sql), series, await getUnusedCycleNumber(sql)),
+          ),
         ),
       ),
     ),

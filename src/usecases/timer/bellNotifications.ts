@@ -1,7 +1,10 @@
 import { Mutex } from 'async-mutex';
 import type { TFunction } from 'i18next';
 
-import { TIMER_BELL_ID_PREFIX } from '../../constants/notifications';
+import {
+  MAX_INTERVAL_NOTIFICATION_COUNT,
+  TIMER_BELL_ID_PREFIX,
+} from '../../constants/notifications';
 import { isCounting } from '../../domain/timer';
 import { listUpcomingBells, type ScheduledBell } from '../../domain/timerBells';
 import { formatStepLabel } from '../../i18n/steps';
@@ -13,8 +16,6 @@ import type { Bell, Timer } from '../../types/timer';
 const NOTIFICATION_DELAY_MS = 10_000;
 /** The time that scheduling or cancelling a notification may take. */
 const SCHEDULER_LATENCY_MS = 2000;
-/** iOS keeps 64 pending notifications, and the reminders leave seven of them to the timer. */
-const MAX_INTERVAL_NOTIFICATION_COUNT = 6;
 
 interface BellNotifications {
   /** Whether it is too late to cancel the notification of `bell` reliably. */

@@ -2,8 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { saveHighlight } from '../../../src/database/highlights';
 import { buildHighlight, seedEntry } from '../../fixtures/records';
+import { openJournalMenuItem } from '../../journalActions';
 import { renderApp } from '../../renderApp';
 import { findStep } from '../../trailActions';
+import { backgroundAppFor, press } from '../../userActions';
 
 const SECOND_CYCLE = {
   progress: { cycleNumber: 2 },
@@ -37,3 +39,20 @@ test.each(['190', '١٩٠', 'find what you MEAN', 'brother cancelled speech'])(
     expect(screen.getAllByLabelText(/^Step \d+,/)[0]).toHaveAccessibleName(/^Step 190,/);
   },
 );
+
+test('a note in the list of highlights opens its step', async () => {
+  await renderApp(SECOND_CYCLE);
+  await openJournalMenuItem('Highlights and notes');
+  await press('Step 1, A woman gets on a bus, Me, at every meal.');
+
+  expect(screen.getByText('Let the ground take your weight')).toBeOnTheScreen();
+});
+
+test('the list of highlights is behind the lock', async () => {
+  const { device } = await renderApp({ ...SECOND_CYCLE, lockOn: true });
+  await openJournalMenuItem('Highlights and notes');
+  device.authenticator.isAccepting = false;
+  await backgroundAppFor(device, 60_000);
+
+  expect(screen.queryByText('Me, at every meal.')).toBeNull();
+});

@@ -42,3 +42,13 @@ test('a cancelled restart changes nothing', async () => {
 
   expect(await readTable(device, 'progress')).toMatchObject([{ currentNumber: 40 }]);
 });
+
+test('a restart skips the cycle numbers of restored records', async () => {
+  const seed = (sql) => seedEntry(sql, { stepNumber: 1, cycleNumber: 2 });
+  const { device } = await renderApp({ seed });
+  await press('Settings');
+  await press(/^Restart from Step 1/);
+  await press('Begin again');
+
+  expect(await readTable(device, 'progress')).toMatchObject([{ cycleNumber: 3 }]);
+});

@@ -3,7 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { saveHighlight } from '../../../src/database/highlights';
 import { savePracticeSession } from '../../../src/database/practiceSessions';
 import { buildHighlight, buildSession, seedEntry } from '../../fixtures/records';
-import { renderApp } from '../../renderApp';
+import { getEditorText, writeEntry } from '../../journalActions';
+import { relaunchApp, renderApp } from '../../renderApp';
+import { createTestDevice, moveToTimeZone } from '../../testDevice';
 import { press } from '../../userActions';
 
 test('an empty year says how it fills', async () => {
@@ -99,4 +101,27 @@ test('a day without activity says so', async () => {
   await press('Sunday 7 March');
 
   expect(screen.getByText('Nothing recorded on this day')).toBeOnTheScreen();
+});
+
+test("a day's entry opens in the editor", async () => {
+  await renderApp({ seed: seedEntry });
+  await press('Year', 'tab');
+  await press(/^March/);
+  await press('Monday 8 March, Written');
+  await press(/A quiet walk/);
+
+  expect(getEditorText()).toBe('A quiet walk before sunrise.');
+});
+
+test('an entry written in Auckland keeps its day in Honolulu', async () => {
+  const device = createTestDevice('2027-03-08T07:00+13:00');
+  moveToTimeZone(device, 'Pacific/Auckland');
+  await renderApp({ device });
+  await writeEntry('Before the flight');
+  moveToTimeZone(device, 'Pacific/Honolulu');
+  await relaunchApp(device);
+  await press('Year', 'tab');
+  await press(/^March/);
+
+  expect(screen.getByLabelText('Monday 8 March, Written')).toBeEnabled();
 });

@@ -1,0 +1,27 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderApp } from '../renderApp';
+import { searchJournal } from '../searchActions';
+import { openReader } from '../trailActions';
+import { flushUpdates, press, typeText } from '../userActions';
+
+let device;
+
+beforeEach(async () => {
+  ({ device } = await renderApp({ progress: { currentNumber: 12 } }));
+  await flushUpdates(() => fireEvent(screen.getAllByTestId('paragraph')[0], 'longPress'));
+  await typeText('Add a note, if you like', 'Try this on the stairs');
+  await press('Save');
+});
+
+test('the reader shows the highlight made on step 12', async () => {
+  await openReader(12);
+
+  expect(screen.getByTestId('highlight-yellow')).toBeOnTheScreen();
+});
+
+test('search finds the margin note', async () => {
+  await searchJournal(device, 'stairs');
+
+  expect(screen.getByLabelText('Step 12, 8 Mar 2027, Try this on the stairs')).toBeOnTheScreen();
+});
