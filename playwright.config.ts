@@ -30,7 +30,7 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   webServer: {
-    command: `npm run dev -- --port ${port}`,
+    command: `npm run dev -- --port ${port} --no-dev`,
     cwd: __dirname,
     port,
     reuseExistingServer: !process.env.CI,

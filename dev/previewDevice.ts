@@ -1,6 +1,7 @@
 import { createPreviewAudio } from './standIns/audio';
 import { createPreviewEditor } from './standIns/editor';
 import { files } from './standIns/files';
+import { createPreviewLocale, type PreviewLocale } from './standIns/locale';
 import { createPreviewPrinting } from './standIns/printing';
 import { createPreviewPrivacyServices } from './standIns/privacy';
 import { createPreviewReminderScheduler } from './standIns/reminderScheduler';
@@ -8,13 +9,13 @@ import { sqlite } from './standIns/sqlite';
 import { createBrowserStorage, createPreviewSystem, type PreviewSystem } from './standIns/system';
 import { DateTimePicker, RootView, Switch } from './standIns/views';
 import { createPreviewWidgets } from './standIns/widgets';
-import { locale } from '../src/services/locale';
 import type { Services } from '../src/types/services';
 
 /** The app's services, with the extra controls of their stand-ins. */
 export interface PreviewDevice extends Services {
   system: PreviewSystem;
   audio: ReturnType<typeof createPreviewAudio>;
+  locale: PreviewLocale;
   printing: ReturnType<typeof createPreviewPrinting>;
   reminderScheduler: ReturnType<typeof createPreviewReminderScheduler>;
   widgets: ReturnType<typeof createPreviewWidgets>;
@@ -39,7 +40,7 @@ export function createPreviewDevice(): PreviewDevice {
     haptics: { play: () => undefined },
     keyStorage: createBrowserStorage('keychain'),
     lifecycle: system.lifecycle,
-    locale,
+    locale: createPreviewLocale(system),
     printing: createPreviewPrinting(),
     random: {
       getBytes: async (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),

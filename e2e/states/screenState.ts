@@ -5,8 +5,8 @@ import type { UiLanguage } from '../../src/constants/languages';
 import { getTranslator } from '../../src/i18n';
 import { openScenario } from '../support/phone';
 
-/** Long enough for a sheet or a painting to finish its transition. */
-const TRANSITION_MS = 1400;
+/** Long enough for a debounced query or a sheet's transition. */
+const TRANSITION_MS = 400;
 
 /** One state of one screen. The screenshots and the accessibility and layout scans visit each. */
 export interface ScreenState {

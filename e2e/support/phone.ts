@@ -55,3 +55,17 @@ export function pressRow(page: Page, title: string) {
   const selector = `[aria-label=${JSON.stringify(title)}], [aria-label^=${JSON.stringify(`${title}, `)}]`;
   return page.getByRole('button').and(page.locator(selector)).last().click();
 }
+
+/** Waits for a commit, for the `onLayout` handlers that it triggers, and for their commit. */
+export function waitForLayout(page: Page) {
+  return page.evaluate(async () => {
+    for (let frameIndex = 0; frameIndex < 3; frameIndex += 1) {
+      await new Promise(requestAnimationFrame);
+    }
+  });
+}
+
+export async function setPhoneLanguage(page: Page, languageTag: string) {
+  await page.evaluate((value) => window.previewDevice.locale.setLanguage(value), languageTag);
+  await waitForLayout(page);
+}

@@ -6,4 +6,6 @@ import type { UiLanguage } from '../constants/languages';
 export const LOCALE_LOADERS: Partial<Record<UiLanguage, () => ResourceKey>> = {
   de: () => require('./locales/de.json'),
   en: () => require('./locales/en.json'),
+  fi: () => require('./locales/fi.json'),
+  ru: () => require('./locales/ru.json'),
 };
