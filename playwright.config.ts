@@ -15,9 +15,8 @@ function findChromium(): string {
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
-  globalSetup: require.resolve('./e2e/support/buildBundle.ts'),
   fullyParallel: true,
-  workers: 2,
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
@@ -30,10 +29,10 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   webServer: {
-    command: `npm run dev -- --port ${port} --no-dev`,
+    command: `npm run dev -- --port ${port} --static`,
     cwd: __dirname,
     port,
     reuseExistingServer: !process.env.CI,
-    timeout: 180_000,
+    timeout: 600_000,
   },
 });
