@@ -127,7 +127,7 @@ export async function seedHistory(services: Services, options: HistoryOptions): 
   const journal = createJournalStorage(services);
   const { database } = await journal.open();
   await database.write(async (sql) => {
-    await saveProgress(sql, options.isRestarted ? startCycle(progress, 'main') : progress);
+    await saveProgress(sql, options.isRestarted ? startCycle(progress, 'main', 2) : progress);
     await saveLockOn(sql, options.lockOn ?? false);
     for (const day of days) await seedPractice(sql, day);
     await seedEntries(sql, days);
