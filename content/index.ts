@@ -1,11 +1,16 @@
 import ar from './ar';
+import de from './de';
 import en from './en';
+import es from './es';
+import fr from './fr';
 import hi from './hi';
 import ja from './ja';
+import ko from './ko';
+import ru from './ru';
 import type { StepLanguage } from '../src/constants/languages';
 import type { StageText } from '../src/types/course';
 
 /** For each language, one function for each stage, which evaluates its file when first called. */
 export type StageLoaders = Partial<Record<StepLanguage, (() => StageText)[]>>;
 
-export const STAGE_LOADERS: StageLoaders = { ar, en, hi, ja };
+export const STAGE_LOADERS: StageLoaders = { ar, de, en, es, fr, hi, ja, ko, ru };

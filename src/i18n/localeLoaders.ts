@@ -9,8 +9,12 @@ export const LOCALE_LOADERS: Partial<Record<UiLanguage, () => ResourceKey>> = {
   en: () => require('./locales/en.json'),
   fi: () => require('./locales/fi.json'),
   hi: () => require('./locales/hi.json'),
+  it: () => require('./locales/it.json'),
   ja: () => require('./locales/ja.json'),
   ko: () => require('./locales/ko.json'),
+  pt: () => require('./locales/pt.json'),
   ru: () => require('./locales/ru.json'),
   ta: () => require('./locales/ta.json'),
+  'zh-Hans': () => require('./locales/zh-Hans.json'),
+  'zh-Hant': () => require('./locales/zh-Hant.json'),
 };
