@@ -29,7 +29,7 @@ async function prepareMerge(localSeeds: Seed[], restoredSeeds: Seed[]) {
   for (const seed of restoredSeeds) await source.write(seed);
   const runMerge = (onProgress = (_ratio: number) => {}) =>
     mergeJournal(source, target, { nowMs: NOW_MS, onProgress });
-  return { device, target, runMerge };
+  return { device, runMerge };
 }
 
 async function mergeAndSelect(localSeed: Seed, restoredSeed: Seed, query: string) {
@@ -178,24 +178,13 @@ describe('a journal of 500 entries', () => {
     expect(ratios).toEqual([0.4, 0.8, 1]);
   });
 
-  test('lets other queries run between pages', async () => {
-    const { target, runMerge } = await prepareMerge([], [seedEntries]);
-    const reads: Promise<unknown[]>[] = [];
-    await runMerge(() =>
-      reads.push(target.read((sql) => sql.getAll('SELECT 1 FROM journalEntry'))),
-    );
-
-    expect((await Promise.all(reads)).map((rows) => rows.length)).toEqual([200, 400, 500]);
-  });
-
-  test('is completed by a second merge after an interruption', async () => {
+  test('adds nothing when the merge is interrupted', async () => {
     const { device, runMerge } = await prepareMerge([], [seedEntries]);
     const interruptMerge = () => {
       throw new Error('The process was killed');
     };
     await expect(runMerge(interruptMerge)).rejects.toThrow('killed');
-    await runMerge();
 
-    expect(await readTable(device, 'journalEntry')).toHaveLength(500);
+    expect(await readTable(device, 'journalEntry')).toEqual([]);
   });
 });

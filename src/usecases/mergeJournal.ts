@@ -76,13 +76,9 @@ async function mergeHighlights(sql: SqlConnection, highlights: Highlight[]): Pro
   await insertAbsentRows(sql, 'highlight', highlights);
 }
 
-/**
- * Adds the records of `source` to `target`, and removes none. Each page is its own transaction, so
- * other work runs between pages, and an interrupted merge is completed by running it again.
- */
-export async function mergeJournal(
+async function mergeTables(
   source: Database,
-  target: Database,
+  sql: SqlConnection,
   { nowMs, onProgress }: MergeOptions,
 ): Promise<void> {
   const totalRowCount = await source.read(countPagedRows);
@@ -91,19 +87,19 @@ export async function mergeJournal(
 
   async function mergeTable<Table extends PagedTable>(
     table: Table,
-    mergeRows: (sql: SqlConnection, rows: MergedRows[Table][]) => Promise<void>,
+    mergeRows: (rows: MergedRows[Table][]) => Promise<void>,
   ): Promise<void> {
-    let page = await source.read((sql) => findPage(sql, table, 0));
+    let page = await source.read((sourceSql) => findPage(sourceSql, table, 0));
     while (page) {
       const { rows, lastRowId } = page;
-      await target.write((sql) => mergeRows(sql, rows));
+      await mergeRows(rows);
       mergedRowCount += rows.length;
       onProgress(mergedRowCount / totalRowCount);
-      page = await source.read((sql) => findPage(sql, table, lastRowId));
+      page = await source.read((sourceSql) => findPage(sourceSql, table, lastRowId));
     }
   }
 
-  async function mergeEntriesWithTags(sql: SqlConnection, entries: JournalEntry[]): Promise<void> {
+  async function mergeEntriesWithTags(entries: JournalEntry[]): Promise<void> {
     const localEntryIds = await mergeEntries(sql, entries, nowMs);
     const entryTags = await source.read((sourceSql) =>
       listRowsByColumn(sourceSql, 'entryTag', 'entryId', listIds(entries)),
@@ -115,10 +111,19 @@ export async function mergeJournal(
     await insertAbsentRows(sql, 'entryTag', localEntryTags);
   }
 
-  await mergeTable('tag', (sql, tags) => mergeTags(sql, tags, localTagIds));
+  await mergeTable('tag', (tags) => mergeTags(sql, tags, localTagIds));
   await mergeTable('journalEntry', mergeEntriesWithTags);
-  await mergeTable('highlight', mergeHighlights);
+  await mergeTable('highlight', (highlights) => mergeHighlights(sql, highlights));
   for (const table of ['practiceSession', 'stepDone'] as const) {
-    await mergeTable(table, (sql, rows) => insertAbsentRows(sql, table, rows));
+    await mergeTable(table, (rows) => insertAbsentRows(sql, table, rows));
   }
+}
+
+/** Adds the records of `source` to `target` in one transaction, and removes none. */
+export function mergeJournal(
+  source: Database,
+  target: Database,
+  options: MergeOptions,
+): Promise<void> {
+  return target.write((sql) => mergeTables(source, sql, options));
 }

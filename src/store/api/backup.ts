@@ -15,7 +15,7 @@ import {
 } from '../thunks/restore';
 import type { AppDispatch, AppThunk } from '../types';
 
-/** A restore commits page by page, so even one that fails may have changed the data. */
+/** The lock, the records and the progress are committed in turn, so a failure may leave changes. */
 async function runRestore(dispatch: AppDispatch, restore: AppThunk<Promise<void>>): Promise<void> {
   try {
     await dispatch(restore);
