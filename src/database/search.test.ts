@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { copyFileSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 
 import fc from 'fast-check';
@@ -189,5 +190,45 @@ describe('with an indexed entry', () => {
     });
 
     expect(await search.findIds('swan')).toEqual(['pruned']);
+  });
+});
+
+describe('after an erasure from an index that takes several steps to purge', () => {
+  let search;
+  beforeEach(async () => {
+    search = await openSearch();
+    await search.saveText('erased', 'тишина');
+    await search.saveText('kept', 'A heron');
+    await search.database.write(async (sql) => {
+      for (let count = 0; count < 300; count += 1) {
+        await seedEntry(sql, { bodyHtml: randomBytes(3000).toString('hex') });
+      }
+    });
+    await search.searchIndex.synchronize();
+    await search.database.write((sql) => sql.run("DELETE FROM journalEntry WHERE id = 'erased'"));
+  });
+
+  test('the erased trigrams leave the index', async () => {
+    await search.searchIndex.synchronize();
+
+    const blocks = await search.searchIndex.read((sql) =>
+      sql.getAll("SELECT id FROM entryText_data WHERE instr(block, CAST('иш' AS BLOB))"),
+    );
+    expect(blocks).toEqual([]);
+  });
+
+  test('a search runs between two steps', async () => {
+    const commands = [];
+    let pendingSearch;
+    search.device.sqlite.beforeStatement = (source) => {
+      if (source.includes('MATCH')) commands.push('search');
+      if (!source.includes('entryText, rank')) return;
+      commands.push('merge');
+      pendingSearch ??= search.findIds('heron');
+    };
+    await search.searchIndex.synchronize();
+    await pendingSearch;
+
+    expect(commands.slice(0, 4)).toEqual(['merge', 'search', 'merge', 'merge']);
   });
 });

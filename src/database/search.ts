@@ -1,5 +1,5 @@
 /** The search index: a second encrypted database with one FTS5 trigram table for each kind. */
-import { findRow, upsertRow } from './rows';
+import { findRow, getRow, upsertRow } from './rows';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../constants/time';
 import { normalizeSearchText } from '../domain/searchText';
 import type { SearchKind, SearchRevision, SearchSource } from '../types/search';
@@ -17,6 +17,9 @@ const TRIGRAM_LENGTH = 3;
 const MAX_EPOCH_DAY = 2 ** 16;
 const MINUTE_KEY_COUNT = 2 ** 12;
 const DOCUMENT_ID_COUNT = 2 ** 24;
+
+/** Bounds the time for which a purge delays a search. */
+const PURGE_STEP_PAGE_COUNT = 500;
 
 /** Kana, Han and Hangul. */
 const CJK_PATTERN = /[\u3005\u3040-\u30FF\u3400-\u9FFF\uAC00-\uD7AF\u{20000}-\u{3FFFF}]/gu;
@@ -85,9 +88,10 @@ export async function insertDocuments(
     'INSERT INTO document (kind, sourceId, timeKey) SELECT ?, key, value FROM json_each(?)',
     [kind, JSON.stringify(Object.fromEntries(timeKeys))],
   );
+  // FTS5 writes a new segment whenever a rowid is lower than the previous one.
   await sql.run(
     `INSERT INTO ${kind}Text (rowid, sourceId, text) SELECT textRowId, key, value
-     FROM json_each(?) CROSS JOIN document ON kind = ? AND sourceId = key`,
+     FROM json_each(?) CROSS JOIN document ON kind = ? AND sourceId = key ORDER BY textRowId`,
     [JSON.stringify(Object.fromEntries(texts)), kind],
   );
 }
@@ -106,13 +110,27 @@ export async function deleteDocuments(
   await sql.run(`DELETE FROM ${documents}`, parameters);
 }
 
-/** FTS5 keeps the trigrams of deleted rows until it merges its segments. */
-export async function purgeErasedText(sql: SqlConnection): Promise<void> {
-  const changeCount = await sql.run('UPDATE indexState SET hasErasedText = 0 WHERE hasErasedText');
-  if (changeCount === 0) return;
+async function getTotalChangeCount(sql: SqlConnection): Promise<number> {
+  const row = await getRow<{ changeCount: number }>(sql, 'SELECT total_changes() AS changeCount');
+  return row.changeCount;
+}
+
+/**
+ * FTS5 keeps the trigrams of deleted rows until it has merged all of its segments. Runs one step of
+ * that merge, and resolves whether another is needed.
+ */
+export async function runPurgeStep(sql: SqlConnection): Promise<boolean> {
+  if (!(await findIndexState(sql))?.hasErasedText) return false;
   for (const kind of SEARCH_KINDS) {
-    await sql.execute(`INSERT INTO ${kind}Text (${kind}Text) VALUES ('optimize')`);
+    const previousChangeCount = await getTotalChangeCount(sql);
+    await sql.execute(
+      `INSERT INTO ${kind}Text (${kind}Text, rank) VALUES ('merge', -${PURGE_STEP_PAGE_COUNT})`,
+    );
+    // A merge command that finds no work counts as one change.
+    if ((await getTotalChangeCount(sql)) - previousChangeCount > 1) return true;
   }
+  await sql.run('UPDATE indexState SET hasErasedText = 0');
+  return false;
 }
 
 /** The newest documents before `cursor` that contain every one of the normalized `terms`. */

@@ -4,7 +4,7 @@ import type { JournalStorage } from './journalStorage';
 import { applyChanges, buildIndex } from './searchIndexing';
 import { openEncryptedConnection } from '../database/cipher';
 import { createDatabase, type Database } from '../database/database';
-import { purgeErasedText } from '../database/search';
+import { runPurgeStep } from '../database/search';
 import type { Services } from '../types/services';
 
 /**
@@ -73,7 +73,13 @@ export function createSearchIndex(
 
   return {
     read: (task) => runOnCurrentIndex((index) => index.read(task)),
-    synchronize: () => runOnCurrentIndex((index) => index.write(purgeErasedText)),
+    async synchronize() {
+      // Each step queues separately, so a search runs between two of them.
+      let hasErasedText = true;
+      while (hasErasedText) {
+        hasErasedText = await runOnCurrentIndex((index) => index.write(runPurgeStep));
+      }
+    },
     getRebuildRatio: () => rebuildRatio,
     deleteIndex() {
       isDeletionPending = true;
