@@ -87,6 +87,10 @@ export async function exportEncryptedCopy(
   passphrase: string,
   finishCopy: () => Promise<void>,
 ): Promise<void> {
+  // After a failed DETACH, the name would stay taken until the next launch.
+  const schemas = await sql.getAll<{ name: string }>('PRAGMA database_list');
+  if (schemas.some(({ name }) => name === 'copy')) await sql.execute('DETACH DATABASE copy');
+
   await sql.run('ATTACH DATABASE ? AS copy KEY ?', [path, normalizePassphrase(passphrase)]);
   try {
     await sql.getAll("SELECT sqlcipher_export('copy')");
