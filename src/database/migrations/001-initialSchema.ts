@@ -59,6 +59,8 @@ CREATE INDEX journalEntryByMonthDay ON journalEntry (substr(localDate, 6), local
   WHERE deletedAt IS NULL;
 CREATE INDEX journalEntryByStep ON journalEntry (series, stepNumber, cycleNumber)
   WHERE deletedAt IS NULL AND series IS NOT NULL;
+CREATE INDEX journalEntryByCycle ON journalEntry (cycleNumber)
+  WHERE deletedAt IS NULL AND importSourceId IS NULL;
 CREATE INDEX journalEntryByDeletion ON journalEntry (deletedAt, id) WHERE deletedAt IS NOT NULL;
 CREATE UNIQUE INDEX journalEntryByImportSource ON journalEntry (importSourceId)
   WHERE importSourceId IS NOT NULL;
