@@ -37,3 +37,29 @@ test('every key survives formatting and parsing', () => {
     }),
   );
 });
+
+test('any input gives a key or an invalidRecoveryCode error', () => {
+  const anyText = fc.string({ unit: 'binary', maxLength: 80 });
+  const character = fc.oneof(
+    fc.string({ maxLength: 1 }),
+    fc.string({ unit: 'binary', maxLength: 1 }),
+  );
+  const mistypedCode = fc
+    .tuple(fc.nat(CODE.length), character)
+    .map(([index, replacement]) => CODE.slice(0, index) + replacement + CODE.slice(index + 1));
+
+  function getOutcome(input: string) {
+    try {
+      return parseRecoveryCode(input);
+    } catch (error) {
+      return error.code;
+    }
+  }
+
+  fc.assert(
+    fc.property(fc.oneof(anyText, mistypedCode), (input) => {
+      expect(getOutcome(input)).toMatch(/^([0-9a-f]{64}|invalidRecoveryCode)$/);
+    }),
+    { seed: 12, numRuns: 2000 },
+  );
+});

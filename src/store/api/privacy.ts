@@ -14,7 +14,7 @@ import { formatRecoveryCode } from '../../domain/recoveryCode';
 import { findEarlierKey } from '../../usecases/earlierJournal';
 import { lockSettingChanged } from '../slices/lock';
 
-const privacyApi = api.injectEndpoints({
+export const privacyApi = api.injectEndpoints({
   endpoints: (build) => ({
     getEnrolledLevel: build.query(
       defineQuery([], ({ services }) => services.authenticator.getEnrolledLevel()),

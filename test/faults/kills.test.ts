@@ -1,0 +1,9 @@
+import { runKillRounds } from './killRounds';
+import { createTemporaryDirectory } from '../testDevice';
+
+test('a killed writer loses no acknowledged save, and leaves both databases consistent', async () => {
+  const parentDirectory = createTemporaryDirectory();
+  const rounds = await runKillRounds({ parentDirectory, seed: 1, roundCount: 5 });
+
+  expect(rounds.map(({ violations }) => violations)).toEqual([[], [], [], [], []]);
+});
