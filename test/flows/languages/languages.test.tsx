@@ -15,6 +15,7 @@ function createDeviceIn(languageTag, regionCode = 'GB') {
 
 /** The Latin words in all rendered text, placeholders and accessibility labels. */
 function listLatinWords(node = screen.toJSON()) {
+  if (Array.isArray(node)) return node.flatMap((child) => listLatinWords(child));
   if (typeof node === 'string') return node.replaceAll('Daycairn', '').match(/[a-z]+/gi) ?? [];
   const { accessibilityLabel, accessibilityHint, placeholder } = node.props;
   return [accessibilityLabel, accessibilityHint, node.props['aria-label'], placeholder]
