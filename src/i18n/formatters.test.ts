@@ -23,3 +23,16 @@ test('Persian dates use the Gregorian calendar', () => {
 
   expect(formatDate('2027-09-16', 'year')).toBe('۲۰۲۷');
 });
+
+test.each(['DateTimeFormat', 'NumberFormat'] as const)(
+  'every %s uses the lookup matcher',
+  (constructorName) => {
+    const constructorSpy = jest.spyOn(Intl, constructorName);
+    const { formatDate } = createFormatters('de', { regionCode: 'US', uses24HourClock: true });
+    formatDate('2027-09-16', 'full');
+    const matchers = constructorSpy.mock.calls.map(([, options]) => options?.localeMatcher);
+    constructorSpy.mockRestore();
+
+    expect(new Set(matchers)).toEqual(new Set(['lookup']));
+  },
+);

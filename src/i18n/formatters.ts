@@ -22,6 +22,12 @@ const DATE_STYLES = {
 
 type DateStyle = keyof typeof DATE_STYLES;
 
+/**
+ * For a pair without its own data, such as `de-US`, Hermes's default matcher on Android selects
+ * the device's locale. This one drops the region and keeps the language.
+ */
+const MATCHER_OPTIONS = { localeMatcher: 'lookup' } as const;
+
 export interface Formatters {
   /** The interface language with the device's region, such as `en-GB`. */
   locale: string;
@@ -39,8 +45,9 @@ export function createFormatters(
   // Calendars and chapters are Gregorian months, also where the locale's default calendar differs.
   const dateLocale = `${locale}-u-ca-gregory`;
   const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
-  const numberFormat = new Intl.NumberFormat(locale);
+  const numberFormat = new Intl.NumberFormat(locale, MATCHER_OPTIONS);
   const timeFormat = new Intl.DateTimeFormat(locale, {
+    ...MATCHER_OPTIONS,
     hour: uses24HourClock ? '2-digit' : 'numeric',
     minute: '2-digit',
     hourCycle: uses24HourClock ? 'h23' : 'h12',
@@ -49,7 +56,10 @@ export function createFormatters(
   return {
     locale,
     formatDate(date, style) {
-      dateFormats[style] ??= new Intl.DateTimeFormat(dateLocale, DATE_STYLES[style]);
+      dateFormats[style] ??= new Intl.DateTimeFormat(dateLocale, {
+        ...MATCHER_OPTIONS,
+        ...DATE_STYLES[style],
+      });
       return dateFormats[style].format(parseLocalDate(date));
     },
     formatTime: (timeMs) => timeFormat.format(timeMs),

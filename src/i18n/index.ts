@@ -1,8 +1,7 @@
-import 'intl-pluralrules';
-
 import { createInstance, type BackendModule, type TFunction } from 'i18next';
 
 import { LOCALE_LOADERS } from './localeLoaders';
+import { installPluralRules } from './pluralRules';
 import { UI_LANGUAGES, type UiLanguage } from '../constants/languages';
 
 const bundledLocaleBackend: BackendModule = {
@@ -11,6 +10,8 @@ const bundledLocaleBackend: BackendModule = {
   read: (language, _namespace, callback) =>
     callback(null, LOCALE_LOADERS[language as UiLanguage]?.() ?? {}),
 };
+
+installPluralRules();
 
 export const i18n = createInstance().use(bundledLocaleBackend);
 
