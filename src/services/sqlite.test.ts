@@ -2,10 +2,10 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import { sqlite } from './sqlite';
 
+const mockRunAsync = jest.fn(async () => ({ changes: 3, lastInsertRowId: 7 }));
+
 jest.mock('expo-sqlite', () => ({
-  openDatabaseAsync: jest.fn(async () => ({
-    runAsync: async () => ({ changes: 3, lastInsertRowId: 7 }),
-  })),
+  openDatabaseAsync: jest.fn(async () => ({ runAsync: mockRunAsync })),
 }));
 
 test('each open makes a new connection that does not finalize statements on close', async () => {
@@ -22,4 +22,11 @@ test('run resolves the number of changed rows', async () => {
   const connection = await sqlite.open('/documents/journal/journal.db');
 
   expect(await connection.run('DELETE FROM tag')).toBe(3);
+});
+
+test('a bound string keeps the text after a NUL character', async () => {
+  const connection = await sqlite.open('/documents/journal/journal.db');
+  await connection.run('SELECT ?, ?', ['before\0after', 1]);
+
+  expect(mockRunAsync).toHaveBeenLastCalledWith('SELECT ?, ?', ['beforeafter', 1]);
 });

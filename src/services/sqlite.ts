@@ -1,6 +1,6 @@
 import { openDatabaseAsync, type SQLiteOpenOptions } from 'expo-sqlite';
 
-import type { SqliteService } from '../types/services/storage';
+import type { SqliteService, SqlValue } from '../types/services/storage';
 
 const OPEN_OPTIONS: SQLiteOpenOptions = {
   // A cached connection would keep the key of an earlier attempt.
@@ -8,6 +8,13 @@ const OPEN_OPTIONS: SQLiteOpenOptions = {
   // Finalizing FTS5's internal statements makes the close a use-after-free.
   finalizeUnusedStatementsBeforeClosing: false,
 };
+
+/** iOS binds text as a C string, which would drop everything after a NUL character. */
+function removeNulCharacters(parameters: SqlValue[] = []): SqlValue[] {
+  return parameters.map((value) =>
+    typeof value === 'string' ? value.replaceAll('\0', '') : value,
+  );
+}
 
 export const sqlite: SqliteService = {
   async open(path) {
@@ -17,8 +24,9 @@ export const sqlite: SqliteService = {
     const database = await openDatabaseAsync(fileName, OPEN_OPTIONS, directory);
     return {
       execute: (source) => database.execAsync(source),
-      run: async (source, parameters = []) => (await database.runAsync(source, parameters)).changes,
-      getAll: (source, parameters = []) => database.getAllAsync(source, parameters),
+      run: async (source, parameters) =>
+        (await database.runAsync(source, removeNulCharacters(parameters))).changes,
+      getAll: (source, parameters) => database.getAllAsync(source, removeNulCharacters(parameters)),
       close: () => database.closeAsync(),
     };
   },

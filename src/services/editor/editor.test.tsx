@@ -100,6 +100,13 @@ test('a new appearance is injected without reloading the page', () => {
   expect(getWebView().props.source.html).toBe(html);
 });
 
+test("the padding overrides tentap's inline style", async () => {
+  renderEditor();
+  await postFromPage('editor-ready');
+
+  expect(getInjectedScripts()).toContain('padding: 12px 24px !important');
+});
+
 test('the fonts are embedded as data URIs', async () => {
   renderEditor();
   await postFromPage('editor-ready');

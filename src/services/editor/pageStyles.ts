@@ -47,7 +47,8 @@ export function buildAppearanceCss(appearance: EditorAppearance): string {
     }
     .ProseMirror {
       box-sizing: border-box;
-      padding: ${appearance.paddingVertical}px ${appearance.paddingHorizontal}px;
+      /* On Android, tentap sets an inline padding-bottom of 0. */
+      padding: ${appearance.paddingVertical}px ${appearance.paddingHorizontal}px !important;
       color: ${appearance.textColor};
       caret-color: ${appearance.caretColor};
       font-family: ${appearance.isSerif ? `${SERIF_FAMILY}, ui-serif, serif` : 'system-ui, sans-serif'};
