@@ -29,6 +29,13 @@ const ACCESSED_API_REASONS = {
   NSPrivacyAccessedAPICategoryUserDefaults: ['CA92.1', '1C8F.1'],
 };
 
+const WIDGET_DESCRIPTIONS = Object.fromEntries(
+  UI_LANGUAGES.map((language) => [
+    language,
+    getTranslator(language)('reminders.morning.description'),
+  ]),
+);
+
 /** expo-audio links recording code, so Apple requires a microphone text that no prompt shows. */
 function getPurposeStrings(language: UiLanguage): Record<string, string> {
   const t = getTranslator(language);
@@ -92,7 +99,7 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/withNotifications',
-    './plugins/withWidgets',
+    ['./plugins/withWidgets', { descriptionsByLanguage: WIDGET_DESCRIPTIONS }],
   ],
 };
 

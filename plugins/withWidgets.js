@@ -1,12 +1,12 @@
 const { withPlugins } = require('expo/config-plugins');
 
+const withAndroidString = require('./withAndroidString');
 const widgetNames = require('../src/widgets/widgetNames.json');
 
 /** The shortest period that Android allows. */
 const UPDATE_PERIOD_MS = 30 * 60_000;
 
-const SMALL_DESCRIPTION = 'Today’s step.';
-const MEDIUM_DESCRIPTION = 'Today’s step and your practice ring.';
+const DESCRIPTION_RESOURCE_NAME = 'widget_description';
 
 function createIosOptions({ name, ios }) {
   return {
@@ -16,7 +16,8 @@ function createIosOptions({ name, ios }) {
       {
         name: widgetNames.ios,
         displayName: name,
-        description: MEDIUM_DESCRIPTION,
+        // Localizing the extension would make SwiftUI mirror a layout that already mirrors itself.
+        description: '',
         ios: { supportedFamilies: ['systemSmall', 'systemMedium'], contentMarginsDisabled: true },
       },
     ],
@@ -26,6 +27,7 @@ function createIosOptions({ name, ios }) {
 function createAndroidOptions({ name }) {
   const commonOptions = {
     label: name,
+    description: `@string/${DESCRIPTION_RESOURCE_NAME}`,
     minHeight: '110dp',
     targetCellHeight: 2,
     resizeMode: 'horizontal|vertical',
@@ -37,14 +39,12 @@ function createAndroidOptions({ name }) {
       {
         ...commonOptions,
         name: widgetNames.android.small,
-        description: SMALL_DESCRIPTION,
         minWidth: '110dp',
         targetCellWidth: 2,
       },
       {
         ...commonOptions,
         name: widgetNames.android.medium,
-        description: MEDIUM_DESCRIPTION,
         minWidth: '250dp',
         targetCellWidth: 4,
         previewImage: './assets/paintings/widget-dawn.jpg',
@@ -53,9 +53,13 @@ function createAndroidOptions({ name }) {
   };
 }
 
-module.exports = function withWidgets(config) {
+module.exports = function withWidgets(config, { descriptionsByLanguage }) {
   return withPlugins(config, [
     ['expo-widgets', createIosOptions(config)],
     ['react-native-android-widget', createAndroidOptions(config)],
+    [
+      withAndroidString,
+      { name: DESCRIPTION_RESOURCE_NAME, textsByLanguage: descriptionsByLanguage },
+    ],
   ]);
 };

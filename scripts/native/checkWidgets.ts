@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { getTranslator } from '../../src/i18n';
 import widgetNames from '../../src/widgets/widgetNames.json';
 
 const APP_GROUP = 'group.app.daycairn';
@@ -24,6 +25,7 @@ function checkIosProject(iosDirectory: string): void {
   assertFileIncludes(join(extensionDirectory, `${widgetNames.ios}.swift`), [
     '.supportedFamilies([.systemSmall, .systemMedium])',
     '.contentMarginsDisabled()',
+    '.description("")',
   ]);
   assertFileIncludes(join(extensionDirectory, 'ExpoWidgetsTarget.entitlements'), [APP_GROUP]);
   assertFileIncludes(join(iosDirectory, 'Daycairn/Daycairn.entitlements'), [APP_GROUP]);
@@ -51,8 +53,26 @@ function checkAndroidProject(sourceDirectory: string): void {
   for (const name of SOUND_NAMES) assertFileExists(join(sourceDirectory, `res/raw/${name}.wav`));
 }
 
+function checkAndroidDescriptions(appDirectory: string): void {
+  const resourceDirectory = join(appDirectory, 'src/main/res');
+  assertFileIncludes(join(resourceDirectory, 'values/strings.xml'), [
+    '>@string/widget_description<',
+  ]);
+  for (const [directoryName, language] of [
+    ['values', 'en'],
+    ['values-b+zh+Hans', 'zh-Hans'],
+    ['values-iw', 'he'],
+  ] as const) {
+    assertFileIncludes(join(resourceDirectory, directoryName, 'widget_description.xml'), [
+      getTranslator(language)('reminders.morning.description'),
+    ]);
+  }
+  assertFileIncludes(join(appDirectory, 'build.gradle'), ['resourceConfigurations += ["iw","in"]']);
+}
+
 /** Asserts that the prebuilt projects register the widgets and bundle the notification sounds. */
 export function checkWidgets(projectDirectory: string): void {
   checkIosProject(join(projectDirectory, 'ios'));
   checkAndroidProject(join(projectDirectory, 'android/app/src/main'));
+  checkAndroidDescriptions(join(projectDirectory, 'android/app'));
 }
