@@ -17,7 +17,6 @@ export interface SnippetPart {
 
 /** Normalizes `word` cluster by cluster, which tells which original clusters each term covers. */
 function markWord(word: string, terms: string[]): SnippetPart[] {
-  if (!containsAnyTerm(word, terms)) return [{ text: word, isMatch: false }];
   const clusters = word.match(CLUSTER_PATTERN) ?? [];
   const normalizedClusters = clusters.map(normalizeSearchText);
   const normalizedWord = normalizedClusters.join('');
@@ -46,22 +45,26 @@ export function containsAnyTerm(text: string, terms: string[]): boolean {
   return terms.some((term) => normalizedText.includes(term));
 }
 
+/** Lazy, so that a caller can stop at the first match. Parts may be empty. */
+function* splitIntoParts(text: string, terms: string[]): Generator<SnippetPart> {
+  let offset = 0;
+  for (const { 0: word, index } of text.matchAll(WORD_PATTERN)) {
+    if (!containsAnyTerm(word, terms)) continue;
+    yield { text: text.slice(offset, index), isMatch: false };
+    yield* markWord(word, terms);
+    offset = index + word.length;
+  }
+  yield { text: text.slice(offset), isMatch: false };
+}
+
 /** Splits `text` into alternating parts that do and do not match one of `terms`. */
 export function markMatches(text: string, terms: string[]): SnippetPart[] {
   const parts: SnippetPart[] = [];
-  function appendPart(part: SnippetPart): void {
+  for (const part of splitIntoParts(text, terms)) {
     const lastPart = parts.at(-1);
     if (lastPart?.isMatch === part.isMatch) lastPart.text += part.text;
     else if (part.text !== '') parts.push(part);
   }
-
-  let offset = 0;
-  for (const { 0: word, index } of text.matchAll(WORD_PATTERN)) {
-    appendPart({ text: text.slice(offset, index), isMatch: false });
-    markWord(word, terms).forEach(appendPart);
-    offset = index + word.length;
-  }
-  appendPart({ text: text.slice(offset), isMatch: false });
   return parts;
 }
 
@@ -69,8 +72,11 @@ export function markMatches(text: string, terms: string[]): SnippetPart[] {
 function findFirstMatchOffset(text: string, terms: string[]): number {
   for (const { 0: chunk, index } of text.matchAll(CHUNK_PATTERN)) {
     if (!containsAnyTerm(chunk, terms)) continue;
-    const [firstPart] = markMatches(chunk, terms);
-    return firstPart?.isMatch === false ? index + firstPart.text.length : index;
+    let offset = index;
+    for (const part of splitIntoParts(chunk, terms)) {
+      if (part.isMatch) return offset;
+      offset += part.text.length;
+    }
   }
   return 0;
 }

@@ -34,3 +34,12 @@ test('no query yields an empty term, or one with a space or a quotation mark', (
     { seed: 11, numRuns: 2000 },
   );
 });
+
+test('an accented word does not change how the ASCII and Han text before it is normalized', () => {
+  fc.assert(
+    fc.property(fc.stringMatching(/^[ -~心静]*$/), (text) => {
+      expect(normalizeSearchText(`${text} É`)).toBe(`${normalizeSearchText(text)} e`);
+    }),
+    { seed: 12, numRuns: 500 },
+  );
+});

@@ -32,6 +32,9 @@ const FOLDED_LETTERS: Record<string, string> = {
 };
 const FOLDED_PATTERN = new RegExp(`[${Object.keys(FOLDED_LETTERS).join('')}]`, 'g');
 
+/** Printable ASCII except the apostrophe, and Han: normalization changes at most their case. */
+const CASE_ONLY_PATTERN = /^[ -&(-~\u4E00-\u9FFF]*$/;
+
 const TERM_SEPARATOR_PATTERN = /[\s\p{P}]+/u;
 const ARABIC_ARTICLE_PATTERN = /^\u0627\u0644(?=.{3})/;
 
@@ -40,6 +43,8 @@ const ARABIC_ARTICLE_PATTERN = /^\u0627\u0644(?=.{3})/;
  * A change to its results needs a new `SEARCH_INDEX_VERSION`.
  */
 export function normalizeSearchText(text: string): string {
+  // A snippet normalizes each word, and each character of a matching word.
+  if (CASE_ONLY_PATTERN.test(text)) return text.toLowerCase();
   const foldedText = text
     .normalize('NFKD')
     .toLowerCase()

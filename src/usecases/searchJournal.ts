@@ -35,6 +35,8 @@ export async function searchJournal(
   const hits = await searchIndex.read((sql) =>
     findHits(sql, { kind, terms, cursor }, PAGE_SIZE + 1),
   );
+  if (hits.length === 0) return { results: [], nextCursor: null };
+
   const sourceIds = hits.slice(0, PAGE_SIZE).map(({ sourceId }) => sourceId);
   const sources = await database.read((sql) => listSources(sql, kind, sourceIds));
   return {
