@@ -4,6 +4,8 @@ import { existsSync, renameSync } from 'node:fs';
 import { join } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 
+import { build } from 'esbuild';
+
 import { listInconsistencies } from './consistency';
 import { listSurvivingDrafts } from './numberedDrafts';
 import { createRandom } from '../../scripts/sounds/dsp/random';
@@ -14,7 +16,6 @@ import type { SqlConnection } from '../../src/types/services/storage';
 import { exitProcess } from '../fakes/device';
 import { createFixedKeyDevice, createFixedKeyJournal } from '../fixedKeyDevice';
 
-const WRITER_PATH = join(__dirname, 'killedWriter.ts');
 const MAX_KILL_DELAY_MS = 40;
 
 interface KillOptions {
@@ -29,13 +30,30 @@ export interface KillRound {
   violations: string[];
 }
 
+/** A bundle starts several times faster than the TypeScript sources. Resolves its path. */
+async function bundleWriter(outputDirectory: string): Promise<string> {
+  const outfile = join(outputDirectory, 'killedWriter.js');
+  const sqlcipherPath = require.resolve('@signalapp/sqlcipher');
+  await build({
+    entryPoints: [join(__dirname, 'killedWriter.ts')],
+    outfile,
+    bundle: true,
+    platform: 'node',
+    // The native module has to load from its own directory.
+    alias: { '@signalapp/sqlcipher': sqlcipherPath },
+    external: [sqlcipherPath],
+  });
+  return outfile;
+}
+
 /** Kills the writer `delayMs` after its first save, and resolves the last acknowledged number. */
 async function killWriter(
+  writerPath: string,
   deviceDirectory: string,
   firstSaveNumber: number,
   delayMs: number,
 ): Promise<number> {
-  const nodeArguments = ['--require=tsx/cjs', WRITER_PATH, deviceDirectory, `${firstSaveNumber}`];
+  const nodeArguments = [writerPath, deviceDirectory, `${firstSaveNumber}`];
   const writer = spawn(process.execPath, nodeArguments, { stdio: ['ignore', 'pipe', 'inherit'] });
   let output = '';
   writer.stdout.on('data', (chunk) => (output += chunk));
@@ -82,6 +100,7 @@ async function inspectDevice(
 export async function runKillRounds(options: KillOptions): Promise<KillRound[]> {
   const { parentDirectory, seed, roundCount } = options;
   const random = createRandom(seed);
+  const writerPath = await bundleWriter(parentDirectory);
   const getDirectory = (roundIndex: number) => join(parentDirectory, `device-${roundIndex}`);
   await (await createFixedKeyJournal(createFixedKeyDevice(getDirectory(0)))).close();
 
@@ -90,6 +109,7 @@ export async function runKillRounds(options: KillOptions): Promise<KillRound[]> 
   for (let roundIndex = 0; roundIndex < roundCount; roundIndex += 1) {
     const delayMs = random.nextInteger([0, MAX_KILL_DELAY_MS]);
     acknowledgedNumber = await killWriter(
+      writerPath,
       getDirectory(roundIndex),
       acknowledgedNumber + 1,
       delayMs,

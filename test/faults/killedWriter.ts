@@ -1,6 +1,6 @@
 /**
  * A process that saves entries until it is killed, and prints the number of each completed save.
- * It calls the use cases without the store, whose loading would triple the time of a round.
+ * It calls the use cases without the store, which would slow the start of every round.
  */
 import { writeSync } from 'node:fs';
 
