@@ -6,11 +6,25 @@ import fr from './fr';
 import hi from './hi';
 import ja from './ja';
 import ko from './ko';
+import pt from './pt';
 import ru from './ru';
+import zhHans from './zh-Hans';
 import type { StepLanguage } from '../src/constants/languages';
 import type { StageText } from '../src/types/course';
 
 /** For each language, one function for each stage, which evaluates its file when first called. */
 export type StageLoaders = Partial<Record<StepLanguage, (() => StageText)[]>>;
 
-export const STAGE_LOADERS: StageLoaders = { ar, de, en, es, fr, hi, ja, ko, ru };
+export const STAGE_LOADERS: StageLoaders = {
+  ar,
+  de,
+  en,
+  es,
+  fr,
+  hi,
+  ja,
+  ko,
+  pt,
+  ru,
+  'zh-Hans': zhHans,
+};

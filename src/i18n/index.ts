@@ -8,7 +8,7 @@ const bundledLocaleBackend: BackendModule = {
   type: 'backend',
   init: () => undefined,
   read: (language, _namespace, callback) =>
-    callback(null, LOCALE_LOADERS[language as UiLanguage]?.() ?? {}),
+    callback(null, LOCALE_LOADERS[language as UiLanguage]()),
 };
 
 installPluralRules();
