@@ -4,6 +4,8 @@ import en from './en';
 import es from './es';
 import fr from './fr';
 import hi from './hi';
+import id from './id';
+import it from './it';
 import ja from './ja';
 import ko from './ko';
 import pt from './pt';
@@ -13,7 +15,7 @@ import type { StepLanguage } from '../src/constants/languages';
 import type { StageText } from '../src/types/course';
 
 /** For each language, one function for each stage, which evaluates its file when first called. */
-export type StageLoaders = Partial<Record<StepLanguage, (() => StageText)[]>>;
+export type StageLoaders = Record<StepLanguage, (() => StageText)[]>;
 
 export const STAGE_LOADERS: StageLoaders = {
   ar,
@@ -22,6 +24,8 @@ export const STAGE_LOADERS: StageLoaders = {
   es,
   fr,
   hi,
+  id,
+  it,
   ja,
   ko,
   pt,

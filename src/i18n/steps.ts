@@ -13,7 +13,7 @@ export function getStep(
 ): Step {
   const outline = getStepOutline(stepRef);
   for (const candidateLanguage of [language, 'en'] as const) {
-    const stage = stageLoaders[candidateLanguage]?.[outline.stageNumber - 1]?.();
+    const stage = stageLoaders[candidateLanguage][outline.stageNumber - 1]?.();
     const text = stage?.steps.find(({ number }) => number === stepRef.number);
     if (stage && text) {
       const isReview = isReviewStep(stepRef);
