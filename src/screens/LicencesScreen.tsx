@@ -9,6 +9,9 @@ import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { ScrollContent } from '../components/common/ScrollContent';
 
+/** Lets a line break after a package's scope. */
+const ZERO_WIDTH_SPACE = '\u200B';
+
 export function LicencesScreen(): ReactNode {
   const { t } = useTranslation();
 
@@ -21,7 +24,7 @@ export function LicencesScreen(): ReactNode {
             {licences.map(({ name, licence, copyright }) => (
               <RowContent
                 key={name}
-                title={name}
+                title={name.replace('/', `/${ZERO_WIDTH_SPACE}`)}
                 subtitle={copyright ? `${licence} · ${copyright}` : licence}
               />
             ))}

@@ -26,7 +26,9 @@ export function SearchScreen(): ReactNode {
   return (
     <Screen>
       <View style={styles.header}>
-        <BackButton />
+        <View style={styles.back}>
+          <BackButton />
+        </View>
         {!isLocked && (
           <SearchField
             autoFocus
@@ -59,11 +61,11 @@ const styles = StyleSheet.create({
   header: {
     minHeight: sizes.header,
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.xs,
     paddingStart: spacing.sm,
     paddingEnd: spacing.lg,
     paddingVertical: spacing.xs,
   },
+  back: { height: sizes.input, justifyContent: 'center' },
   fill: { flex: 1 },
 });

@@ -1,7 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { Painting } from '../components/common/Painting';
-import { Screen } from '../components/common/Screen';
+import { PaintedScreen } from '../components/common/PaintedScreen';
 import { RunningTimer } from '../components/timer/RunningTimer';
 import { TimerSetup } from '../components/timer/TimerSetup';
 import { TimerSummary } from '../components/timer/TimerSummary';
@@ -32,21 +31,21 @@ export function TimerScreen({ route }: RootScreenProps<'Timer'>): ReactNode {
 
   if (activePlan) {
     return (
-      <Screen painting={<Painting offsetY={RUNNING_PAINTING_OFFSET_Y} />}>
+      <PaintedScreen paintingOffsetY={RUNNING_PAINTING_OFFSET_Y}>
         <RunningTimer plan={activePlan} />
-      </Screen>
+      </PaintedScreen>
     );
   }
   if (finishedTimer && finishedTimer !== timerFinishedBeforeMount) {
     return (
-      <Screen painting={<Painting />}>
+      <PaintedScreen>
         <TimerSummary timer={finishedTimer} />
-      </Screen>
+      </PaintedScreen>
     );
   }
   return (
-    <Screen painting={<Painting offsetY={SETUP_PAINTING_OFFSET_Y} />}>
+    <PaintedScreen paintingOffsetY={SETUP_PAINTING_OFFSET_Y}>
       <TimerSetup step={step} minutes={minutes} onMinutesChange={setMinutes} />
-    </Screen>
+    </PaintedScreen>
   );
 }

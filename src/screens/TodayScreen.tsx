@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Painting } from '../components/common/Painting';
-import { Screen } from '../components/common/Screen';
+import { PaintedScreen } from '../components/common/PaintedScreen';
 import { CourseComplete } from '../components/today/CourseComplete';
 import { TodayStep } from '../components/today/TodayStep';
 import { getStepIndex } from '../domain/course';
@@ -13,12 +12,12 @@ export function TodayScreen(): ReactNode {
   const lookUpStep = useStepLookup();
 
   return (
-    <Screen painting={<Painting />}>
+    <PaintedScreen>
       {displayedStep ? (
         <TodayStep key={getStepIndex(displayedStep)} step={lookUpStep(displayedStep)} />
       ) : (
         <CourseComplete />
       )}
-    </Screen>
+    </PaintedScreen>
   );
 }

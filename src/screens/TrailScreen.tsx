@@ -11,6 +11,7 @@ import { PositionCard } from '../components/trail/PositionCard';
 import { TrailMap, type TrailMapHandle } from '../components/trail/TrailMap';
 import { STEP_COUNTS } from '../domain/course';
 import { useProgress } from '../hooks/useProgress';
+import { MAX_COMPACT_FONT_SCALE } from '../theme';
 import type { StepRef } from '../types/course';
 import type { TabScreenProps } from '../types/navigation';
 
@@ -46,7 +47,12 @@ export function TrailScreen({ route, navigation }: TabScreenProps<'Trail'>): Rea
         }
         end={<SettingsButton />}
       >
-        <Text variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          isCentered
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {positionText}
         </Text>
       </ScreenHeader>

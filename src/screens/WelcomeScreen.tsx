@@ -4,29 +4,33 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../components/common/Button';
 import { Card } from '../components/common/Card';
-import { Painting } from '../components/common/Painting';
+import { PaintedScreen } from '../components/common/PaintedScreen';
 import { PaintingPanel } from '../components/common/PaintingPanel';
 import { PrivacyNote } from '../components/common/PrivacyNote';
-import { Screen } from '../components/common/Screen';
 import { Text } from '../components/common/Text';
 import { OnboardingFooter } from '../components/onboarding/OnboardingFooter';
 import { StepLanguageRow } from '../components/settings/StepLanguageRow';
 import { APP_NAME } from '../constants/app';
-import { spacing } from '../theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../theme';
 import type { RootScreenProps } from '../types/navigation';
 
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <Screen painting={<Painting />}>
+    <PaintedScreen>
       <PaintingPanel
         heading={
           <View style={styles.heading}>
             <Text role="heading" variant="wordmark" color="onPainting" language="en" isCentered>
               {APP_NAME}
             </Text>
-            <Text variant="reading" color="onPainting" isCentered>
+            <Text
+              variant="reading"
+              color="onPainting"
+              isCentered
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {t('onboarding.tagline')}
             </Text>
           </View>
@@ -52,7 +56,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
           />
         </OnboardingFooter>
       </PaintingPanel>
-    </Screen>
+    </PaintedScreen>
   );
 }
 

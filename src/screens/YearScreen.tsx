@@ -12,6 +12,8 @@ import { useLock } from '../hooks/useLock';
 import { useAppSelector } from '../store/hooks';
 import { selectToday } from '../store/selectors';
 
+const YEAR_SWITCHER_WIDTH = 96;
+
 export function YearScreen(): ReactNode {
   const { t } = useTranslation();
   const { isLocked } = useLock();
@@ -22,6 +24,7 @@ export function YearScreen(): ReactNode {
     <Screen>
       <ScreenHeader
         title={t('year.title')}
+        minSideWidth={YEAR_SWITCHER_WIDTH}
         start={
           !isLocked && <YearSwitcher year={year} currentYear={currentYear} onChange={setYear} />
         }

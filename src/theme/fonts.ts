@@ -61,6 +61,9 @@ export const READING_SCALES: Record<ReadingSize, number> = {
   extraLarge: 1.34,
 };
 
+/** The largest system font scale that fits in headers, bars and columns. */
+export const MAX_COMPACT_FONT_SCALE = 1.4;
+
 const TALL_SCRIPT_LINE_HEIGHT_RATIO = 1.6;
 
 export function getTextStyle(

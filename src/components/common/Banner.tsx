@@ -5,6 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, spacing } from '../../theme';
 
 interface BannerProps {
@@ -18,10 +19,12 @@ interface BannerProps {
 export function Banner({ icon, title, message, tone = 'primary', action }: BannerProps): ReactNode {
   const { colors } = useTheme();
 
+  useAnnouncement(tone === 'error' ? (title ?? message) : title);
+
   return (
     <View style={[styles.banner, { backgroundColor: colors[`${tone}Container`] }]}>
       <Icon name={icon} size={22} color={tone} />
-      <View aria-live="polite" style={styles.texts}>
+      <View style={styles.texts}>
         {title !== undefined && <Text variant="label">{title}</Text>}
         <Text variant="bodySmall">{message}</Text>
         {action && (

@@ -24,6 +24,7 @@ interface ButtonProps {
   icon?: IconName;
   isDisabled?: boolean;
   isBusy?: boolean;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -34,6 +35,7 @@ export function Button({
   icon,
   isDisabled = false,
   isBusy = false,
+  maxFontSizeMultiplier,
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
@@ -59,7 +61,13 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
       {icon && !isBusy && <Icon name={icon} color={contentColor} />}
-      <Text variant="label" color={contentColor} isCentered style={styles.label}>
+      <Text
+        variant="label"
+        color={contentColor}
+        isCentered
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

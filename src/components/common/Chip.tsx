@@ -26,6 +26,7 @@ interface ChipProps {
   variant?: ChipVariant;
   startIcon?: IconName;
   endIcon?: IconName;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -37,6 +38,7 @@ export function Chip({
   variant = isSelected ? 'filled' : 'outlined',
   startIcon,
   endIcon,
+  maxFontSizeMultiplier,
   style,
 }: ChipProps): ReactNode {
   const { colors } = useTheme();
@@ -58,7 +60,13 @@ export function Chip({
     >
       <View style={[styles.chip, { backgroundColor: colors[fill], borderColor: colors[border] }]}>
         {startIcon && <Icon name={startIcon} size={15} color={content} />}
-        <Text variant="labelSmall" color={content} numberOfLines={1} style={styles.text}>
+        <Text
+          variant="labelSmall"
+          color={content}
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          style={styles.text}
+        >
           {text}
         </Text>
         {endIcon && <Icon name={endIcon} size={15} color={content} />}
@@ -68,7 +76,7 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { maxWidth: '100%', justifyContent: 'center' },
+  target: { maxWidth: '100%', justifyContent: 'center', paddingVertical: 3 },
   chip: {
     minHeight: 36,
     flexDirection: 'row',

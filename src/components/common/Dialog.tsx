@@ -64,7 +64,7 @@ export function Dialog({
             <Card style={styles.dialog}>
               <IconTile icon={icon} isDestructive={isDestructive} isRound />
               <View style={styles.group}>
-                <Text role="heading" variant="subtitle" isCentered>
+                <Text role="heading" variant="subtitle" isCentered maxFontSizeMultiplier={1.8}>
                   {title}
                 </Text>
                 <Text color="textSecondary" isCentered>

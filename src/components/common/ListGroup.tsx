@@ -2,6 +2,7 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 
 import { Card, type CardProps } from './Card';
 import { Divider } from './Divider';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { sizes, spacing } from '../../theme';
 
 interface ListGroupProps extends CardProps {
@@ -11,7 +12,8 @@ interface ListGroupProps extends CardProps {
 
 /** A card with a divider between its direct children. */
 export function ListGroup({ hasIcons = true, children, ...props }: ListGroupProps): ReactNode {
-  const inset = hasIcons ? sizes.iconTile + spacing.md * 2 : spacing.lg;
+  const hasLargeText = useHasLargeText();
+  const inset = hasIcons && !hasLargeText ? sizes.iconTile + spacing.md * 2 : spacing.lg;
 
   return (
     <Card {...props}>

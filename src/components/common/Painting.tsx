@@ -16,18 +16,24 @@ import { PAINTINGS } from '../../theme/paintings';
 
 const HEIGHT_TO_WIDTH_RATIO = 2532 / 1170;
 
+/** The share of the height, from the top, in which every sky is dark enough for white text. */
+const OPEN_SKY_RATIO = 0.275;
 const SLIDE_TIMING = { duration: durationsMs.paintingSlide, easing: Easing.out(Easing.cubic) };
 
 interface PaintingProps {
   /** Slides the painting down, or up when negative. The sky's colour fills the gap above it. */
-  offsetY?: number;
+  minOffsetY?: number;
+  /** Slides it further down where needed for this many points of open sky. */
+  minSkyHeight?: number;
 }
 
 /** The mountain trail under the sky of the current hour, filling its parent. */
-export function Painting({ offsetY = 0 }: PaintingProps): ReactNode {
+export function Painting({ minOffsetY = 0, minSkyHeight = 0 }: PaintingProps): ReactNode {
   const skyPhase = useAppSelector(selectSkyPhase);
   const { width, height } = useWindowDimensions();
   const zenithColor = ZENITH_COLORS[skyPhase];
+  const paintingHeight = Math.max(height, width * HEIGHT_TO_WIDTH_RATIO);
+  const offsetY = Math.max(minOffsetY, minSkyHeight - paintingHeight * OPEN_SKY_RATIO);
   const animatedOffsetY = useSharedValue(offsetY);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: animatedOffsetY.get() }],
@@ -42,11 +48,9 @@ export function Painting({ offsetY = 0 }: PaintingProps): ReactNode {
     <View
       aria-hidden
       testID={`painting-${skyPhase}`}
-      style={[StyleSheet.absoluteFill, { backgroundColor: zenithColor }]}
+      style={[StyleSheet.absoluteFill, styles.frame, { backgroundColor: zenithColor }]}
     >
-      <Animated.View
-        style={[{ height: Math.max(height, width * HEIGHT_TO_WIDTH_RATIO) }, slideStyle]}
-      >
+      <Animated.View style={[{ height: paintingHeight }, slideStyle]}>
         <Image
           source={PAINTINGS[skyPhase]}
           contentPosition="top"
@@ -67,3 +71,7 @@ export function Painting({ offsetY = 0 }: PaintingProps): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+});

@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SkyHeightContext } from '../../contexts/SkyHeightContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { radii, spacing } from '../../theme';
 
@@ -18,6 +20,8 @@ export function PaintingPanel({
   children,
 }: PaintingPanelProps): ReactNode {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const setSkyHeight = use(SkyHeightContext);
 
   return (
     <ScrollView
@@ -26,7 +30,11 @@ export function PaintingPanel({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      <View style={styles.sky}>{heading}</View>
+      <View style={styles.sky}>
+        <View onLayout={({ nativeEvent }) => setSkyHeight(insets.top + nativeEvent.layout.height)}>
+          {heading}
+        </View>
+      </View>
       <View style={[styles.panel, { backgroundColor: colors[color] }]}>{children}</View>
     </ScrollView>
   );

@@ -5,6 +5,7 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import type { UiLanguage } from '../../constants/languages';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { spacing } from '../../theme';
 
 export interface RowContentProps {
@@ -30,9 +31,12 @@ export function RowContent({
   isDestructive,
   accessory,
 }: RowContentProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const hasIcon = icon !== undefined && !hasLargeText;
+
   return (
-    <View style={[styles.row, !icon && styles.withoutIcon, !!subtitle && styles.twoLines]}>
-      {icon && <IconTile icon={icon} isDestructive={isDestructive} />}
+    <View style={[styles.row, !hasIcon && styles.withoutIcon, !!subtitle && styles.twoLines]}>
+      {hasIcon && <IconTile icon={icon} isDestructive={isDestructive} />}
       <View style={styles.texts}>
         <View style={styles.titles}>
           <Text

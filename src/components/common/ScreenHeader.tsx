@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BackButton } from './BackButton';
 import { Text } from './Text';
-import { sizes, spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '../../theme';
 
 interface ScreenHeaderProps {
   title?: string;
@@ -12,6 +12,8 @@ interface ScreenHeaderProps {
   /** The back button unless given; a tab passes its own actions or `null`. */
   start?: ReactNode;
   end?: ReactNode;
+  /** Set when `start` or `end` is wider than one button, so that a long title wraps. */
+  minSideWidth?: number;
 }
 
 export function ScreenHeader({
@@ -19,19 +21,25 @@ export function ScreenHeader({
   children,
   start = <BackButton />,
   end,
+  minSideWidth = sizes.touchTarget,
 }: ScreenHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
-      <View style={styles.side}>{start}</View>
+      <View style={[styles.side, { minWidth: minSideWidth }]}>{start}</View>
       <View style={styles.center}>
         {title !== undefined && (
-          <Text role="heading" variant="label" isCentered maxFontSizeMultiplier={1.4}>
+          <Text
+            role="heading"
+            variant="label"
+            isCentered
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {title}
           </Text>
         )}
         {children}
       </View>
-      <View style={[styles.side, styles.end]}>{end}</View>
+      <View style={[styles.side, styles.end, { minWidth: minSideWidth }]}>{end}</View>
     </View>
   );
 }
@@ -43,7 +51,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.sm,
   },
-  side: { flex: 1, minWidth: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  side: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   end: { justifyContent: 'flex-end' },
   center: { flexShrink: 1, alignItems: 'center' },
 });

@@ -19,7 +19,7 @@ import { SheetHandle } from './SheetHandle';
 import { Text } from './Text';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { SheetController } from '../../hooks/useSheet';
-import { radii, spacing } from '../../theme';
+import { radii, sizes, spacing } from '../../theme';
 
 const DISMISS_DRAG_DISTANCE = 80;
 
@@ -90,7 +90,12 @@ export function Sheet({
             <View collapsable={false}>
               <SheetHandle />
               <View style={styles.header}>
-                <Text role="heading" variant="subtitle" style={styles.title}>
+                <Text
+                  role="heading"
+                  variant="subtitle"
+                  maxFontSizeMultiplier={1.6}
+                  style={styles.title}
+                >
                   {title}
                 </Text>
                 {headerAction ?? (
@@ -102,11 +107,14 @@ export function Sheet({
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[
+              styles.content,
+              !footer && { paddingBottom: insets.bottom + spacing.lg },
+            ]}
           >
             {children}
           </ScrollView>
-          <Footer>{footer}</Footer>
+          {footer && <Footer>{footer}</Footer>}
         </Animated.View>
       </KeyboardAvoidingView>
     </ModalLayer>
@@ -118,6 +126,7 @@ const styles = StyleSheet.create({
   outside: { flexGrow: 1 },
   sheet: { flexShrink: 1, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   header: {
+    minHeight: sizes.touchTarget + spacing.sm * 2,
     flexDirection: 'row',
     alignItems: 'center',
     paddingStart: spacing.xl,

@@ -4,20 +4,22 @@ import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'r
 import { Text } from './Text';
 import type { UiLanguage } from '../../constants/languages';
 import { useTextLanguage } from '../../contexts/TextLanguageContext';
-import { getTextStyle, spacing } from '../../theme';
+import { getTextStyle, MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
 
 const MAX_DISPLAY_LINE_COUNT = 2;
+const MAX_TITLE_FONT_SCALE = 1.2;
 
 interface SkyTitleProps {
   overline: string;
   title: string;
   titleLanguage?: UiLanguage;
+  onLayout?: (event: LayoutChangeEvent) => void;
 }
 
 /** A heading over the painted sky. A title of more than two lines steps down a size. */
-export function SkyTitle({ overline, title, titleLanguage }: SkyTitleProps): ReactNode {
+export function SkyTitle({ overline, title, titleLanguage, onLayout }: SkyTitleProps): ReactNode {
   const { language } = useTextLanguage();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_TITLE_FONT_SCALE);
   const [overflowingTitle, setOverflowingTitle] = useState<string | null>(null);
 
   function detectOverflow({ nativeEvent }: LayoutChangeEvent): void {
@@ -27,8 +29,13 @@ export function SkyTitle({ overline, title, titleLanguage }: SkyTitleProps): Rea
   }
 
   return (
-    <View style={styles.heading}>
-      <Text variant="overline" color="onPainting" isCentered maxFontSizeMultiplier={1.4}>
+    <View onLayout={onLayout} style={styles.heading}>
+      <Text
+        variant="overline"
+        color="onPainting"
+        isCentered
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {overline}
       </Text>
       <Text
@@ -38,7 +45,9 @@ export function SkyTitle({ overline, title, titleLanguage }: SkyTitleProps): Rea
         color="onPainting"
         language={titleLanguage}
         isCentered
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        textBreakStrategy="balanced"
+        lineBreakStrategyIOS="standard"
         onLayout={detectOverflow}
       >
         {title}

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from './Card';
 import { Text } from './Text';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { radii, spacing, type ColorName } from '../../theme';
 
-/** Above this system font scale, three columns would break words, so they are stacked. */
-const MAX_COLUMN_FONT_SCALE = 1.4;
+const NO_BREAK_SPACE = '\u00A0';
 
 interface Statistic {
   value: number;
@@ -25,7 +25,7 @@ interface StatisticsProps {
 export function Statistics({ statistics, isNested }: StatisticsProps): ReactNode {
   const { colors } = useTheme();
   const { formatNumber } = useFormatters();
-  const isRow = useWindowDimensions().fontScale <= MAX_COLUMN_FONT_SCALE;
+  const isRow = !useHasLargeText();
 
   return (
     <Card isNested={isNested} style={[styles.card, isRow ? styles.row : styles.stack]}>
@@ -42,7 +42,7 @@ export function Statistics({ statistics, isNested }: StatisticsProps): ReactNode
           <Text variant="statistic" isCentered>
             {formatNumber(value)}
           </Text>
-          <View style={styles.legend}>
+          <Text variant="caption" color="textSecondary" isCentered>
             {dot && (
               <View
                 style={[
@@ -51,10 +51,9 @@ export function Statistics({ statistics, isNested }: StatisticsProps): ReactNode
                 ]}
               />
             )}
-            <Text variant="caption" color="textSecondary" isCentered style={styles.label}>
-              {label}
-            </Text>
-          </View>
+            {dot && NO_BREAK_SPACE}
+            {label}
+          </Text>
         </View>
       ))}
     </Card>
@@ -67,7 +66,5 @@ const styles = StyleSheet.create({
   stack: { gap: spacing.md },
   statistic: { paddingHorizontal: spacing.xs },
   column: { flex: 1 },
-  legend: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   dot: { borderRadius: radii.full },
-  label: { flexShrink: 1 },
 });

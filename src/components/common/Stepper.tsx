@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { IconButton, type IconButtonVariant } from './IconButton';
 import { useServices } from '../../contexts/ServicesContext';
+import { useFormatters } from '../../hooks/useFormatters';
 import { sizes, spacing } from '../../theme';
 import { clamp } from '../../utils/numbers';
 
@@ -29,10 +30,13 @@ export function Stepper({
 }: StepperProps): ReactNode {
   const { t } = useTranslation();
   const { haptics } = useServices();
+  const { formatNumber } = useFormatters();
 
   function changeValue(difference: number): void {
+    const nextValue = clamp(value + difference, minimum, maximum);
     haptics.play('selection');
-    onChange(clamp(value + difference, minimum, maximum));
+    AccessibilityInfo.announceForAccessibility(formatNumber(nextValue));
+    onChange(nextValue);
   }
 
   return (
@@ -45,9 +49,7 @@ export function Stepper({
         isDisabled={value <= minimum}
         onPress={() => changeValue(-increment)}
       />
-      <View aria-live="polite" style={styles.value}>
-        {children}
-      </View>
+      <View style={styles.value}>{children}</View>
       <IconButton
         icon="add"
         label={t('common.increase')}

@@ -23,6 +23,7 @@ export function Text({
   color = 'textPrimary',
   isCentered = false,
   language: ownLanguage,
+  maxFontSizeMultiplier,
   style,
   children,
   ...props
@@ -37,7 +38,9 @@ export function Text({
   return (
     <NativeText
       accessibilityLanguage={language}
-      maxFontSizeMultiplier={Math.max(MAX_SCALED_FONT_SIZE / textStyle.fontSize, 1)}
+      maxFontSizeMultiplier={
+        maxFontSizeMultiplier ?? Math.max(MAX_SCALED_FONT_SIZE / textStyle.fontSize, 1)
+      }
       {...props}
       style={[
         textStyle,

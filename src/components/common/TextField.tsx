@@ -12,6 +12,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useTextLanguage } from '../../contexts/TextLanguageContext';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getTextStyle, radii, sizes, spacing, type TextVariant } from '../../theme';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
@@ -44,6 +45,8 @@ export function TextField({
   // iOS misplaces the text of a single-line input that has a line height.
   const { lineHeight, ...fontStyle } = getTextStyle(variant, language);
   const validBorderColor = isFocused ? colors.primary : colors.outline;
+
+  useAnnouncement(errorMessage);
 
   return (
     <View style={[styles.container, containerStyle]}>

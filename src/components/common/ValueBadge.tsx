@@ -24,7 +24,7 @@ export function ValueBadge({ text }: ValueBadgeProps): ReactNode {
 
 const styles = StyleSheet.create({
   badge: {
-    maxWidth: '65%',
+    maxWidth: '60%',
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
     borderRadius: radii.tile,

@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: spacing.lg,
-    marginTop: spacing.xs,
+    marginVertical: spacing.xs,
     paddingVertical: 2,
     borderRadius: radii.control,
   },

@@ -22,7 +22,7 @@ export function HighlightList(): ReactNode {
   if (highlights.length === 0) {
     return (
       <EmptyState
-        illustration={<IconDisc icon="color-wand-outline" />}
+        illustration={<IconDisc icon="bookmark-outline" />}
         title={t('highlights.emptyTitle')}
         message={t('highlights.emptyMessage')}
       />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EraseButton } from './EraseButton';
 import { useToast } from '../../contexts/ToastContext';
-import { getPlainText } from '../../domain/entryHtml';
+import { convertHtmlToText } from '../../domain/exportText';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSheet } from '../../hooks/useSheet';
 import {
@@ -33,7 +33,7 @@ export function DeletedEntrySheet({ entry, onClose }: DeletedEntrySheetProps): R
   const [restoreEntry] = useRestoreEntryMutation();
   const [eraseEntry] = useEraseEntryMutation();
   const lines = useMemo(
-    () => (fullEntry ? getPlainText(fullEntry.bodyHtml).split('\n') : [entry.excerpt]),
+    () => (fullEntry ? convertHtmlToText(fullEntry.bodyHtml).split('\n') : [entry.excerpt]),
     [fullEntry, entry.excerpt],
   );
 

@@ -7,6 +7,7 @@ import { useGetHasWritingQuery } from '../../store/api/entries';
 import { IconButton } from '../common/IconButton';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { SettingsButton } from '../common/SettingsButton';
+import { sizes } from '../../theme';
 
 interface JournalHeaderProps {
   isLocked: boolean;
@@ -20,6 +21,7 @@ export function JournalHeader({ isLocked }: JournalHeaderProps): ReactNode {
   return (
     <ScreenHeader
       title={t('tabs.Journal')}
+      minSideWidth={sizes.touchTarget * 2}
       start={
         hasWriting && (
           <>

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { spacing } from '../../theme';
 import type { TagSummary } from '../../types/journal';
@@ -18,6 +19,7 @@ interface TagFilterProps {
 export function TagFilter({ tags, selectedTagId, onSelect }: TagFilterProps): ReactNode {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const [centerXByTagId, setCenterXByTagId] = useState<Record<string, number>>({});
   const selectedCenterX = selectedTagId ? centerXByTagId[selectedTagId] : undefined;
@@ -27,8 +29,8 @@ export function TagFilter({ tags, selectedTagId, onSelect }: TagFilterProps): Re
 
   useEffect(() => {
     if (selectedCenterX === undefined) return;
-    scrollViewRef.current?.scrollTo({ x: selectedCenterX - width / 2 });
-  }, [selectedCenterX, width]);
+    scrollViewRef.current?.scrollTo({ x: selectedCenterX - width / 2, animated: !isMotionReduced });
+  }, [isMotionReduced, selectedCenterX, width]);
 
   if (visibleTags.length === 0) return null;
   return (

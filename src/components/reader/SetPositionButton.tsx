@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../contexts/ToastContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSetPositionMutation } from '../../store/api/progress';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme';
 import type { StepRef } from '../../types/course';
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
@@ -32,6 +33,7 @@ export function SetPositionButton({ step }: SetPositionButtonProps): ReactNode {
         label={t('reader.setPosition')}
         icon="location-outline"
         variant="tonal"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (

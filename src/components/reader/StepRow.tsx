@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { toStepRef } from '../../domain/course';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useStepLookup } from '../../hooks/useStepLookup';
 import { formatStepLabel } from '../../i18n/steps';
 import { sizes, spacing } from '../../theme';
@@ -25,15 +26,20 @@ export function StepRow({ stepRef, detail, children }: StepRowProps): ReactNode 
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
   const step = useStepLookup()(stepRef);
 
   return (
     <Touchable
       label={[formatStepLabel(t, step), step.title, detail].filter(Boolean).join(', ')}
       onPress={() => navigation.push('Reader', { step: toStepRef(step) })}
-      style={styles.row}
+      style={[styles.row, hasLargeText && styles.wrapped]}
     >
-      <Text variant="labelSmall" color="primary" style={styles.number}>
+      <Text
+        variant="labelSmall"
+        color="primary"
+        style={hasLargeText ? styles.numberLine : styles.number}
+      >
         {formatNumber(step.number)}
       </Text>
       <View style={styles.texts}>
@@ -60,6 +66,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: 10,
   },
+  wrapped: { flexWrap: 'wrap', rowGap: 0 },
   number: { minWidth: 28 },
+  numberLine: { width: '100%' },
   texts: { flex: 1, gap: 2 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ReminderSwitchRow } from './ReminderSwitchRow';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { ReminderForm } from '../../hooks/useReminderForm';
 import { sizes, spacing } from '../../theme';
 import type { ReminderKind } from '../../types/reminders';
@@ -17,6 +18,7 @@ interface ReminderCardProps {
 
 export function ReminderCard({ kind, form, children }: ReminderCardProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
 
   return (
     <ListGroup>
@@ -27,7 +29,9 @@ export function ReminderCard({ kind, form, children }: ReminderCardProps): React
         isEmphasized
       />
       {form.values[`${kind}On`] &&
-        Children.map(children, (row) => <View style={styles.detailRow}>{row}</View>)}
+        Children.map(children, (row) => (
+          <View style={!hasLargeText && styles.detailRow}>{row}</View>
+        ))}
     </ListGroup>
   );
 }

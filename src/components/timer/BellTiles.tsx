@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BellSheet } from './BellSheet';
 import { useAppSelector } from '../../store/hooks';
@@ -14,16 +14,12 @@ import { Touchable } from '../common/Touchable';
 
 const BELL_KINDS: BellKind[] = ['start', 'interval', 'end'];
 
-/** At a font scale of 1. With larger text, the tiles wrap onto further rows. */
-const MIN_TILE_WIDTH = 88;
-
 interface BellTilesProps {
   onBellSelected: (bell: Bell | null) => void;
 }
 
 export function BellTiles({ onBellSelected }: BellTilesProps): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
   const preferences = useAppSelector(selectTimerPreferences);
   const [openKind, setOpenKind] = useState<BellKind | null>(null);
 
@@ -42,7 +38,7 @@ export function BellTiles({ onBellSelected }: BellTilesProps): ReactNode {
             key={kind}
             label={`${t(`timer.bellTitles.${kind}`)}, ${formatValue(kind)}`}
             onPress={() => setOpenKind(kind)}
-            style={[styles.target, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+            style={styles.target}
           >
             <Card style={styles.tile}>
               <View style={styles.heading}>
@@ -69,8 +65,9 @@ export function BellTiles({ onBellSelected }: BellTilesProps): ReactNode {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  target: { flexGrow: 1, flexShrink: 1 },
+  // A tile is as wide as its text, so long names wrap the tiles instead of breaking a word.
+  target: { flexGrow: 1, flexShrink: 1, minWidth: '30%' },
   tile: { flexGrow: 1, gap: spacing.xs, padding: spacing.md, paddingEnd: spacing.sm },
-  heading: { flexDirection: 'row', alignItems: 'center' },
-  kind: { flex: 1 },
+  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  kind: { flexShrink: 1 },
 });

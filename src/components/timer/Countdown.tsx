@@ -9,7 +9,7 @@ import Animated, {
 
 import { useTheme } from '../../contexts/ThemeContext';
 import { useTimerDisplay } from '../../hooks/useTimerDisplay';
-import { durationsMs, radii, spacing } from '../../theme';
+import { durationsMs, MAX_COMPACT_FONT_SCALE, radii, spacing } from '../../theme';
 import { ProgressRing } from '../common/ProgressRing';
 import { Text } from '../common/Text';
 
@@ -56,7 +56,12 @@ export function Countdown({ plannedSec }: CountdownProps): ReactNode {
       <Text variant="numeral" color="onPainting" isCentered style={styles.time}>
         {timeText}
       </Text>
-      <Text color="onPainting" isCentered maxFontSizeMultiplier={1.4} style={styles.caption}>
+      <Text
+        color="onPainting"
+        isCentered
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.caption}
+      >
         {caption}
       </Text>
     </ProgressRing>

@@ -6,7 +6,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../store/hooks';
 import { finishedTimerDismissed } from '../../store/slices/timer';
-import { spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
 import type { TimerPlan } from '../../types/timer';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
@@ -31,13 +31,18 @@ export function FinishedTimerBar({ plan }: FinishedTimerBarProps): ReactNode {
   return (
     <View style={[styles.bar, { backgroundColor: colors.primaryContainer }]}>
       <Icon name="checkmark-circle-outline" size={22} color="primary" />
-      <Text variant="labelSmall" maxFontSizeMultiplier={1.4} style={styles.message}>
+      <Text
+        variant="labelSmall"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.message}
+      >
         {t('timer.saved')}
       </Text>
       <Button
         label={t('timer.writeNow')}
         variant="text"
         onPress={openEditor}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.action}
       />
       <IconButton

@@ -12,7 +12,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStepLookup } from '../../hooks/useStepLookup';
 import { formatStepLabel } from '../../i18n/steps';
-import { spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
 import type { TimerPlan } from '../../types/timer';
 import { Footer } from '../common/Footer';
 import { IconButton } from '../common/IconButton';
@@ -51,7 +51,12 @@ export function RunningTimer({ plan }: RunningTimerProps): ReactNode {
           />
         }
       >
-        <Text variant="overline" color="onPainting" isCentered maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="overline"
+          color="onPainting"
+          isCentered
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {formatStepLabel(t, step)}
         </Text>
       </TimerHeader>
@@ -62,7 +67,7 @@ export function RunningTimer({ plan }: RunningTimerProps): ReactNode {
           color="onPainting"
           language={step.language}
           isCentered
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
           {step.title}
         </Text>
@@ -83,7 +88,7 @@ const styles = StyleSheet.create({
   shade: { position: 'absolute', bottom: 0, width: '100%', height: '42%', pointerEvents: 'none' },
   content: {
     alignItems: 'center',
-    gap: spacing.lg,
+    gap: spacing.xl,
     paddingHorizontal: spacing.xl,
     paddingBottom: spacing.sm,
   },

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useTimerDisplay } from '../../hooks/useTimerDisplay';
-import { spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
 import type { TimerPlan } from '../../types/timer';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -29,10 +29,15 @@ export function RunningTimerBar({ plan }: RunningTimerBarProps): ReactNode {
       style={[styles.bar, { backgroundColor: colors.primaryContainer }]}
     >
       <Icon name={isPaused ? 'pause-circle-outline' : 'timer-outline'} size={22} color="primary" />
-      <Text variant="label" style={styles.time}>
+      <Text variant="label" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.time}>
         {timeText}
       </Text>
-      <Text variant="bodySmall" color="textSecondary" style={styles.caption}>
+      <Text
+        variant="bodySmall"
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.caption}
+      >
         {caption}
       </Text>
       <Icon name="chevron-up" color="primary" />

@@ -7,6 +7,7 @@ import { SOUND_ICONS } from './soundIcons';
 import { BACKGROUND_SOUNDS } from '../../constants/timer';
 import { useServices } from '../../contexts/ServicesContext';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useIsSliderInverted } from '../../hooks/useIsSliderInverted';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectTimerPreferences, timerPreferencesChanged } from '../../store/slices/timer';
 import { radii, sizes, spacing } from '../../theme';
@@ -31,6 +32,7 @@ export function SoundPicker({ isNested, onChange }: SoundPickerProps): ReactNode
   const { haptics } = useServices();
   const dispatch = useAppDispatch();
   const { sound, volume } = useAppSelector(selectTimerPreferences);
+  const isSliderInverted = useIsSliderInverted();
   const isSilent = sound === 'none';
   const volumePercent = Math.round(volume * MAX_VOLUME_PERCENT);
 
@@ -77,6 +79,7 @@ export function SoundPicker({ isNested, onChange }: SoundPickerProps): ReactNode
           value={volumePercent}
           maximumValue={MAX_VOLUME_PERCENT}
           step={VOLUME_STEP_PERCENT}
+          inverted={isSliderInverted}
           tapToSeek
           minimumTrackTintColor={colors.primary}
           maximumTrackTintColor={colors.border}

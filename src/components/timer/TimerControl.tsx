@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
-import { applyOpacity, radii, spacing } from '../../theme';
+import { applyOpacity, MAX_COMPACT_FONT_SCALE, radii, spacing } from '../../theme';
 import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -30,7 +30,11 @@ export function TimerControl({
   const { colors } = useTheme();
 
   return (
-    <Touchable label={label} onPress={() => onPress()} style={styles.control}>
+    <Touchable
+      label={label}
+      onPress={() => onPress()}
+      style={[styles.control, isPrimary ? styles.center : styles.side]}
+    >
       <View
         style={[
           styles.disc,
@@ -44,7 +48,12 @@ export function TimerControl({
           color={isPrimary ? 'paintingShade' : 'onPainting'}
         />
       </View>
-      <Text variant="bodySmall" color="onPainting" isCentered maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="bodySmall"
+        color="onPainting"
+        isCentered
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {text}
       </Text>
     </Touchable>
@@ -52,7 +61,9 @@ export function TimerControl({
 }
 
 const styles = StyleSheet.create({
-  control: { flex: 1, maxWidth: 104, alignItems: 'center', gap: spacing.sm },
+  control: { alignItems: 'center', gap: spacing.sm },
+  center: { minWidth: 96, maxWidth: '40%' },
+  side: { flex: 1, maxWidth: 112 },
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
   primary: { width: PRIMARY_DIAMETER, height: PRIMARY_DIAMETER },
   secondary: {

@@ -8,6 +8,7 @@ import { SoundErrorBanner } from './SoundErrorBanner';
 import { MS_PER_SECOND } from '../../constants/time';
 import { toDisplayMinutes } from '../../domain/practiceRing';
 import { canExtendTimer } from '../../domain/timer';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { formatStepLabel } from '../../i18n/steps';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -33,14 +34,17 @@ export function TimerSummary({ timer }: TimerSummaryProps): ReactNode {
   const saveError = useAppSelector((state) => state.timer.saveError);
   const { step, sessionId } = timer.plan;
   const stepLabel = formatStepLabel(t, step);
+  const title = t('timer.summary', { count: toDisplayMinutes(timer.elapsedMs / MS_PER_SECOND) });
+
+  useAnnouncement(title);
 
   return (
     <PaintingPanel
       heading={
-        <View aria-live="polite" style={styles.heading}>
+        <View style={styles.heading}>
           <SkyTitle
             overline={isUnsaved ? stepLabel : `${stepLabel} · ${t('timer.saved')}`}
-            title={t('timer.summary', { count: toDisplayMinutes(timer.elapsedMs / MS_PER_SECOND) })}
+            title={title}
           />
         </View>
       }

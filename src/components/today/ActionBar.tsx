@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMarkStepDone } from '../../hooks/useMarkStepDone';
 import { usePracticeToday } from '../../hooks/usePracticeToday';
 import { useProgress } from '../../hooks/useProgress';
-import { spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
 import type { StepRef } from '../../types/course';
 import { Button } from '../common/Button';
 
@@ -38,6 +38,7 @@ export function ActionBar({ step, onMarkedDone }: ActionBarProps): ReactNode {
         label={sessionCount > 0 ? t('today.practiseAgain') : t('today.startPractice')}
         icon="play"
         onPress={() => navigation.navigate('Timer', { step: stepRef })}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.mainAction}
       />
       <View style={styles.sideActions}>

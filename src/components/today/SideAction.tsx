@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
-import { radii, sizes, spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme';
 import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -28,7 +28,12 @@ export function SideAction({ icon, label, onPress }: SideActionProps): ReactNode
       ]}
     >
       <Icon name={icon} color="primary" />
-      <Text variant="captionStrong" color="primary" isCentered maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="captionStrong"
+        color="primary"
+        isCentered
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

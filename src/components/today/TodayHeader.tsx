@@ -6,7 +6,7 @@ import Animated, { type AnimatedStyle } from 'react-native-reanimated';
 import { useTheme } from '../../contexts/ThemeContext';
 import { usePracticeToday } from '../../hooks/usePracticeToday';
 import { formatStepLabel } from '../../i18n/steps';
-import { radii, sizes, spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme';
 import type { Step } from '../../types/course';
 import { Icon } from '../common/Icon';
 import { ProgressRing } from '../common/ProgressRing';
@@ -50,7 +50,7 @@ export function TodayHeader({ step, isCollapsed, titleStyle }: TodayHeaderProps)
             aria-hidden
             variant="labelSmall"
             color="onPainting"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.ringLabel}
           >
             {t('today.practiceTotalShort', { minutes, targetMinutes })}
@@ -63,7 +63,13 @@ export function TodayHeader({ step, isCollapsed, titleStyle }: TodayHeaderProps)
             <Text variant="overline" {...TITLE_PROPS}>
               {formatStepLabel(t, step)}
             </Text>
-            <Text variant="stepTitle" language={step.language} {...TITLE_PROPS}>
+            <Text
+              variant="stepTitle"
+              language={step.language}
+              adjustsFontSizeToFit
+              minimumFontScale={0.8}
+              {...TITLE_PROPS}
+            >
               {step.title}
             </Text>
           </>

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
@@ -17,6 +17,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { ActionBar } from './ActionBar';
 import { ReadingCard } from './ReadingCard';
 import { TodayHeader } from './TodayHeader';
+import { SkyHeightContext } from '../../contexts/SkyHeightContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { formatStepLabel } from '../../i18n/steps';
 import { applyOpacity, radii, sizes, spacing } from '../../theme';
@@ -40,6 +41,7 @@ export function TodayStep({ step }: TodayStepProps): ReactNode {
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const setSkyHeight = use(SkyHeightContext);
   const isMotionReduced = useReducedMotion();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollY = useSharedValue(0);
@@ -91,6 +93,7 @@ export function TodayStep({ step }: TodayStepProps): ReactNode {
               overline={`${formatStepLabel(t, step)} · ${step.stageName}`}
               title={step.title}
               titleLanguage={step.language}
+              onLayout={({ nativeEvent }) => setSkyHeight(viewportTop + nativeEvent.layout.height)}
             />
           </Animated.View>
           <ReadingCard step={step} isExpanded={isCollapsed} />

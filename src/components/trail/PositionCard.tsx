@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { STEP_COUNTS } from '../../domain/course';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useStepLookup } from '../../hooks/useStepLookup';
 import { shadows, spacing } from '../../theme';
 import type { StepRef } from '../../types/course';
@@ -23,6 +24,7 @@ export function PositionCard({ stepRef, positionText }: PositionCardProps): Reac
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
   const step = useStepLookup()(stepRef);
 
   return (
@@ -49,7 +51,7 @@ export function PositionCard({ stepRef, positionText }: PositionCardProps): Reac
           <Text
             variant="stepTitle"
             language={step.language}
-            numberOfLines={2}
+            numberOfLines={hasLargeText ? 1 : 2}
             maxFontSizeMultiplier={1.2}
           >
             {step.title}

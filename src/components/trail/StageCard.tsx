@@ -7,6 +7,7 @@ import { describeStepStatus } from './describeStepStatus';
 import { STAGE_IMAGES } from './trailImages';
 import { listStageSteps } from '../../domain/trail';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useStepLookup } from '../../hooks/useStepLookup';
 import { useStepStatusLookup } from '../../hooks/useStepStatusLookup';
 import { radii, spacing } from '../../theme';
@@ -26,6 +27,7 @@ interface StageCardProps {
 export function StageCard({ stageNumber }: StageCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
   const lookUpStatus = useStepStatusLookup();
   const [isExpanded, setIsExpanded] = useState(false);
   const steps = listStageSteps(stageNumber);
@@ -44,7 +46,13 @@ export function StageCard({ stageNumber }: StageCardProps): ReactNode {
           onPress={() => navigation.popTo('Tabs', { screen: 'Trail', params: { stageNumber } })}
           style={styles.stage}
         >
-          <Image alt="" source={STAGE_IMAGES[stageNumber - 1]} style={styles.picture} />
+          {!hasLargeText && (
+            <Image
+              accessibilityLabel=""
+              source={STAGE_IMAGES[stageNumber - 1]}
+              style={styles.picture}
+            />
+          )}
           <View style={styles.texts}>
             {positionText !== null && (
               <Text variant="overline" color="primary">

@@ -6,7 +6,7 @@ import { listStageSteps } from '../../domain/trail';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStepLookup } from '../../hooks/useStepLookup';
-import { spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
 import { Chip } from '../common/Chip';
 
 interface StageChipProps {
@@ -27,6 +27,7 @@ export function StageChip({ stageNumber }: StageChipProps): ReactNode {
       label={`${t('trail.overview')}, ${stageName}`}
       endIcon="chevron-down"
       onPress={() => navigation.navigate('TrailOverview')}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       style={styles.chip}
     />
   );

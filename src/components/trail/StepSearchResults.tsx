@@ -37,11 +37,13 @@ export function StepSearchResults({ query, stageCount }: StepSearchResultsProps)
 
   if (steps.length === 0) {
     return (
-      <Introduction
-        illustration={<IconDisc icon="search-outline" />}
-        title={t('search.emptyTitle')}
-        message={t('search.emptyMessage')}
-      />
+      <View style={styles.empty}>
+        <Introduction
+          illustration={<IconDisc icon="search-outline" />}
+          title={t('search.emptyTitle')}
+          message={t('search.emptyMessage')}
+        />
+      </View>
     );
   }
 
@@ -71,5 +73,6 @@ export function StepSearchResults({ query, stageCount }: StepSearchResultsProps)
 }
 
 const styles = StyleSheet.create({
+  empty: { marginTop: spacing.xxl },
   row: { paddingHorizontal: spacing.lg },
 });

@@ -45,7 +45,7 @@ export function TrailCanvas({ scale, topY, centerTileIndex }: TrailCanvasProps):
             <Image
               key={index}
               testID="trail-tile"
-              alt=""
+              accessibilityLabel=""
               source={source}
               contentFit="fill"
               style={[
@@ -72,6 +72,7 @@ export function TrailCanvas({ scale, topY, centerTileIndex }: TrailCanvasProps):
 }
 
 const styles = StyleSheet.create({
-  canvas: { overflow: 'hidden' },
+  // React Native can swap `left` and `right` in a right-to-left layout, which would move the markers.
+  canvas: { direction: 'ltr', overflow: 'hidden' },
   tile: { position: 'absolute', width: '100%' },
 });

@@ -6,7 +6,7 @@ import { TaskProgress } from './TaskProgress';
 import { useToast } from '../../contexts/ToastContext';
 import { useCancellableTask } from '../../hooks/useCancellableTask';
 import { usePrintBookMutation, useShareExportMutation } from '../../store/api/exports';
-import { spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
 import type { ExportFormat, ExportSelection } from '../../types/export';
 import { Button } from '../common/Button';
 import { Footer } from '../common/Footer';
@@ -54,6 +54,7 @@ export function ExportFooter({ format, selection, countLabel }: ExportFooterProp
         variant="bodySmall"
         color="textSecondary"
         isCentered
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.count}
       >
         {countLabel}

@@ -6,7 +6,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import type { DayActivity } from '../../domain/calendar';
 import { parseLocalDate } from '../../domain/localDate';
 import { useFormatters } from '../../hooks/useFormatters';
-import { radii, spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '../../theme';
 import type { LocalDate } from '../../types/time';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -56,7 +56,7 @@ export function CalendarDay({
         <Text
           variant={date === today ? 'label' : 'body'}
           color={isSelected ? 'onPrimary' : numberColor}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
           {formatNumber(parseLocalDate(date).getDate())}
         </Text>

@@ -15,7 +15,7 @@ import {
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppSelector } from '../../store/hooks';
 import { selectDeviceLocale, selectToday } from '../../store/selectors';
-import { sizes, spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '../../theme';
 import type { LocalDate } from '../../types/time';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
@@ -57,7 +57,13 @@ export function MonthCalendar({
           label={t('year.previousMonth')}
           onPress={() => onChangeMonth(getAdjacentMonth(month, -1))}
         />
-        <Text role="heading" variant="subtitle" isCentered style={styles.cell}>
+        <Text
+          role="heading"
+          variant="subtitle"
+          isCentered
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.cell}
+        >
           {formatDate(getFirstDateOf(month), 'monthYear')}
         </Text>
         <IconButton

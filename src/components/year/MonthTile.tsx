@@ -15,6 +15,7 @@ import {
 } from '../../domain/calendar';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useAppSelector } from '../../store/hooks';
 import { selectDeviceLocale, selectToday } from '../../store/selectors';
 import { radii, spacing } from '../../theme';
@@ -53,6 +54,7 @@ export function MonthTile({ month, days }: MonthTileProps): ReactNode {
   const { firstWeekday } = useAppSelector(selectDeviceLocale);
   const currentMonth = getMonthOf(useAppSelector(selectToday));
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
   const name = formatDate(getFirstDateOf(month), 'month');
   const cells = listWeeks(month, firstWeekday).flatMap((week, rowIndex) =>
     week.flatMap((date, columnIndex): DayCell[] => {
@@ -73,12 +75,16 @@ export function MonthTile({ month, days }: MonthTileProps): ReactNode {
       testID={`month-${month}`}
       label={`${name}, ${summary}`}
       onPress={() => navigation.navigate('Month', { month })}
-      style={[styles.tile, month === currentMonth && { backgroundColor: colors.primaryContainer }]}
+      style={[
+        styles.tile,
+        hasLargeText && styles.wide,
+        month === currentMonth && { backgroundColor: colors.primaryContainer },
+      ]}
     >
       <Text
         variant="captionStrong"
         color={month > currentMonth ? 'textSecondary' : 'textPrimary'}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={hasLargeText ? 1.6 : 1.1}
       >
         {name}
       </Text>
@@ -102,6 +108,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
     borderRadius: radii.tile,
   },
+  wide: { width: '50%' },
   grid: { aspectRatio: GRID.width / GRID.height },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

@@ -29,6 +29,7 @@ export function YearSwitcher({ year, currentYear, onChange }: YearSwitcherProps)
         label={`${t('year.chooseYear')}, ${formatYear(year)}`}
         endIcon="chevron-down"
         onPress={() => setIsSheetOpen(true)}
+        maxFontSizeMultiplier={1.2}
         style={styles.chip}
       />
       {isSheetOpen && (

@@ -92,3 +92,17 @@ test('a step that is missing in the chosen language is shown in English with a n
     screen.getByText('This step isn’t available in Deutsch yet, so it is shown in English.'),
   ).toBeOnTheScreen();
 });
+
+test.each([
+  ['en-GB', true],
+  ['ar-EG', false],
+])(
+  'in Arabic on an iPhone in %s, the slider has inverted = %s',
+  async (languageTag, isInverted) => {
+    const t = getTranslator('ar');
+    await renderApp({ device: createDeviceIn(languageTag), settings: { uiLanguage: 'ar' } });
+    await press(t('today.startPractice'));
+
+    expect(screen.getByLabelText(t('timer.volume'))).toHaveProp('inverted', isInverted);
+  },
+);
