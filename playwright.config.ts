@@ -1,6 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
+import { VIEWPORTS } from './e2e/support/phone';
+
 const BROWSER_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 const port = Number(process.env.PREVIEW_PORT ?? 8093);
@@ -22,9 +24,10 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: `http://localhost:${port}`,
-    viewport: { width: 390, height: 844 },
+    viewport: VIEWPORTS.regular,
     locale: 'en-GB',
     timezoneId: 'Europe/London',
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 30_000,
     launchOptions: { executablePath: findChromium() },
   },

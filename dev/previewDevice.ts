@@ -1,10 +1,12 @@
 import { createPreviewAudio } from './standIns/audio';
 import { createPreviewEditor } from './standIns/editor';
 import { files } from './standIns/files';
+import { simulateFontScale } from './standIns/fontScale';
 import { createPreviewLocale, type PreviewLocale } from './standIns/locale';
 import { createPreviewPrinting } from './standIns/printing';
 import { createPreviewPrivacyServices } from './standIns/privacy';
 import { createPreviewReminderScheduler } from './standIns/reminderScheduler';
+import { rejectAfterShutdown } from './standIns/shutdown';
 import { sqlite } from './standIns/sqlite';
 import { createBrowserStorage, createPreviewSystem, type PreviewSystem } from './standIns/system';
 import { DateTimePicker, RootView, Switch } from './standIns/views';
@@ -14,6 +16,7 @@ import type { Services } from '../src/types/services';
 /** The app's services, with the extra controls of their stand-ins. */
 export interface PreviewDevice extends Services {
   system: PreviewSystem;
+  simulateFontScale(fontScale: number): void;
   audio: ReturnType<typeof createPreviewAudio>;
   locale: PreviewLocale;
   printing: ReturnType<typeof createPreviewPrinting>;
@@ -25,20 +28,23 @@ declare global {
   interface Window {
     /** Set by the phone page, for the control panel and the end-to-end tests. */
     previewDevice: PreviewDevice;
+    /** Shuts the simulated phone down and starts a new one, without a page load. */
+    startPhone(scenarioName: string | null, time: string | null): Promise<void>;
   }
 }
 
-export function createPreviewDevice(): PreviewDevice {
-  const system = createPreviewSystem();
+export function createPreviewDevice(shutdownSignal: AbortSignal): PreviewDevice {
+  const system = createPreviewSystem(shutdownSignal);
   return {
     system,
+    simulateFontScale: (fontScale) => simulateFontScale(fontScale, shutdownSignal),
     ...createPreviewPrivacyServices(system),
-    audio: createPreviewAudio(),
+    audio: createPreviewAudio(shutdownSignal),
     clock: system.clock,
     editor: createPreviewEditor(),
-    files,
+    files: rejectAfterShutdown(files, shutdownSignal),
     haptics: { play: () => undefined },
-    keyStorage: createBrowserStorage('keychain'),
+    keyStorage: createBrowserStorage('keychain', shutdownSignal),
     lifecycle: system.lifecycle,
     locale: createPreviewLocale(system),
     printing: createPreviewPrinting(),
@@ -47,8 +53,8 @@ export function createPreviewDevice(): PreviewDevice {
       createUuid: () => crypto.randomUUID(),
     },
     reminderScheduler: createPreviewReminderScheduler(system),
-    settingsStorage: createBrowserStorage('settings'),
-    sqlite,
+    settingsStorage: createBrowserStorage('settings', shutdownSignal),
+    sqlite: rejectAfterShutdown(sqlite, shutdownSignal),
     views: { RootView, Switch, DateTimePicker },
     widgets: createPreviewWidgets(system),
   };

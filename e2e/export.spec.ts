@@ -30,7 +30,7 @@ async function openExportWithTexts(page: Page, texts: string[], tags: string[] =
     buildDayOneEntry({ text, tags, creationDate: new Date(Date.UTC(2024, 0, index + 1, 9)) }),
   );
   await openScenario(page, 'empty-journal');
-  await openExportWithEntries(page, t, entries);
+  await openExportWithEntries(entries)(page, t);
 }
 
 test('the book is A5, with a painted title page and a new page for each chapter', async ({

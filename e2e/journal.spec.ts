@@ -1,7 +1,8 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { getEditor, pasteInEditor, typeInEditor } from './support/editor';
 import { openScenario, press } from './support/phone';
+import { test } from './support/sharedPage';
 
 /** Closes the editor and opens the only entry again, so that it is read from the database. */
 async function reopenEntry(page: Page) {

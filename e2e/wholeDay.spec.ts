@@ -7,7 +7,10 @@ const STEP_41 = getStep({ series: 'main', number: 41 }, 'en');
 const ENTRY_TEXT = 'The rain slowed and so did I.';
 
 // The workbench shows the control panel beside the phone.
-test.use({ viewport: { width: 1100, height: 920 } });
+test.use({
+  viewport: { width: 1100, height: 920 },
+  contextOptions: { reducedMotion: 'no-preference' },
+});
 
 function getPhone(page: Page) {
   return page.getByTitle('Daycairn').contentFrame();

@@ -18,6 +18,11 @@ body.phone * {
   scrollbar-width: none;
 }
 
+/* Linux would otherwise fall back to a font that has only a few of the Tamil letters. */
+[style*='line-height']:not([style*='font-family']) {
+  font-family: -apple-system, Roboto, Arial, 'Noto Sans Tamil', sans-serif !important;
+}
+
 /* A phone mirrors `textAlign: 'left'` with the layout direction of the text's parent. */
 [dir='rtl']:not([style*='text-align']),
 [style*='direction: rtl']:not([style*='text-align']) {

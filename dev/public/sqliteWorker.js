@@ -15,7 +15,10 @@ const methods = {
   readFile: (pool, path) => pool.exportFile(path),
   writeFile: (pool, path, bytes) => pool.importDb(path, bytes),
   deleteFile: (pool, path) => pool.unlink(path),
-  deleteAllFiles: (pool) => pool.wipeFiles(),
+  deleteAllFiles(pool) {
+    connections.forEach((connection) => connection.close());
+    return pool.wipeFiles();
+  },
 };
 
 self.onmessage = async ({ data: { method, parameters }, ports: [port] }) => {

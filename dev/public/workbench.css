@@ -14,7 +14,37 @@
     sans-serif;
 }
 
-.workbench iframe {
+.phone-frame {
+  position: relative;
+}
+
+.system-bars {
+  position: absolute;
+  inset: 6px;
+  display: flex;
+  flex-direction: column;
+  justify-content: space-between;
+  pointer-events: none;
+}
+
+.status-bar {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  padding: 16px 30px 0 40px;
+  font-size: 15px;
+  font-weight: 600;
+}
+
+.home-indicator {
+  width: 134px;
+  height: 5px;
+  margin: 8px auto;
+  border-radius: 3px;
+}
+
+.phone-frame iframe {
+  display: block;
   width: 390px;
   height: clamp(568px, 100vh - 60px, 844px);
   border: 6px solid #22251f;

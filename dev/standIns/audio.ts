@@ -29,12 +29,13 @@ function playElement(element: HTMLAudioElement): void {
 }
 
 /** Plays through the browser's audio elements. A simulated phone call behaves as on iOS. */
-export function createPreviewAudio(): PreviewAudio {
+export function createPreviewAudio(shutdownSignal: AbortSignal): PreviewAudio {
   const elements = new Set<HTMLAudioElement>();
   let interruptedElements: HTMLAudioElement[] = [];
   let isCallActive = false;
 
   function createPlayer({ sound, isLooping, onStatus, onError }: AudioPlayerOptions): AudioPlayer {
+    shutdownSignal.throwIfAborted();
     const element = new Audio(Asset.fromModule(SOUND_ASSETS[sound]).uri);
     const listenerController = new AbortController();
     const { signal } = listenerController;
@@ -49,7 +50,7 @@ export function createPreviewAudio(): PreviewAudio {
     element.addEventListener('error', (event) => onError(event.error ?? element.error), { signal });
     elements.add(element);
 
-    return {
+    const player: AudioPlayer = {
       play() {
         if (isCallActive) throw new Error('The audio session cannot be activated during a call');
         playElement(element);
@@ -70,6 +71,8 @@ export function createPreviewAudio(): PreviewAudio {
         element.load();
       },
     };
+    shutdownSignal.addEventListener('abort', player.release, { signal });
+    return player;
   }
 
   return {

@@ -9,7 +9,7 @@ export interface PreviewClock extends Clock {
 }
 
 /** The browser's clock plus an offset, which survives a reload. */
-export function createPreviewClock(): PreviewClock {
+export function createPreviewClock(shutdownSignal: AbortSignal): PreviewClock {
   const minuteEmitter = createEmitter();
   const getOffsetMs = (): number => Number(localStorage.getItem(OFFSET_ITEM_NAME));
   const getNowMs = (): number => Date.now() + getOffsetMs();
@@ -21,7 +21,8 @@ export function createPreviewClock(): PreviewClock {
     previousMinute = minute;
   }
 
-  setInterval(emitNewMinute, MS_PER_SECOND);
+  const intervalId = setInterval(emitNewMinute, MS_PER_SECOND);
+  shutdownSignal.addEventListener('abort', () => clearInterval(intervalId));
   return {
     getNowMs,
     getMonotonicMs: () => performance.now(),

@@ -7,6 +7,14 @@ export const FILE_CACHE_NAME = 'files';
 
 const DATABASE_HEADER = 'SQLite format 3';
 
+/** Replaces `DATABASE_HEADER` in a downloaded backup, as an encrypted file has no such header. */
+const BACKUP_HEADER = 'Preview backup!';
+
+async function replaceHeader(blob: Blob, oldHeader: string, newHeader: string): Promise<Blob> {
+  const hasHeader = (await blob.slice(0, oldHeader.length).text()) === oldHeader;
+  return hasHeader ? new Blob([newHeader, blob.slice(oldHeader.length)]) : blob;
+}
+
 const openCache = (): Promise<Cache> => caches.open(FILE_CACHE_NAME);
 
 async function listPaths(): Promise<string[]> {
@@ -34,7 +42,8 @@ function toPickedFile(file: File): PickedFile {
     byteCount: file.size,
     readBytes: async (offset, byteCount) =>
       new Uint8Array(await file.slice(offset, offset + byteCount).arrayBuffer()),
-    copyTo: (path) => writeBlob(path, file),
+    copyTo: async (path) =>
+      writeBlob(path, await replaceHeader(file, BACKUP_HEADER, DATABASE_HEADER)),
     release: async () => undefined,
   };
 }
@@ -72,7 +81,8 @@ export const files: FileService = {
   async shareFile(path, mimeType) {
     // The printing stand-in writes HTML in place of a PDF.
     if (mimeType === 'application/pdf') return printHtml(await files.readText(path));
-    const href = URL.createObjectURL(new Blob([await readBlob(path)], { type: mimeType }));
+    const content = await replaceHeader(await readBlob(path), DATABASE_HEADER, BACKUP_HEADER);
+    const href = URL.createObjectURL(new Blob([content], { type: mimeType }));
     Object.assign(document.createElement('a'), { href, download: path.split('/').at(-1) }).click();
   },
 };

@@ -5,7 +5,10 @@ export function createPreviewPrivacyServices(system: PreviewSystem): PrivacyServ
   return {
     authenticator: { getEnrolledLevel: async () => 'biometric', authenticate: system.showPrompt },
     clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
-    keyBackup: { ...createBrowserStorage('key-backup'), fileQuotaByteCount: null },
+    keyBackup: {
+      ...createBrowserStorage('key-backup', system.shutdownSignal),
+      fileQuotaByteCount: null,
+    },
     screenProtection: { setEnabled: async () => undefined },
   };
 }

@@ -1,4 +1,5 @@
 import { createPreviewClock, type PreviewClock } from './clock';
+import { rejectAfterShutdown } from './shutdown';
 import type { KeyValueStorage } from '../../src/types/services/storage';
 import type { AppLifecycle, AppStatus } from '../../src/types/services/system';
 import { createFakeLifecycle } from '../../test/fakes/lifecycle';
@@ -11,15 +12,18 @@ export interface SystemPrompt {
 
 /** The parts of the simulated phone that the control panel and other stand-ins operate. */
 export interface PreviewSystem {
+  /** Aborted when another phone replaces this one on the same page. */
+  shutdownSignal: AbortSignal;
   clock: PreviewClock;
   lifecycle: AppLifecycle & { isSplashScreenVisible: boolean; setStatus(status: AppStatus): void };
   pendingPrompt: SystemPrompt | null;
   showPrompt(message: string): Promise<boolean>;
 }
 
-export function createPreviewSystem(): PreviewSystem {
+export function createPreviewSystem(shutdownSignal: AbortSignal): PreviewSystem {
   const system: PreviewSystem = {
-    clock: createPreviewClock(),
+    shutdownSignal,
+    clock: createPreviewClock(shutdownSignal),
     lifecycle: Object.assign(createFakeLifecycle(), { reload: async () => location.reload() }),
     pendingPrompt: null,
     showPrompt: (message) =>
@@ -36,10 +40,11 @@ export function createPreviewSystem(): PreviewSystem {
   return system;
 }
 
-export function createBrowserStorage(prefix: string): KeyValueStorage {
-  return {
+export function createBrowserStorage(prefix: string, shutdownSignal: AbortSignal): KeyValueStorage {
+  const storage: KeyValueStorage = {
     getItem: async (name) => localStorage.getItem(`${prefix}/${name}`),
     setItem: async (name, value) => localStorage.setItem(`${prefix}/${name}`, value),
     removeItem: async (name) => localStorage.removeItem(`${prefix}/${name}`),
   };
+  return rejectAfterShutdown(storage, shutdownSignal);
 }

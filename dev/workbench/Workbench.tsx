@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 
-import type { PreviewDevice } from '../previewDevice';
 import { SCENARIO_NAMES } from '../scenarios';
 import { AudioControls } from './AudioControls';
 import { NotificationControls } from './NotificationControls';
+import { SystemBars } from './SystemBars';
 import { SystemControls } from './SystemControls';
 
 const POLL_INTERVAL_MS = 250;
@@ -15,11 +15,12 @@ interface WorkbenchProps {
 export function Workbench({ phoneUrl }: WorkbenchProps): ReactNode {
   const frameRef = useRef<HTMLIFrameElement>(null);
   // A new object on each poll renders the mutable state of the stand-ins again.
-  const [{ device }, setSnapshot] = useState<{ device?: PreviewDevice }>({});
+  const [{ phoneWindow }, setSnapshot] = useState<{ phoneWindow?: Window | null }>({});
+  const device = phoneWindow?.previewDevice;
 
   useEffect(() => {
     const intervalId = setInterval(
-      () => setSnapshot({ device: frameRef.current?.contentWindow?.previewDevice }),
+      () => setSnapshot({ phoneWindow: frameRef.current?.contentWindow }),
       POLL_INTERVAL_MS,
     );
     return () => clearInterval(intervalId);
@@ -27,7 +28,10 @@ export function Workbench({ phoneUrl }: WorkbenchProps): ReactNode {
 
   return (
     <main className="workbench">
-      <iframe ref={frameRef} title="Daycairn" src={phoneUrl} />
+      <div className="phone-frame">
+        <iframe ref={frameRef} title="Daycairn" src={phoneUrl} />
+        {device && <SystemBars phoneWindow={phoneWindow} nowMs={device.clock.getNowMs()} />}
+      </div>
       <aside>
         <h1>Daycairn preview</h1>
         {device && (

@@ -1,21 +1,18 @@
 import { defineConfig } from '@playwright/test';
 
 import baseConfig from '../../playwright.config';
+import { VIEWPORTS } from '../support/phone';
 
-const VIEWPORTS = [
-  { width: 320, height: 568 },
-  { width: 390, height: 844 },
-  { width: 430, height: 932 },
-];
+const locale = process.env.SCREENSHOT_LANGUAGE ?? baseConfig.use?.locale;
 
 export default defineConfig({
   ...baseConfig,
   testDir: '.',
   testMatch: 'capture.ts',
-  projects: VIEWPORTS.flatMap((viewport) =>
+  projects: Object.values(VIEWPORTS).flatMap((viewport) =>
     (['light', 'dark'] as const).map((colorScheme) => ({
       name: `${viewport.width}-${colorScheme}`,
-      use: { viewport, colorScheme },
+      use: { viewport, colorScheme, locale },
     })),
   ),
 });

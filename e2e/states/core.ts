@@ -1,83 +1,67 @@
-import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
+import { createState, type ScreenState } from './screenState';
+import {
+  chainActions,
+  fillField,
+  openRow,
+  openSettings,
+  openSettingsRow,
+  pressControl,
+  type Action,
+} from '../support/actions';
+import { SKY_TIMES } from '../support/phone';
 
-import type { ScreenState } from './screenState';
-import { press, pressRow } from '../support/phone';
-
-async function enterStartingStep(page: Page, t: TFunction, numberText: string) {
-  await press(page, t('onboarding.begin'));
-  await press(page, t('onboarding.laterStep'), 'radio');
-  await page.getByLabel(t('onboarding.stepNumber'), { exact: true }).fill(numberText);
+function enterStartingStep(numberText: string): Action {
+  return chainActions(
+    pressControl('onboarding.begin'),
+    pressControl('onboarding.laterStep', 'radio'),
+    fillField('onboarding.stepNumber', numberText),
+  );
 }
 
-function createSettingsState(name: string, getRowTitle: (t: TFunction) => string): ScreenState {
-  return {
-    name,
-    scenario: 'empty-journal',
-    async open(page, t) {
-      await press(page, t('settings.title'));
-      await pressRow(page, getRowTitle(t));
-    },
-  };
-}
+const scrollToReading: Action = (page) =>
+  page.getByTestId('today-scroll').evaluate((view) => (view.scrollTop = 412));
+
+const failSwitchRender: Action = (page) =>
+  page.evaluate(() => {
+    window.previewDevice.views.Switch = () => {
+      throw new Error('Simulated render error');
+    };
+  });
 
 export const CORE_STATES: ScreenState[] = [
-  { name: 'onboarding-welcome', scenario: 'first-launch', time: '2027-09-16T06:40' },
+  { ...createState('onboarding-welcome', 'first-launch'), time: SKY_TIMES.dawn },
+  createState('onboarding-language', 'first-launch', openRow('onboarding.stepLanguage')),
+  createState('onboarding-step', 'first-launch', enterStartingStep('40')),
+  createState('onboarding-step-invalid', 'first-launch', enterStartingStep('400')),
+  createState(
+    'onboarding-optional',
+    'first-launch',
+    enterStartingStep('40'),
+    pressControl('common.continue'),
+  ),
+
+  createState('today-day', 'step-40'),
+  { ...createState('today-dawn', 'empty-journal'), time: SKY_TIMES.dawn },
+  createState('today-scrolled', 'step-40', scrollToReading),
   {
-    name: 'onboarding-language',
-    scenario: 'first-launch',
-    open: (page, t) => pressRow(page, t('onboarding.stepLanguage')),
+    ...createState('today-done', 'step-40', pressControl('today.markDone')),
+    time: SKY_TIMES.night,
   },
-  {
-    name: 'onboarding-step',
-    scenario: 'first-launch',
-    open: (page, t) => enterStartingStep(page, t, '40'),
-  },
-  {
-    name: 'onboarding-step-invalid',
-    scenario: 'first-launch',
-    open: (page, t) => enterStartingStep(page, t, '400'),
-  },
-  {
-    name: 'onboarding-optional',
-    scenario: 'first-launch',
-    async open(page, t) {
-      await enterStartingStep(page, t, '40');
-      await press(page, t('common.continue'));
-    },
-  },
-  { name: 'today-day', scenario: 'step-40' },
-  { name: 'today-dawn', scenario: 'empty-journal', time: '2027-09-16T06:40' },
-  {
-    name: 'today-scrolled',
-    scenario: 'step-40',
-    open: (page) => page.getByTestId('today-scroll').evaluate((view) => (view.scrollTop = 412)),
-  },
-  {
-    name: 'today-done',
-    scenario: 'step-40',
-    time: '2027-09-16T21:40',
-    open: (page, t) => press(page, t('today.markDone')),
-  },
-  { name: 'today-complete', scenario: 'course-complete', time: '2027-09-16T18:30' },
-  {
-    name: 'settings-list',
-    scenario: 'empty-journal',
-    open: (page, t) => press(page, t('settings.title')),
-  },
-  createSettingsState('settings-target', (t) => t('settings.target')),
-  createSettingsState('settings-day-start', (t) => t('settings.dayStart')),
-  createSettingsState('settings-reading-size', (t) => t('settings.readingSize')),
-  createSettingsState('settings-language', (t) => t('settings.uiLanguage')),
-  createSettingsState('settings-about', (t) => t('about.title')),
-  {
-    name: 'settings-licences',
-    scenario: 'empty-journal',
-    async open(page, t) {
-      await press(page, t('settings.title'));
-      await pressRow(page, t('about.title'));
-      await pressRow(page, t('about.licences'));
-    },
-  },
-  createSettingsState('settings-restart', (t) => t('settings.restart')),
+  { ...createState('today-complete', 'course-complete'), time: SKY_TIMES.dusk },
+
+  createState('settings-list', 'empty-journal', openSettings),
+  createState('settings-target', 'empty-journal', openSettingsRow('settings.target')),
+  createState('settings-day-start', 'empty-journal', openSettingsRow('settings.dayStart')),
+  createState('settings-reading-size', 'empty-journal', openSettingsRow('settings.readingSize')),
+  createState('settings-language', 'empty-journal', openSettingsRow('settings.uiLanguage')),
+  createState('settings-about', 'empty-journal', openSettingsRow('about.title')),
+  createState(
+    'settings-licences',
+    'empty-journal',
+    openSettingsRow('about.title'),
+    openRow('about.licences'),
+  ),
+  createState('settings-restart', 'empty-journal', openSettingsRow('settings.restart')),
+
+  createState('render-error', 'empty-journal', failSwitchRender, openSettings),
 ];

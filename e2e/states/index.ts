@@ -19,3 +19,9 @@ export const SCREEN_STATES = [
   ...TRAIL_STATES,
   ...TRANSFER_STATES,
 ];
+
+export function getScreenState(name: string) {
+  const state = SCREEN_STATES.find((candidate) => candidate.name === name);
+  if (!state) throw new Error(`No screen state has the name "${name}"`);
+  return state;
+}

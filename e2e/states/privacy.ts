@@ -1,115 +1,98 @@
+import { readFile } from 'node:fs/promises';
+
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import type { ScreenState } from './screenState';
-import { answerPrompt, press, pressRow, setAppStatus } from '../support/phone';
+import { createState, type ScreenState } from './screenState';
 import {
+  chainActions,
   fillField,
+  openRow,
+  openSettings,
   openSettingsRow,
-  PASSPHRASE,
-  pickBackupFile,
-  saveBackupFile,
-  submitPassphrase,
-} from '../support/privacy';
+  openTab,
+  pickFile,
+  pressControl,
+  refusePrompt,
+  type Action,
+} from '../support/actions';
+import { setAppStatus } from '../support/phone';
 
-async function showJournalSettings(page: Page, t: TFunction) {
-  await press(page, t('settings.title'));
-  await page
-    .getByRole('switch', { name: t('lock.setting') })
-    .evaluate((row) => row.scrollIntoView());
+const PASSPHRASE = 'seven quiet stones';
+const WRONG_RECOVERY_CODE = `${'K7QM-4XD9-TB2W-'.repeat(4)}2EQG`;
+
+const showJournalSettings = chainActions(openSettings, (page, t) =>
+  page.getByRole('switch', { name: t('lock.setting') }).evaluate((row) => row.scrollIntoView()),
+);
+
+function submitBackupForm(passphrase: string, repeatedPassphrase = passphrase): Action {
+  return chainActions(
+    openSettingsRow('backup.title'),
+    fillField('backup.passphrase', passphrase),
+    fillField('backup.repeatPassphrase', repeatedPassphrase),
+    pressControl('backup.create'),
+  );
 }
 
-async function openRestoreSheet(page: Page, t: TFunction) {
-  await pickBackupFile(page, t('onboarding.restore'), await saveBackupFile(page, t));
+/** Leads from Today to the Backup screen, and resolves the content of the downloaded file. */
+async function saveBackupFile(page: Page, t: TFunction) {
+  const downloadPromise = page.waitForEvent('download');
+  await submitBackupForm(PASSPHRASE)(page, t);
+  const download = await downloadPromise;
+  return readFile(await download.path());
+}
+
+const openRestoreSheet: Action = async (page, t) => {
+  const content = await saveBackupFile(page, t);
+  await pickFile(openRow('onboarding.restore'), 'backup-2027-09-16.daycairn', content)(page, t);
   await page.getByRole('button', { name: t('restore.confirm'), exact: true }).waitFor();
+};
+
+function submitRestoreForm(passphrase: string): Action {
+  return chainActions(fillField('backup.passphrase', passphrase), pressControl('restore.confirm'));
 }
+
+/** A restore ends by deleting its temporary file, so this keeps its progress on screen. */
+const hangFileDeletion: Action = (page) =>
+  page.evaluate(() => {
+    window.previewDevice.files.deletePath = () => new Promise(() => undefined);
+  });
+
+const typeConfirmationWord: Action = (page, t) =>
+  page.getByRole('dialog').getByRole('textbox').fill(t('startup.freshWord'));
 
 export const PRIVACY_STATES: ScreenState[] = [
-  {
-    name: 'privacy-locked',
-    scenario: 'locked',
-    async open(page, t) {
-      await openSettingsRow(page, t, t('recoveryCode.title'));
-      await answerPrompt(page, false);
-    },
-  },
-  { name: 'privacy-cover', scenario: 'locked', open: (page) => setAppStatus(page, 'inactive') },
-  { name: 'privacy-settings', scenario: 'locked', open: showJournalSettings },
-  { name: 'privacy-settings-warnings', scenario: 'privacy-warnings', open: showJournalSettings },
-  {
-    name: 'privacy-code-offer',
-    scenario: 'step-40',
-    open: (page, t) => press(page, t('tabs.Journal'), 'tab'),
-  },
-  {
-    name: 'privacy-code',
-    scenario: 'empty-journal',
-    open: (page, t) => openSettingsRow(page, t, t('recoveryCode.title')),
-  },
-  {
-    name: 'privacy-backup-invalid',
-    scenario: 'empty-journal',
-    async open(page, t) {
-      await openSettingsRow(page, t, t('backup.title'));
-      await fillField(page, t('backup.passphrase'), 'short');
-      await press(page, t('backup.create'));
-    },
-  },
-  { name: 'privacy-backup-saved', scenario: 'empty-journal', open: saveBackupFile },
-  {
-    name: 'privacy-restore-onboarding',
-    scenario: 'first-launch',
-    open: (page, t) => press(page, t('onboarding.restore')),
-  },
-  { name: 'privacy-restore-sheet', scenario: 'empty-journal', open: openRestoreSheet },
-  {
-    name: 'privacy-restore-error',
-    scenario: 'empty-journal',
-    async open(page, t) {
-      await openRestoreSheet(page, t);
-      await submitPassphrase(page, t, 'another passphrase');
-    },
-  },
-  {
-    name: 'privacy-restore-progress',
-    scenario: 'step-40',
-    async open(page, t) {
-      await openRestoreSheet(page, t);
-      // A restore ends by deleting its temporary file, so this keeps the progress on screen.
-      await page.evaluate(() => {
-        window.previewDevice.files.deletePath = () => new Promise(() => undefined);
-      });
-      await submitPassphrase(page, t, PASSPHRASE);
-    },
-  },
-  {
-    name: 'privacy-restore-earlier',
-    scenario: 'privacy-warnings',
-    open: (page, t) => openSettingsRow(page, t, t('restore.earlierTitle')),
-  },
-  {
-    name: 'privacy-erase',
-    scenario: 'empty-journal',
-    open: (page, t) => openSettingsRow(page, t, t('erase.action')),
-  },
-  { name: 'privacy-startup-missing-key', scenario: 'missing-key' },
-  {
-    name: 'privacy-startup-wrong-code',
-    scenario: 'missing-key',
-    async open(page, t) {
-      await fillField(page, t('recoveryCode.title'), `${'K7QM-4XD9-TB2W-'.repeat(4)}2EQG`);
-      await press(page, t('startup.open'));
-    },
-  },
-  {
-    name: 'privacy-startup-fresh',
-    scenario: 'missing-key',
-    async open(page, t) {
-      const word = t('startup.freshWord');
-      await pressRow(page, t('startup.fresh'));
-      await fillField(page, t('typedConfirmation.instruction', { word }), word);
-    },
-  },
-  { name: 'privacy-startup-keychain-error', scenario: 'keychain-error' },
-  { name: 'privacy-startup-newer-version', scenario: 'newer-version' },
+  createState('privacy-locked', 'locked', openSettingsRow('recoveryCode.title'), refusePrompt),
+  createState('privacy-cover', 'locked', (page) => setAppStatus(page, 'inactive')),
+  createState('privacy-settings', 'locked', showJournalSettings),
+  createState('privacy-settings-warnings', 'privacy-warnings', showJournalSettings),
+  createState('privacy-code-offer', 'step-40', openTab('Journal')),
+  createState('privacy-code', 'empty-journal', openSettingsRow('recoveryCode.title')),
+  createState('privacy-erase', 'empty-journal', openSettingsRow('erase.action')),
+
+  createState('backup-invalid', 'empty-journal', submitBackupForm('short', '')),
+  createState('backup-saved', 'empty-journal', saveBackupFile),
+
+  createState('restore-onboarding', 'first-launch', pressControl('onboarding.restore')),
+  createState('restore-sheet', 'empty-journal', openRestoreSheet),
+  createState('restore-error', 'empty-journal', openRestoreSheet, submitRestoreForm('wrong words')),
+  createState(
+    'restore-progress',
+    'step-40',
+    openRestoreSheet,
+    hangFileDeletion,
+    submitRestoreForm(PASSPHRASE),
+  ),
+  createState('restore-earlier', 'privacy-warnings', openSettingsRow('restore.earlierTitle')),
+
+  createState('startup-missing-key', 'missing-key'),
+  createState(
+    'startup-wrong-code',
+    'missing-key',
+    fillField('recoveryCode.title', WRONG_RECOVERY_CODE),
+    pressControl('startup.open'),
+  ),
+  createState('startup-fresh', 'missing-key', openRow('startup.fresh'), typeConfirmationWord),
+  createState('startup-keychain-error', 'keychain-error'),
+  createState('startup-newer-version', 'newer-version'),
 ];

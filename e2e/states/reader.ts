@@ -1,53 +1,63 @@
-import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
-
-import type { ScreenState } from './screenState';
-import { findStep } from './trail';
-import { press, pressRow } from '../support/phone';
+import { createState, type ScreenState } from './screenState';
+import {
+  chainActions,
+  fillField,
+  findStep,
+  openRow,
+  openTab,
+  pressControl,
+  type Action,
+} from '../support/actions';
+import { pressRow, waitForIdle } from '../support/phone';
 
 const LONG_PRESS_MS = 800;
 
-async function openStep(page: Page, t: TFunction, number: number) {
-  await findStep(page, t, String(number));
-  await pressRow(page, t('step.label.main', { number }));
+function openStep(number: number): Action {
+  return chainActions(findStep(String(number)), (page, t) =>
+    pressRow(page, t('step.label.main', { number })),
+  );
 }
 
-function scrollToPractice(page: Page, t: TFunction) {
-  return page
+const scrollToPractice: Action = (page, t) =>
+  page
     .getByRole('heading', { name: t('step.practice') })
     .last()
     .evaluate((heading) => heading.scrollIntoView({ block: 'end' }));
-}
+
+const scrollToEnd = chainActions(waitForIdle, (page) =>
+  page.getByTestId('today-scroll').evaluate((view) => (view.scrollTop = view.scrollHeight)),
+);
+
+const highlightParagraph: Action = (page) =>
+  page.getByTestId('paragraph').filter({ visible: true }).first().click({ delay: LONG_PRESS_MS });
+
+const saveMarginNote = chainActions(
+  highlightParagraph,
+  fillField('highlights.noteField', 'Come back to this.'),
+  pressControl('common.save'),
+);
+
+const openHighlights = chainActions(
+  openTab('Journal'),
+  pressControl('journal.more'),
+  openRow('highlights.title'),
+);
 
 export const READER_STATES: ScreenState[] = [
-  { name: 'reader-step', scenario: 'step-40', open: (page, t) => openStep(page, t, 1) },
-  {
-    name: 'reader-set-position',
-    scenario: 'step-40',
-    async open(page, t) {
-      await openStep(page, t, 75);
-      await press(page, t('reader.setPosition'));
-    },
-  },
-  {
-    name: 'reader-margin-note',
-    scenario: 'empty-journal',
-    open: (page) => page.getByTestId('paragraph').last().click({ delay: LONG_PRESS_MS }),
-  },
-  { name: 'reader-review', scenario: 'review-step', open: scrollToPractice },
-  { name: 'reader-review-locked', scenario: 'locked', open: scrollToPractice },
-  {
-    name: 'reader-stage-review',
-    scenario: 'step-40',
-    async open(page, t) {
-      await openStep(page, t, 28);
-      await scrollToPractice(page, t);
-    },
-  },
-  {
-    name: 'reader-earlier-cycle',
-    scenario: 'second-cycle',
-    open: (page) =>
-      page.getByTestId('today-scroll').evaluate((view) => (view.scrollTop = view.scrollHeight)),
-  },
+  createState('reader-step', 'step-40', openStep(1)),
+  createState(
+    'reader-set-position',
+    'empty-journal',
+    openStep(75),
+    pressControl('reader.setPosition'),
+  ),
+  createState('reader-margin-note', 'empty-journal', openStep(12), highlightParagraph),
+  createState('reader-highlight', 'empty-journal', openStep(12), saveMarginNote),
+  createState('reader-review', 'review-step', scrollToPractice),
+  createState('reader-review-locked', 'locked', scrollToPractice),
+  createState('reader-stage-review', 'step-40', openStep(28), scrollToPractice),
+  createState('reader-earlier-cycle', 'second-cycle', scrollToEnd),
+
+  createState('highlights-filled', 'step-40', openHighlights),
+  createState('highlights-empty', 'empty-journal', openHighlights),
 ];

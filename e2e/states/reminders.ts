@@ -1,120 +1,69 @@
-import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
+import { createState, type ScreenState } from './screenState';
+import { MS_PER_DAY } from '../../src/constants/time';
+import {
+  acceptPrompt,
+  chainActions,
+  openRow,
+  openSettingsRow,
+  pressControl,
+  refusePrompt,
+  type Action,
+} from '../support/actions';
+import { advanceClock, setAppStatus, SKY_TIMES } from '../support/phone';
 
-import type { ScreenState } from './screenState';
-import { advanceClock, answerPrompt, press, pressRow, setAppStatus } from '../support/phone';
+const openReminders = openSettingsRow('reminders.title');
+const openWidgets = openSettingsRow('widgets.title');
+const toggleMorning = pressControl('reminders.morning.title', 'switch');
+const toggleEvening = pressControl('reminders.evening.title', 'switch');
 
-const DAY_MS = 86_400_000;
+const enableMorning = chainActions(openReminders, toggleMorning, acceptPrompt, (page, t) =>
+  page.getByRole('switch', { name: t('reminders.morning.title'), checked: true }).waitFor(),
+);
 
-async function openReminders(page: Page, t: TFunction) {
-  await press(page, t('settings.title'));
-  await pressRow(page, t('reminders.title'));
-}
+const enableAll = chainActions(
+  enableMorning,
+  toggleEvening,
+  pressControl('reminders.hourly.title', 'switch'),
+  pressControl('reminders.chime', 'switch'),
+);
 
-async function switchMorningOn(page: Page, t: TFunction, isPermissionGranted = true) {
-  await openReminders(page, t);
-  await press(page, t('reminders.morning.title'), 'switch');
-  await answerPrompt(page, isPermissionGranted);
-}
-
-async function switchAllOn(page: Page, t: TFunction) {
-  await switchMorningOn(page, t);
-  await press(page, t('reminders.evening.title'), 'switch');
-  await press(page, t('reminders.hourly.title'), 'switch');
-  await press(page, t('reminders.chime'), 'switch');
-}
-
-async function openWidgets(page: Page, t: TFunction) {
-  await press(page, t('settings.title'));
-  await pressRow(page, t('widgets.title'));
-}
-
-async function failDeviceUpdates(page: Page) {
+const failDeviceUpdates: Action = async (page) => {
   await page.evaluate(() => {
     window.previewDevice.reminderScheduler.scheduleError = new Error('Simulated failure');
     window.previewDevice.widgets.publishError = new Error('Simulated failure');
   });
   await setAppStatus(page, 'active');
-}
+};
+
+const addExactAlarmSetting: Action = (page) =>
+  page.evaluate(() => {
+    window.previewDevice.reminderScheduler.hasExactAlarmSetting = true;
+  });
+
+/** A scenario's latest practice is yesterday's. */
+const rewindToLastPractice: Action = (page) => advanceClock(page, -MS_PER_DAY);
 
 export const REMINDERS_STATES: ScreenState[] = [
-  { name: 'reminders-off', scenario: 'empty-journal', open: openReminders },
-  { name: 'reminders-on', scenario: 'empty-journal', open: switchAllOn },
+  createState('reminders-off', 'empty-journal', openReminders),
+  createState('reminders-on', 'empty-journal', enableAll),
+  createState('reminders-denied', 'empty-journal', openReminders, toggleMorning, refusePrompt),
+  createState('reminders-error', 'empty-journal', enableMorning, failDeviceUpdates, toggleEvening),
+  createState('reminders-exact-alarm', 'empty-journal', addExactAlarmSetting, enableMorning),
+  createState('reminders-time-sheet', 'empty-journal', enableMorning, openRow('reminders.time')),
+  createState('reminders-hour-sheet', 'empty-journal', enableAll, openRow('reminders.until')),
+  createState(
+    'reminders-offer-denied',
+    'first-launch',
+    pressControl('onboarding.begin'),
+    pressControl('common.continue'),
+    toggleMorning,
+    refusePrompt,
+  ),
+
+  createState('widgets-step', 'step-40', rewindToLastPractice, openWidgets),
+  { ...createState('widgets-complete', 'course-complete', openWidgets), time: SKY_TIMES.night },
   {
-    name: 'reminders-denied',
-    scenario: 'empty-journal',
-    open: (page, t) => switchMorningOn(page, t, false),
-  },
-  {
-    name: 'reminders-error',
-    scenario: 'empty-journal',
-    async open(page, t) {
-      await switchMorningOn(page, t);
-      await page
-        .getByRole('switch', { name: t('reminders.morning.title'), checked: true })
-        .waitFor();
-      await failDeviceUpdates(page);
-      await press(page, t('reminders.evening.title'), 'switch');
-    },
-  },
-  {
-    name: 'reminders-exact-alarm',
-    scenario: 'empty-journal',
-    async open(page, t) {
-      await page.evaluate(() => {
-        window.previewDevice.reminderScheduler.hasExactAlarmSetting = true;
-      });
-      await switchMorningOn(page, t);
-    },
-  },
-  {
-    name: 'reminders-time-sheet',
-    scenario: 'empty-journal',
-    async open(page, t) {
-      await switchMorningOn(page, t);
-      await pressRow(page, t('reminders.time'));
-    },
-  },
-  {
-    name: 'reminders-hour-sheet',
-    scenario: 'empty-journal',
-    async open(page, t) {
-      await switchAllOn(page, t);
-      await pressRow(page, t('reminders.until'));
-    },
-  },
-  {
-    name: 'reminders-offer-denied',
-    scenario: 'first-launch',
-    async open(page, t) {
-      await press(page, t('onboarding.begin'));
-      await press(page, t('common.continue'));
-      await press(page, t('reminders.morning.title'), 'switch');
-      await answerPrompt(page, false);
-    },
-  },
-  {
-    name: 'reminders-widgets',
-    scenario: 'step-40',
-    async open(page, t) {
-      // The scenario's latest practice is yesterday's.
-      await advanceClock(page, -DAY_MS);
-      await openWidgets(page, t);
-    },
-  },
-  {
-    name: 'reminders-widgets-complete',
-    scenario: 'course-complete',
-    time: '2027-09-16T21:40',
-    open: openWidgets,
-  },
-  {
-    name: 'reminders-widgets-error',
-    scenario: 'empty-journal',
-    time: '2027-09-16T06:40',
-    async open(page, t) {
-      await failDeviceUpdates(page);
-      await openWidgets(page, t);
-    },
+    ...createState('widgets-error', 'empty-journal', failDeviceUpdates, openWidgets),
+    time: SKY_TIMES.dawn,
   },
 ];

@@ -1,22 +1,39 @@
-import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
+import { createState, type ScreenState } from './screenState';
+import {
+  chainActions,
+  interceptSql,
+  openTab,
+  pressControl,
+  waitForText,
+  type Action,
+} from '../support/actions';
 
-import type { ScreenState } from './screenState';
-import { press } from '../support/phone';
+const SEARCH_SQL = 'AS cursor';
 
-function createSearchState(name: string, query: string): ScreenState {
-  async function open(page: Page, t: TFunction) {
-    await press(page, t('tabs.Journal'), 'tab');
-    await press(page, t('search.placeholder'));
-    await page.getByRole('textbox').fill(query);
-  }
-
-  return { name, scenario: 'step-40', open };
+function searchJournal(query: string): Action {
+  return chainActions(openTab('Journal'), pressControl('search.placeholder'), (page) =>
+    page.getByRole('textbox').fill(query),
+  );
 }
 
 export const SEARCH_STATES: ScreenState[] = [
-  createSearchState('search-start', ''),
-  createSearchState('search-results', 'quiet'),
-  createSearchState('search-empty', 'xylophone'),
-  createSearchState('search-too-long', 'quiet '.repeat(40)),
+  createState('search-start', 'step-40', searchJournal('')),
+  createState('search-results', 'step-40', searchJournal('quiet'), (page) =>
+    page.getByText('is not the same as empty').waitFor(),
+  ),
+  createState(
+    'search-empty',
+    'step-40',
+    searchJournal('xylophone'),
+    waitForText('search.emptyTitle'),
+  ),
+  createState('search-too-long', 'step-40', searchJournal('quiet '.repeat(40))),
+  createState('search-loading', 'step-40', interceptSql(SEARCH_SQL, 'hang'), searchJournal('rain')),
+  createState(
+    'search-error',
+    'step-40',
+    interceptSql(SEARCH_SQL, 'reject'),
+    searchJournal('rain'),
+    waitForText('common.errorTitle'),
+  ),
 ];

@@ -1,12 +1,18 @@
-import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
-
-import type { ScreenState } from './screenState';
+import { createState, type ScreenState } from './screenState';
 import { buildDayOneEntry, buildDayOneJson } from '../../test/fixtures/dayOne';
-import { answerPrompt, press, pressRow } from '../support/phone';
-import { openSettingsRow } from '../support/privacy';
-import { chooseImportFile, importEntries, openExportWithEntries } from '../support/transfer';
+import {
+  chainActions,
+  interceptSql,
+  openRow,
+  openSettingsRow,
+  pressControl,
+  refusePrompt,
+  waitForText,
+  type Action,
+} from '../support/actions';
+import { importEntries, openExportWithEntries, pickImportFile } from '../support/transfer';
 
+const SUMMARY_SQL = 'AS monthCount';
 const LONG_TAG_NAME = 'letters that I meant to send and never did, year';
 
 const ENTRIES = Array.from({ length: 1200 }, (_, index) =>
@@ -21,82 +27,77 @@ const SKIPPED_ENTRIES = [
   buildDayOneEntry({ creationDate: undefined }),
 ];
 
-function createState(
-  screenName: 'export' | 'import',
-  stateName: string,
-  scenario: string,
-  interact?: ScreenState['open'],
-): ScreenState {
-  return {
-    name: `transfer-${screenName}-${stateName}`,
-    scenario,
-    async open(page, t) {
-      await openSettingsRow(page, t, t(`${screenName}.title`));
-      await interact?.(page, t);
-    },
-  };
+const openExport = openSettingsRow('export.title');
+const openImport = openSettingsRow('import.title');
+const selectTagScope = pressControl('export.scopes.tag', 'radio');
+const selectDateScope = pressControl('export.scopes.dateRange', 'radio');
+const selectBook = pressControl('export.formats.book.title', 'radio');
+const exportPdf = pressControl('export.formats.pdf.action');
+
+/** Rejects on shutdown, which releases the export mutex for the page's next phone. */
+const hangPdfCreation: Action = (page) =>
+  page.evaluate(() => {
+    const { printing, system } = window.previewDevice;
+    printing.createPdf = () =>
+      new Promise((_resolve, reject) => system.shutdownSignal.addEventListener('abort', reject));
+  });
+
+const failPdfCreation: Action = (page) =>
+  page.evaluate(() => {
+    window.previewDevice.printing.createPdf = () => Promise.reject(new Error('EIO'));
+  });
+
+const hangFilePicker: Action = (page) =>
+  page.evaluate(() => {
+    window.previewDevice.files.pickFile = () => new Promise(() => undefined);
+  });
+
+function previewImport(entries: unknown[]): Action {
+  return chainActions(openImport, pickImportFile(buildDayOneJson(entries)));
 }
 
-const selectTagScope = (page: Page, t: TFunction) => press(page, t('export.scopes.tag'), 'radio');
-
 export const TRANSFER_STATES: ScreenState[] = [
-  createState('export', 'all', 'step-40'),
-  createState('export', 'empty', 'empty-journal', selectTagScope),
-  createState('export', 'locked', 'locked', (page) => answerPrompt(page, false)),
-  createState('export', 'book', 'one-year-history', async (page, t) => {
-    await press(page, t('export.scopes.dateRange'), 'radio');
-    await press(page, t('export.formats.book.title'), 'radio');
-  }),
-  createState('export', 'date', 'step-40', async (page, t) => {
-    await press(page, t('export.scopes.dateRange'), 'radio');
-    await pressRow(page, t('export.startDate'));
-  }),
-  createState('export', 'progress', 'step-40', async (page, t) => {
-    await page.evaluate(() => {
-      window.previewDevice.printing.createPdf = () => new Promise(() => undefined);
-    });
-    await press(page, t('export.formats.pdf.action'));
-  }),
-  createState('export', 'failed', 'step-40', async (page, t) => {
-    await page.evaluate(() => {
-      window.previewDevice.printing.createPdf = () => Promise.reject(new Error('EIO'));
-    });
-    await selectTagScope(page, t);
-    await press(page, t('export.formats.pdf.action'));
-    await page.getByText(t('errors.exportFailed')).waitFor();
-  }),
-  {
-    name: 'transfer-export-long',
-    scenario: 'empty-journal',
-    open: (page, t) => openExportWithEntries(page, t, ENTRIES),
-  },
-  {
-    name: 'transfer-export-many-tags',
-    scenario: 'empty-journal',
-    async open(page, t) {
-      await openExportWithEntries(page, t, ENTRIES.slice(0, 40));
-      await selectTagScope(page, t);
-    },
-  },
-  createState('import', 'start', 'empty-journal'),
-  createState('import', 'locked', 'locked', (page) => answerPrompt(page, false)),
-  createState('import', 'progress', 'empty-journal', async (page, t) => {
-    await page.evaluate(() => {
-      window.previewDevice.files.pickFile = () => new Promise(() => undefined);
-    });
-    await press(page, t('import.chooseFile'));
-  }),
-  createState('import', 'failed', 'empty-journal', (page, t) => chooseImportFile(page, t, 'Rain')),
-  createState('import', 'preview', 'empty-journal', async (page, t) => {
-    await chooseImportFile(page, t, buildDayOneJson([...ENTRIES, ...SKIPPED_ENTRIES]));
-    await page.getByText(t('import.previewTitle')).waitFor();
-  }),
-  createState('import', 'nothing-new', 'empty-journal', (page, t) =>
-    chooseImportFile(page, t, buildDayOneJson(SKIPPED_ENTRIES)),
+  createState('export-all', 'step-40', openExport),
+  createState('export-empty', 'empty-journal', openExport, selectTagScope),
+  createState('export-loading', 'empty-journal', interceptSql(SUMMARY_SQL, 'hang'), openExport),
+  createState('export-error', 'empty-journal', interceptSql(SUMMARY_SQL, 'reject'), openExport),
+  createState('export-locked', 'locked', openExport, refusePrompt),
+  createState('export-book', 'step-40', openExport, selectDateScope, selectBook),
+  createState('export-date', 'step-40', openExport, selectDateScope, openRow('export.startDate')),
+  createState('export-progress', 'step-40', openExport, hangPdfCreation, exportPdf),
+  createState(
+    'export-failed',
+    'step-40',
+    openExport,
+    failPdfCreation,
+    selectTagScope,
+    exportPdf,
+    waitForText('errors.exportFailed'),
   ),
-  {
-    name: 'transfer-import-done',
-    scenario: 'empty-journal',
-    open: (page, t) => importEntries(page, t, ENTRIES.slice(0, 312)),
-  },
+  createState('export-long', 'empty-journal', openExportWithEntries(ENTRIES)),
+  createState(
+    'export-many-tags',
+    'empty-journal',
+    openExportWithEntries(ENTRIES.slice(0, 40)),
+    selectTagScope,
+  ),
+
+  createState('import-start', 'empty-journal', openImport),
+  createState('import-locked', 'locked', openImport, refusePrompt),
+  createState(
+    'import-progress',
+    'empty-journal',
+    openImport,
+    hangFilePicker,
+    pressControl('import.chooseFile'),
+  ),
+  createState('import-failed', 'empty-journal', openImport, pickImportFile('Rain')),
+  createState(
+    'import-preview',
+    'empty-journal',
+    previewImport([...ENTRIES, ...SKIPPED_ENTRIES]),
+    waitForText('import.previewTitle'),
+  ),
+  createState('import-nothing-new', 'empty-journal', previewImport(SKIPPED_ENTRIES)),
+  createState('import-done', 'empty-journal', importEntries(ENTRIES.slice(0, 312))),
 ];

@@ -88,22 +88,3 @@ export function findTargetFaults(): string[] {
     })
     .map((control) => `small target: ${control.ariaLabel}`);
 }
-
-/**
- * Scales text as a phone's system setting does. react-native-web drops `allowFontScaling` and
- * `maxFontSizeMultiplier`, so they are read from the React props of each text element.
- */
-export function applyFontScale(fontScale: number) {
-  for (const element of document.querySelectorAll<HTMLElement>('[style*="font-size"]')) {
-    const [, hostFiber] =
-      Object.entries(element).find(([key]) => key.startsWith('__reactFiber')) ?? [];
-    const props = [hostFiber?.return, hostFiber?.return?.return, hostFiber?.return?.return?.return]
-      .map((fiber) => fiber?.memoizedProps)
-      .find((candidate) => candidate?.maxFontSizeMultiplier);
-    if (!props || props.allowFontScaling === false) continue;
-    const scale = Math.min(fontScale, props.maxFontSizeMultiplier);
-    for (const property of ['fontSize', 'lineHeight'] as const) {
-      element.style[property] &&= `${parseFloat(element.style[property]) * scale}px`;
-    }
-  }
-}

@@ -2,26 +2,36 @@ import type { Page } from '@playwright/test';
 
 import type {} from '../../dev/previewDevice';
 
-/** A Thursday. */
-const DEFAULT_TIME = '2027-09-16T09:12';
+export const VIEWPORTS = {
+  small: { width: 320, height: 568 },
+  regular: { width: 390, height: 844 },
+  large: { width: 430, height: 932 },
+};
 
-function waitForLaunch(page: Page) {
-  return page.waitForFunction(
-    () => window.previewDevice?.system.lifecycle.isSplashScreenVisible === false,
-    undefined,
-    { timeout: 90_000 },
-  );
-}
+/** A time on one Thursday for each sky. */
+export const SKY_TIMES = {
+  dawn: '2027-09-16T06:40',
+  day: '2027-09-16T09:12',
+  dusk: '2027-09-16T18:30',
+  night: '2027-09-16T21:40',
+};
+
+/** Longer than the debounce of a search field. */
+const IDLE_DURATION_MS = 180;
 
 /** Opens the app alone, without the control panel, on the data of `scenario`. */
-export async function openScenario(page: Page, scenario: string, time = DEFAULT_TIME) {
-  await page.goto(`/?phone&scenario=${scenario}&time=${time}`);
-  await waitForLaunch(page);
-}
-
-export async function relaunchApp(page: Page) {
-  await page.reload();
-  await waitForLaunch(page);
+export async function openScenario(page: Page, scenario: string, time = SKY_TIMES.day) {
+  if (page.url().endsWith('/?phone')) {
+    await page.evaluate((launch) => window.startPhone(launch.scenario, launch.time), {
+      scenario,
+      time,
+    });
+  } else {
+    await page.goto(`/?phone&scenario=${scenario}&time=${time}`);
+  }
+  await page.waitForFunction(
+    () => window.previewDevice?.system.lifecycle.isSplashScreenVisible === false,
+  );
 }
 
 export function advanceClock(page: Page, durationMs: number) {
@@ -63,6 +73,42 @@ export function waitForLayout(page: Page) {
       await new Promise(requestAnimationFrame);
     }
   });
+}
+
+/** Waits until the DOM has not changed for `IDLE_DURATION_MS`. */
+export function waitForIdle(page: Page) {
+  return page.evaluate(
+    (durationMs) =>
+      new Promise<void>((resolve) => {
+        let timeoutId = setTimeout(stopObserving, durationMs);
+        const observer = new MutationObserver(() => {
+          clearTimeout(timeoutId);
+          timeoutId = setTimeout(stopObserving, durationMs);
+        });
+        observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+
+        function stopObserving() {
+          observer.disconnect();
+          resolve();
+        }
+      }),
+    IDLE_DURATION_MS,
+  );
+}
+
+/** Loads all images, lazy ones included, and waits until they are rendered. */
+export async function waitForImages(page: Page) {
+  await waitForLayout(page);
+  await page.evaluate(async () => {
+    for (const image of document.images) image.loading = 'eager';
+    await Promise.all([...document.images].map((image) => image.decode()));
+  });
+  await waitForLayout(page);
+}
+
+export async function setFontScale(page: Page, fontScale: number) {
+  await page.evaluate((value) => window.previewDevice.simulateFontScale(value), fontScale);
+  await waitForLayout(page);
 }
 
 export async function setPhoneLanguage(page: Page, languageTag: string) {
