@@ -1,7 +1,8 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { readPdf } from './support/pdf';
 import { openScenario, press } from './support/phone';
+import { test } from './support/sharedPage';
 import { openExportWithEntries } from './support/transfer';
 import { getTranslator } from '../src/i18n';
 import { buildDayOneEntry } from '../test/fixtures/dayOne';

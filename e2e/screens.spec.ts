@@ -10,10 +10,16 @@ import { test } from './support/sharedPage';
 /** Long compounds, wide letters, right-to-left and no spaces. */
 const SWEEP_LANGUAGES = (process.env.SWEEP_LANGUAGES ?? 'de,fi,ru,ta,ar,ja').split(',');
 
+/** Each shows the same component and text as a state of the journal list, which is scanned. */
+const DUPLICATE_STATE_PATTERN =
+  /^(editor|export|import|privacy|search|year)-(error|loading|locked)$/;
+
+const SCANNED_STATES = SCREEN_STATES.filter(({ name }) => !DUPLICATE_STATE_PATTERN.test(name));
+
 test.use({ viewport: VIEWPORTS.small });
 
 // One test for each state, with a soft assertion for each scan, because opening a state is slow.
-for (const state of SCREEN_STATES) {
+for (const state of SCANNED_STATES) {
   test(`${state.name} is usable at 320 pt`, async ({ page }) => {
     await openScreenState(page, state);
 

@@ -17,7 +17,7 @@ const methods = {
   deleteFile: (pool, path) => pool.unlink(path),
   deleteAllFiles(pool) {
     connections.forEach((connection) => connection.close());
-    return pool.wipeFiles();
+    pool.getFileNames().forEach((path) => pool.unlink(path));
   },
 };
 

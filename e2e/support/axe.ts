@@ -13,7 +13,7 @@ export async function findAxeViolations(page: Page) {
   const axeSource = (await page.evaluate(() => 'axe' in window)) ? 'window.axe' : undefined;
   const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
-    .options({ iframes: false, preload: false, resultTypes: ['violations'] })
+    .options({ iframes: false, preload: false, reporter: 'no-passes' })
     .include(hasModal ? TOP_MODAL_SELECTOR : 'body')
     .withTags(['wcag2a', 'wcag2aa'])
     .disableRules(WEB_ONLY_RULES)

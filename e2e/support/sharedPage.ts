@@ -18,5 +18,6 @@ export const test = baseTest.extend<object, { workerPage: Page }>({
     if (viewport) await workerPage.setViewportSize(viewport);
     await workerPage.emulateMedia({ colorScheme });
     await providePage(workerPage);
+    for (const otherPage of workerPage.context().pages().slice(1)) await otherPage.close();
   },
 });

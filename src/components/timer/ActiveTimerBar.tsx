@@ -23,7 +23,7 @@ export function ActiveTimerBar(): ReactNode {
   if (saveError) {
     return (
       <View style={styles.error}>
-        <SaveErrorBanner error={saveError} />
+        <SaveErrorBanner />
       </View>
     );
   }

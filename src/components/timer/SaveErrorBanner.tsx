@@ -7,7 +7,8 @@ import type { ErrorDetails } from '../../types/errors';
 import { Banner } from '../common/Banner';
 
 interface SaveErrorBannerProps {
-  error: ErrorDetails;
+  /** Adds the cause, where there is room for it. */
+  error?: ErrorDetails;
 }
 
 export function SaveErrorBanner({ error }: SaveErrorBannerProps): ReactNode {
@@ -18,8 +19,8 @@ export function SaveErrorBanner({ error }: SaveErrorBannerProps): ReactNode {
     <Banner
       icon="alert-circle-outline"
       tone="error"
-      title={t('timer.notSaved')}
-      message={t(`errors.${error.code}`)}
+      title={error && t('timer.notSaved')}
+      message={error ? t(`errors.${error.code}`) : t('timer.notSaved')}
       action={{ label: t('common.tryAgain'), onPress: () => dispatch(sessionSaveRetried()) }}
     />
   );
