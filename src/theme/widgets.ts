@@ -7,7 +7,7 @@ import type { SkyPhase } from '../types/time';
 
 export const WIDGET_PAINTINGS: Record<SkyPhase, number> = { dawn, day, dusk, night };
 
-export const WIDGET_PAINTING_ASPECT_RATIO = 1014 / 474;
+export const WIDGET_PAINTING_ASPECT_RATIO = 856 / 400;
 
 export const WIDGET_TEXT_COLOR = '#FFFFFF';
 

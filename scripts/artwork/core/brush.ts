@@ -5,8 +5,23 @@ import { PixelBuffer, type Context, type Region } from './raster';
 
 const ANGLE_JITTER = 0.07;
 const PIGMENT_PATCH = { width: 34, height: 22 };
+const STROKE = { sizeRange: [0.5, 1.5], areaRatio: 0.7 } as const;
+const PAINT_LOAD = {
+  pressureGain: 2,
+  threshold: 0.5,
+  depletion: 0.5,
+  bristleGain: 0.7,
+  grainGain: 0.6,
+};
+const PAPER = {
+  embossOffsetX: 1,
+  embossOffsetY: 2,
+  reliefGain: 0.011,
+  liftGain: 1.2,
+  pigmentGain: 0.25,
+};
 
-export interface BrushOptions extends Region {
+interface BrushOptions extends Region {
   length: number;
   thickness: number;
   getAngle: Sampler;
@@ -19,6 +34,20 @@ export interface BrushOptions extends Region {
   opacity?: number;
   seed?: number;
   isInside?: (x: number, y: number) => boolean;
+}
+
+/** Varies the brightness and the hue of a colour by up to `jitter`. */
+function varyColor([red, green, blue]: Color, jitter: number, random: Random): Color {
+  const brightness = 1 + random(-jitter, jitter);
+  const hueShift = random(-jitter, jitter) / 2;
+  return [red * (brightness + hueShift), green * brightness, blue * (brightness - hueShift)];
+}
+
+/** Returns the amount of paint in [0, 1]. `u` runs from -1 to 1 along the stroke. */
+function getPaintLoad(pressure: number, u: number, bristle: number, grain: number): number {
+  const { pressureGain, threshold, depletion, bristleGain, grainGain } = PAINT_LOAD;
+  const smoothLoad = pressure * pressureGain - threshold - u * depletion;
+  return clamp(smoothLoad + bristle * bristleGain + grain * grainGain);
 }
 
 function paintStroke(
@@ -42,13 +71,11 @@ function paintStroke(
   const [red, green, blue, centerAlpha] = source.getColor(centerX, centerY);
   if (centerAlpha === 0) return;
 
-  const halfLength = (length / 2) * random(0.5, 1.5);
-  const halfWidth = (thickness / 2) * random(0.5, 1.5);
+  const halfLength = (length / 2) * random(...STROKE.sizeRange);
+  const halfWidth = (thickness / 2) * random(...STROKE.sizeRange);
   const angle = getAngle(centerX, centerY) + random(-ANGLE_JITTER, ANGLE_JITTER);
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  const gain = 1 + random(-jitter, jitter);
-  const hueShift = random(-jitter, jitter) / 2;
-  const color: Color = [red * (gain + hueShift), green * gain, blue * (gain - hueShift)];
+  const color = varyColor([red, green, blue], jitter, random);
   const bristleRow = random(0, GRAIN_TILE_SIZE);
   const extentX = Math.ceil(Math.abs(cos) * halfLength + Math.abs(sin) * halfWidth);
   const extentY = Math.ceil(Math.abs(sin) * halfLength + Math.abs(cos) * halfWidth);
@@ -66,8 +93,9 @@ function paintStroke(
         Math.abs(pixel[0] - red) + Math.abs(pixel[1] - green) + Math.abs(pixel[2] - blue);
       if (difference >= tolerance) continue;
       const bristle = sampleGrain(v * halfWidth + GRAIN_TILE_SIZE, bristleRow);
-      const load = clamp(pressure * 2 - 0.5 - u * 0.5 + bristle * 0.7 + sampleGrain(x, y) * 0.6);
-      target.tintPixel(x, y, color, opacity * load * clamp(2 - (2 * difference) / tolerance));
+      const load = getPaintLoad(pressure, u, bristle, sampleGrain(x, y));
+      const similarity = clamp(2 - (2 * difference) / tolerance);
+      target.tintPixel(x, y, color, opacity * load * similarity);
     }
   }
 }
@@ -82,7 +110,7 @@ export function applyBrushStrokes(context: Context, options: BrushOptions): void
   const target = new PixelBuffer(context, options);
   const random = createRandom(seed);
   const regionArea = (source.right - source.left) * (source.bottom - source.top);
-  const strokeArea = length * thickness * 0.7;
+  const strokeArea = length * thickness * STROKE.areaRatio;
   for (let index = 0; index < (coverage * regionArea) / strokeArea; index++) {
     paintStroke(source, target, options, random);
   }
@@ -95,9 +123,13 @@ export function applyPaperTexture(context: Context, { strength = 1 } = {}): void
   for (let y = pixels.top; y < pixels.bottom; y++) {
     for (let x = pixels.left; x < pixels.right; x++) {
       const pigment = sampleNoise(x / PIGMENT_PATCH.width, y / PIGMENT_PATCH.height);
-      const relief = strength * (sampleGrain(x, y) - sampleGrain(x + 1, y + 2) + pigment / 4);
-      const gain = 1 + relief * 0.011;
-      const lift = relief * 1.2;
+      const relief =
+        strength *
+        (sampleGrain(x, y) -
+          sampleGrain(x + PAPER.embossOffsetX, y + PAPER.embossOffsetY) +
+          pigment * PAPER.pigmentGain);
+      const gain = 1 + relief * PAPER.reliefGain;
+      const lift = relief * PAPER.liftGain;
       const color = pixels.getColor(x, y);
       pixels.tintPixel(
         x,

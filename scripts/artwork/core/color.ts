@@ -6,6 +6,7 @@ export type Color = readonly [red: number, green: number, blue: number, alpha?: 
 /** Evenly spaced colours. A material ramp runs from shadow (tone 0) to full light (tone 1). */
 export type Ramp = readonly Color[];
 
+export const ALPHA_CHANNEL = 3;
 export const BLACK: Color = [0, 0, 0];
 export const WHITE: Color = [255, 255, 255];
 

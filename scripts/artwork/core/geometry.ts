@@ -1,6 +1,8 @@
 import { clamp, getClampedItem, lerp } from './math';
 import { sampleFbm } from './noise';
 
+const PROFILE_OCTAVE_COUNT = 5;
+
 export interface Point {
   x: number;
   y: number;
@@ -102,7 +104,7 @@ export function createProfile(
     const start = getClampedItem(samples, index - 1);
     const end = getClampedItem(samples, index);
     const y = lerp(start.y, end.y, clamp((x - start.x) / (end.x - start.x || 1)));
-    return y + roughness * sampleFbm(x / wavelength, first.y, 5);
+    return y + roughness * sampleFbm(x / wavelength, first.y, PROFILE_OCTAVE_COUNT);
   });
   return (x) => getClampedItem(rows, Math.round(x - first.x));
 }

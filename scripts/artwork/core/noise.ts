@@ -10,13 +10,16 @@ const LACUNARITY = 2.07;
 const OCTAVE_OFFSET = { x: 17.3, y: -9.1 };
 /** Must be a power of two. */
 export const GRAIN_TILE_SIZE = 512;
+const FIRST_AMPLITUDE = 0.6;
+const PERSISTENCE = 0.5;
+const GRAIN = { blurRadius: 1, blurredGain: 2.2, whiteNoiseGain: 0.2 };
 
 export const sampleNoise: Sampler = createNoise2D(createRandom(NOISE_SEED));
 
 /** Fractal simplex noise in about [-1, 1]. */
 export function sampleFbm(x: number, y: number, octaveCount: number): number {
   let sum = 0;
-  let amplitude = 0.6;
+  let amplitude = FIRST_AMPLITUDE;
   let frequency = 1;
   for (let octave = 0; octave < octaveCount; octave++) {
     sum +=
@@ -25,7 +28,7 @@ export function sampleFbm(x: number, y: number, octaveCount: number): number {
         x * frequency + octave * OCTAVE_OFFSET.x,
         y * frequency + octave * OCTAVE_OFFSET.y,
       );
-    amplitude *= 0.5;
+    amplitude *= PERSISTENCE;
     frequency *= LACUNARITY;
   }
   return sum;
@@ -47,11 +50,11 @@ export function createNoise({ width, height, octaveCount = 3, phase = 0 }: Noise
 function createGrainTile(): Field {
   const random = createRandom(GRAIN_SEED);
   const whiteNoise = Field.generate(GRAIN_TILE_SIZE, GRAIN_TILE_SIZE, () => random(-1, 1));
-  const blurred = whiteNoise.blur(1);
+  const blurred = whiteNoise.blur(GRAIN.blurRadius);
   return Field.generate(
     GRAIN_TILE_SIZE,
     GRAIN_TILE_SIZE,
-    (x, y) => blurred.get(x, y) * 2.2 + whiteNoise.get(x, y) * 0.2,
+    (x, y) => blurred.get(x, y) * GRAIN.blurredGain + whiteNoise.get(x, y) * GRAIN.whiteNoiseGain,
   );
 }
 
@@ -62,7 +65,7 @@ export function sampleGrain(x: number, y: number): number {
   return grainTile.get(x & (GRAIN_TILE_SIZE - 1), y & (GRAIN_TILE_SIZE - 1));
 }
 
-export interface VoronoiSample {
+interface VoronoiSample {
   /** Constant within a cell, in [0, 1). */
   cellValue: number;
   /** 0 on the border between two cells. */

@@ -1,17 +1,18 @@
 import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 
-import { toCss, type Color } from './color';
+import { ALPHA_CHANNEL, toCss, type Color } from './color';
 import type { Ellipse, Point, RowRange } from './geometry';
-import { clamp, lerp, type Sampler } from './math';
+import { clamp, FULL_TURN, lerp, type Sampler } from './math';
+
+const MAX_CHANNEL_VALUE = 255;
 
 export type Context = SKRSContext2D;
 type CanvasImage = ReturnType<Context['getImageData']>;
 
 /** Returns the colour of a pixel, or null to leave the pixel unchanged. */
-export type Shader = (x: number, y: number) => Color | null;
+type Shader = (x: number, y: number) => Color | null;
 
 export const CHANNEL_COUNT = 4;
-const ALPHA_CHANNEL = 3;
 
 /** Creates a transparent canvas whose first row has the y coordinate `top`. */
 export function createContext(width: number, { top, bottom }: RowRange): Context {
@@ -20,7 +21,7 @@ export function createContext(width: number, { top, bottom }: RowRange): Context
   return context;
 }
 
-export function getCanvasRows(context: Context): RowRange {
+function getCanvasRows(context: Context): RowRange {
   const top = -context.getTransform().f;
   return { top, bottom: top + context.canvas.height };
 }
@@ -78,7 +79,7 @@ export class PixelBuffer {
       data[offset] ?? 0,
       data[offset + 1] ?? 0,
       data[offset + 2] ?? 0,
-      (data[offset + ALPHA_CHANNEL] ?? 0) / 255,
+      (data[offset + ALPHA_CHANNEL] ?? 0) / MAX_CHANNEL_VALUE,
     ];
   }
 
@@ -87,9 +88,9 @@ export class PixelBuffer {
     const alpha = clamp(color[ALPHA_CHANNEL] ?? 1);
     if (alpha === 0) return;
     const alphaOffset = this.getOffset(x, y) + ALPHA_CHANNEL;
-    const resultAlpha = lerp((this.data[alphaOffset] ?? 0) / 255, 1, alpha);
+    const resultAlpha = lerp((this.data[alphaOffset] ?? 0) / MAX_CHANNEL_VALUE, 1, alpha);
     this.tintPixel(x, y, color, alpha / resultAlpha);
-    this.data[alphaOffset] = resultAlpha * 255;
+    this.data[alphaOffset] = resultAlpha * MAX_CHANNEL_VALUE;
   }
 
   /** Moves the pixel toward `color` by `amount` and keeps its alpha. */
@@ -137,7 +138,7 @@ export function createMask(
     const row = Math.round(y) - top;
     if (row < 0 || row >= height) return 0;
     const index = row * width + clamp(Math.round(x), 0, width - 1);
-    return (data[index * CHANNEL_COUNT + ALPHA_CHANNEL] ?? 0) / 255;
+    return (data[index * CHANNEL_COUNT + ALPHA_CHANNEL] ?? 0) / MAX_CHANNEL_VALUE;
   };
 }
 
@@ -171,7 +172,7 @@ export function fillEllipse(
   color: Color,
 ): void {
   context.beginPath();
-  context.ellipse(x, y, radiusX, radiusY, rotation, 0, Math.PI * 2);
+  context.ellipse(x, y, radiusX, radiusY, rotation, 0, FULL_TURN);
   context.fillStyle = toCss(color);
   context.fill();
 }

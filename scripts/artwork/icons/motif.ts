@@ -6,11 +6,18 @@ import { PALETTES, type Palette } from '../core/palette';
 import { createContext, fillEllipse, PixelBuffer, shadeRegion, type Context } from '../core/raster';
 import { paintStone, type StoneOptions } from '../terrain/stone';
 
-export const ICON_SIZE = 1024;
+const ICON_SIZE = 1024;
 const CENTER = ICON_SIZE / 2;
 
 const SKY = { ramp: parseRamp('#6f6f9c #c4909e #f2b09a #fdd3a0 #ffe4b2'), horizonY: 720 };
-const SUN = { x: 512, y: 388, radius: 262, color: parseHex('#fff6dc'), haloWidth: 90 };
+const SUN = {
+  x: 512,
+  y: 388,
+  radius: 262,
+  color: parseHex('#fff6dc'),
+  haloWidth: 90,
+  haloOpacity: 0.25,
+};
 const RIDGES = [
   {
     crest: '-300,640 -100,570 70,612 170,578 330,668 620,690 800,612 900,560 1040,630 1330,580',
@@ -35,7 +42,15 @@ const RIDGES = [
   ramp: parseRamp(ramp),
   fadeHeight,
 }));
-const GROUND_SHADOW = { x: 570, y: 858, radiusX: 330, radiusY: 52, color: parseHex('#263a38') };
+const GROUND_SHADOW = {
+  x: 570,
+  y: 858,
+  radiusX: 330,
+  radiusY: 52,
+  color: parseHex('#263a38'),
+  edges: [1.1, 0.6],
+  opacity: 0.7,
+} as const;
 
 const STONE_PALETTE: Palette = {
   ...PALETTES.dawn,
@@ -51,6 +66,8 @@ const STONES: readonly StoneOptions[] = [
 const STONE_SHAPE = { planeCount: 60, roundness: 0.65, outlineWarp: 0.025, toneOffset: 0.05 };
 /** `gap` separates the stones of the one-colour silhouette, in motif pixels. */
 const SILHOUETTE = { gap: 22, radiusRatio: 0.8 };
+const STROKE = { angle: -0.1, length: 130, thickness: 22 };
+const CIRCLE_INSET = 2;
 
 export function createIconContext(): Context {
   return createContext(ICON_SIZE, { top: 0, bottom: ICON_SIZE });
@@ -75,23 +92,23 @@ export function paintIconBackground(context: Context, scale: number): void {
     const rimDistance = Math.hypot(x - SUN.x, y - SUN.y) - SUN.radius;
     const sunlight = Math.max(
       clamp(-rimDistance * scale),
-      0.25 * sampleGaussian(rimDistance / SUN.haloWidth),
+      SUN.haloOpacity * sampleGaussian(rimDistance / SUN.haloWidth),
     );
     let color = mixColors(sampleRamp(SKY.ramp, y / SKY.horizonY), SUN.color, sunlight);
     for (const { getCrest, ramp, fadeHeight } of RIDGES) {
       const depth = y - getCrest(x);
       color = mixColors(color, sampleRamp(ramp, depth / fadeHeight), clamp(depth * scale));
     }
-    const shadow = smoothstep(1.1, 0.6, getEllipseDistance(GROUND_SHADOW, x, y));
-    return mixColors(color, GROUND_SHADOW.color, shadow * 0.7);
+    const shadow = smoothstep(...GROUND_SHADOW.edges, getEllipseDistance(GROUND_SHADOW, x, y));
+    return mixColors(color, GROUND_SHADOW.color, shadow * GROUND_SHADOW.opacity);
   });
   applyBrushStrokes(context, {
-    length: 130 * scale,
-    thickness: 22 * scale,
+    length: STROKE.length * scale,
+    thickness: STROKE.thickness * scale,
     tolerance: 22,
     jitter: 0.02,
     opacity: 0.6,
-    getAngle: () => -0.1,
+    getAngle: () => STROKE.angle,
   });
 }
 
@@ -135,7 +152,7 @@ export function cropToCircle(icon: Context): Context {
   const source = new PixelBuffer(icon);
   const context = createIconContext();
   shadeRegion(context, {}, (x, y) =>
-    withAlpha(source.getColor(x, y), CENTER - 2 - Math.hypot(x - CENTER, y - CENTER)),
+    withAlpha(source.getColor(x, y), CENTER - CIRCLE_INSET - Math.hypot(x - CENTER, y - CENTER)),
   );
   return context;
 }

@@ -1,13 +1,31 @@
 import { parseRamp, sampleRamp, type Color, type Ramp } from '../core/color';
 import { sampleSpline, type Point, type Point3 } from '../core/geometry';
-import { createRandom, FULL_TURN, getClampedItem, lerp, type Random } from '../core/math';
+import {
+  createRandom,
+  FULL_TURN,
+  getClampedItem,
+  GOLDEN_ANGLE,
+  lerp,
+  type Random,
+} from '../core/math';
 import type { Palette, RampName } from '../core/palette';
 import { fillEllipse, fillPolygon, strokePolyline, type Context } from '../core/raster';
-import { getSeed, type Placement, type SceneObject } from '../core/scene-object';
+import { getSeed, type Placement, type SceneObject } from '../core/sceneObject';
 
-const GOLDEN_ANGLE = 2.4;
 const CLUSTERS_PER_LOBE = 11;
-const FURROW = { minTrunkRadius: 16, countPerLimb: 60, sampleSpan: 2, maxWidth: 3 };
+const FURROW = {
+  minTrunkRadius: 16,
+  countPerLimb: 60,
+  sampleSpan: 2,
+  maxWidth: 3,
+  positionRange: [-1.05, 1.05],
+  offsetXRange: [-1, 1],
+  offsetYRange: [-2, 5],
+  baseTone: 0.3,
+  sideLightGain: 0.3,
+  toneRange: [-0.16, 0.16],
+  minWidth: 1,
+} as const;
 const FRUIT = { radius: 2.8, probability: 0.22 };
 /** Strips of a limb from its lit edge (1) toward its shaded edge (-1), in painting order. */
 const BARK_STRIPS = [
@@ -15,6 +33,53 @@ const BARK_STRIPS = [
   { extent: 0, tone: 0.32 },
   { extent: 0.55, tone: 0.58 },
 ];
+const DISC = { indexOffset: 0.5, distanceRange: [0.85, 1.12], maxY: 0.8 } as const;
+const LOBE = {
+  taperLength: 3,
+  radiusRange: [0.75, 1.2],
+  baseTone: 0.46,
+  sideLightGain: 0.26,
+  topLightGain: 0.15,
+  toneRange: [-0.06, 0.06],
+  halfWidthDivisor: 3,
+} as const;
+const LEAF = {
+  minRadius: 2.2,
+  radiusGain: 0.075,
+  sparseDensity: 1.6,
+  density: 2.6,
+  minSpread: 0.95,
+  sparseMaxSpread: 1.9,
+  maxSpread: 1.35,
+  lengthRange: [0.7, 1.3],
+  aspect: 0.55,
+  rotationRange: [-0.9, 0.9],
+  sideLightGain: 0.07,
+  topLightGain: 0.1,
+  toneRange: [-0.06, 0.06],
+} as const;
+const CLUSTER_CORE = { radiusX: 0.8, radiusY: 0.55, darkness: 0.1 };
+const CLUSTER = {
+  aspect: 0.7,
+  spreadX: 0.85,
+  spreadY: 0.55,
+  radiusRange: [0.32, 0.5],
+  sideLightGain: 0.14,
+  topLightGain: 0.22,
+} as const;
+/** Heights are fractions of the height of the tree, and radii of the radius of its trunk. */
+const LIMB = {
+  leanRange: [-0.02, 0.02],
+  forkHeight: 0.17,
+  forkRadius: 0.8,
+  rootRadius: 1.7,
+  rootHeight: 0.05,
+  elbowReachRange: [0.25, 0.5],
+  elbowRise: 0.6,
+  elbowRadius: 0.4,
+  tipRadius: 0.14,
+  samplesPerSegment: 8,
+} as const;
 
 /** Lengths are fractions of the height of the plant. */
 export interface Species {
@@ -93,8 +158,8 @@ function sampleDisc(count: number, random: Random): Point[] {
   const phase = random(0, FULL_TURN);
   return Array.from({ length: count }, (_, index) => {
     const angle = index * GOLDEN_ANGLE + phase;
-    const distance = Math.sqrt((index + 0.5) / count) * random(0.85, 1.12);
-    return { x: Math.cos(angle) * distance, y: Math.min(Math.sin(angle) * distance, 0.8) };
+    const distance = Math.sqrt((index + DISC.indexOffset) / count) * random(...DISC.distanceRange);
+    return { x: Math.cos(angle) * distance, y: Math.min(Math.sin(angle) * distance, DISC.maxY) };
   }).sort((a, b) => b.y - a.y);
 }
 
@@ -106,11 +171,47 @@ function createLobes(
 ): Foliage[] {
   const { height, toneOffset = 0 } = tree;
   return sampleDisc(species.lobeCount, random).map(({ x: u, y: v }) => ({
-    x: tree.x + u * height * species.crownRadiusX * (1 + v / 3),
+    x: tree.x + u * height * species.crownRadiusX * (1 + v / LOBE.taperLength),
     y: tree.y + height * (v * species.crownRadiusY - species.crownElevation),
-    radius: height * species.lobeRadius * random(0.75, 1.2),
-    tone: 0.46 + u * light.x * 0.26 - v * 0.15 + random(-0.06, 0.06) + toneOffset,
+    radius: height * species.lobeRadius * random(...LOBE.radiusRange),
+    tone:
+      LOBE.baseTone +
+      u * light.x * LOBE.sideLightGain -
+      v * LOBE.topLightGain +
+      random(...LOBE.toneRange) +
+      toneOffset,
   }));
+}
+
+function paintLeaves(
+  context: Context,
+  palette: Palette,
+  species: Species,
+  cluster: Foliage,
+  random: Random,
+): void {
+  const { x, y, radius, tone } = cluster;
+  const ramp = palette[species.leafRampName];
+  const leafRadius = LEAF.minRadius + radius * LEAF.radiusGain;
+  const leafCount =
+    (species.isSparse ? LEAF.sparseDensity : LEAF.density) * (radius / leafRadius) ** 2;
+  for (let index = 0; index < leafCount; index++) {
+    const angle = random(0, FULL_TURN);
+    const distance =
+      Math.sqrt(random()) *
+      random(LEAF.minSpread, species.isSparse ? LEAF.sparseMaxSpread : LEAF.maxSpread);
+    const [u, v] = [Math.cos(angle) * distance, Math.sin(angle) * distance];
+    const leaf = {
+      x: x + u * radius,
+      y: y + v * radius * CLUSTER.aspect,
+      radiusX: leafRadius * random(...LEAF.lengthRange),
+      radiusY: leafRadius * LEAF.aspect,
+      rotation: random(...LEAF.rotationRange),
+    };
+    const sideLight = u * palette.light.x * LEAF.sideLightGain;
+    const leafTone = tone + sideLight - v * LEAF.topLightGain + random(...LEAF.toneRange);
+    fillEllipse(context, leaf, sampleRamp(ramp, leafTone));
+  }
 }
 
 /** Paints leaf dabs that are shaded like a sphere. */
@@ -123,32 +224,14 @@ function paintCluster(
   const { x, y, radius, tone } = cluster;
   const random = createRandom(getSeed(cluster));
   const ramp = palette[species.leafRampName];
-  const leafRadius = 2.2 + radius * 0.075;
   if (!species.isSparse) {
     fillEllipse(
       context,
-      { x, y, radiusX: radius * 0.8, radiusY: radius * 0.55 },
-      sampleRamp(ramp, tone - 0.1),
+      { x, y, radiusX: radius * CLUSTER_CORE.radiusX, radiusY: radius * CLUSTER_CORE.radiusY },
+      sampleRamp(ramp, tone - CLUSTER_CORE.darkness),
     );
   }
-  const leafCount = (species.isSparse ? 1.6 : 2.6) * (radius / leafRadius) ** 2;
-  for (let index = 0; index < leafCount; index++) {
-    const angle = random(0, FULL_TURN);
-    const distance = Math.sqrt(random()) * random(0.95, species.isSparse ? 1.9 : 1.35);
-    const [u, v] = [Math.cos(angle) * distance, Math.sin(angle) * distance];
-    const leaf = {
-      x: x + u * radius,
-      y: y + v * radius * 0.7,
-      radiusX: leafRadius * random(0.7, 1.3),
-      radiusY: leafRadius * 0.55,
-      rotation: random(-0.9, 0.9),
-    };
-    fillEllipse(
-      context,
-      leaf,
-      sampleRamp(ramp, tone + u * palette.light.x * 0.07 - v * 0.1 + random(-0.06, 0.06)),
-    );
-  }
+  paintLeaves(context, palette, species, cluster, random);
   if (species.fruitColor && random() < FRUIT.probability) {
     fillEllipse(
       context,
@@ -167,15 +250,21 @@ function paintFurrows(
 ): void {
   for (let count = 0; count < FURROW.countPerLimb; count++) {
     const index = random(0, limb.length);
-    const offset = random(-1.05, 1.05);
+    const offset = random(...FURROW.positionRange);
     const points = [index, index + FURROW.sampleSpan].map((position) => {
       const { x, y, z } = getClampedItem(limb, position);
-      return { x: x + z * offset + random(-1, 1), y: y + random(-2, 5) };
+      return {
+        x: x + z * offset + random(...FURROW.offsetXRange),
+        y: y + random(...FURROW.offsetYRange),
+      };
     });
-    const tone = 0.3 + offset * palette.light.x * 0.3 + random(-0.16, 0.16);
+    const tone =
+      FURROW.baseTone +
+      offset * palette.light.x * FURROW.sideLightGain +
+      random(...FURROW.toneRange);
     strokePolyline(context, points, {
       color: sampleRamp(palette.wood, tone),
-      width: random(1, FURROW.maxWidth),
+      width: random(FURROW.minWidth, FURROW.maxWidth),
     });
   }
 }
@@ -189,21 +278,25 @@ function paintLimbs(
   const { x, y, height } = tree;
   const random = createRandom(getSeed(tree));
   const radius = height * species.trunkRadius;
-  const fork = { x: x + height * random(-0.02, 0.02), y: y - height * 0.17, z: radius * 0.8 };
+  const fork = {
+    x: x + height * random(...LIMB.leanRange),
+    y: y - height * LIMB.forkHeight,
+    z: radius * LIMB.forkRadius,
+  };
   const limbs = lobes.map((lobe) =>
     sampleSpline(
       [
-        { x, y, z: radius * 1.7 },
-        { x, y: y - height * 0.05, z: radius },
+        { x, y, z: radius * LIMB.rootRadius },
+        { x, y: y - height * LIMB.rootHeight, z: radius },
         fork,
         {
-          x: lerp(fork.x, lobe.x, random(0.25, 0.5)),
-          y: lerp(fork.y, lobe.y, 0.6),
-          z: radius * 0.4,
+          x: lerp(fork.x, lobe.x, random(...LIMB.elbowReachRange)),
+          y: lerp(fork.y, lobe.y, LIMB.elbowRise),
+          z: radius * LIMB.elbowRadius,
         },
-        { ...lobe, z: radius * 0.14 },
+        { ...lobe, z: radius * LIMB.tipRadius },
       ],
-      8,
+      LIMB.samplesPerSegment,
     ),
   );
   const lightSide = Math.sign(palette.light.x);
@@ -235,10 +328,10 @@ function paintBroadleaf(
   for (const lobe of lobes) {
     for (const { x: u, y: v } of sampleDisc(CLUSTERS_PER_LOBE, random)) {
       paintCluster(context, palette, species, {
-        x: lobe.x + u * lobe.radius * 0.85,
-        y: lobe.y + v * lobe.radius * 0.55,
-        radius: lobe.radius * random(0.32, 0.5),
-        tone: lobe.tone + u * palette.light.x * 0.14 - v * 0.22,
+        x: lobe.x + u * lobe.radius * CLUSTER.spreadX,
+        y: lobe.y + v * lobe.radius * CLUSTER.spreadY,
+        radius: lobe.radius * random(...CLUSTER.radiusRange),
+        tone: lobe.tone + u * palette.light.x * CLUSTER.sideLightGain - v * CLUSTER.topLightGain,
       });
     }
   }
@@ -248,7 +341,7 @@ function paintBroadleaf(
 export function createBroadleafFactory(species: Species): (tree: Placement) => SceneObject {
   return (tree) => ({
     ...tree,
-    halfWidth: tree.height * (species.crownRadiusX + species.lobeRadius / 3),
+    halfWidth: tree.height * (species.crownRadiusX + species.lobeRadius / LOBE.halfWidthDivisor),
     paint: (context, palette) => paintBroadleaf(context, palette, species, tree),
   });
 }

@@ -4,13 +4,32 @@ import { clamp, lerp, smoothstep } from '../core/math';
 import { createNoise } from '../core/noise';
 import type { Palette } from '../core/palette';
 import { shadeRegion, type Context } from '../core/raster';
-import type { Placement, SceneObject } from '../core/scene-object';
+import type { Placement, SceneObject } from '../core/sceneObject';
 
 /** Fractions of the height of the tree. */
 const TRUNK_TOP = 0.62;
 const CROWN_BASE = 0.36;
 /** Extra width at the roots, in trunk radii. */
 const ROOT_FLARE = 0.9;
+const TRUNK = { radiusRatio: 0.028, taperRange: [1, 0.7], tipEdges: [1.1, 0.7] } as const;
+const BUTTRESS = { frequency: 11, baseDepth: 0.35, depthGain: 0.16 };
+const SUNLIGHT = {
+  dappleSlant: 0.6,
+  facingEdges: [-0.1, 0.35],
+  furrowGain: 0.5,
+  dappleEdges: [-0.35, 0],
+  heightEdges: [0.75, 0.45],
+} as const;
+const BARK_TONE = {
+  base: 0.34,
+  facingGain: 0.16,
+  furrowGain: 0.2,
+  sunlightGain: 0.34,
+  buttressGain: 0.14,
+  topDarkness: 0.16,
+};
+const MOSS = { edges: [0.3, 0.55], dappleGain: 0.4, furrowGain: 0.3, toneGain: 0.85 } as const;
+const HALF_WIDTH_RATIO = 0.14;
 
 const sampleFurrows = createNoise({ width: 11, height: 150 });
 const sampleDapples = createNoise({ width: 90, height: 70 });
@@ -20,7 +39,7 @@ interface Cedar extends Placement {
 }
 
 function paintTrunk(context: Context, palette: Palette, tree: Cedar): void {
-  const { height, trunkRadius = height * 0.028, toneOffset = 0 } = tree;
+  const { height, trunkRadius = height * TRUNK.radiusRatio, toneOffset = 0 } = tree;
   const extent = trunkRadius * (2 + ROOT_FLARE);
   const region = {
     left: tree.x - extent,
@@ -32,30 +51,36 @@ function paintTrunk(context: Context, palette: Palette, tree: Cedar): void {
     const elevation = Math.max(0, tree.y - y);
     const t = elevation / (height * TRUNK_TOP);
     const flare = ROOT_FLARE * Math.exp(-elevation / trunkRadius);
-    const radius = trunkRadius * (lerp(1, 0.7, t) * smoothstep(1.1, 0.7, t) + flare);
+    const radius =
+      trunkRadius * (lerp(...TRUNK.taperRange, t) * smoothstep(...TRUNK.tipEdges, t) + flare);
     const u = (x - tree.x) / radius;
     if (Math.abs(u) >= 1) return null;
-    const buttress = Math.cos(u * 11 + tree.x);
-    const groundY = tree.y + trunkRadius * Math.sqrt(1 - u * u) * (0.35 + 0.16 * buttress);
+    const buttress = Math.cos(u * BUTTRESS.frequency + tree.x);
+    const groundY =
+      tree.y +
+      trunkRadius * Math.sqrt(1 - u * u) * (BUTTRESS.baseDepth + BUTTRESS.depthGain * buttress);
     const furrow = sampleFurrows(tree.x + Math.asin(u) * trunkRadius, y);
-    const dapple = sampleDapples(x, y - x * 0.6);
+    const dapple = sampleDapples(x, y - x * SUNLIGHT.dappleSlant);
     const facing = u * Math.sign(palette.light.x);
     const sunlight =
-      smoothstep(-0.1, 0.35, facing + furrow * 0.5) *
-      smoothstep(-0.35, 0, dapple) *
-      smoothstep(0.75, 0.45, t);
+      smoothstep(...SUNLIGHT.facingEdges, facing + furrow * SUNLIGHT.furrowGain) *
+      smoothstep(...SUNLIGHT.dappleEdges, dapple) *
+      smoothstep(...SUNLIGHT.heightEdges, t);
     const tone =
-      0.34 +
-      facing * 0.16 +
-      furrow * 0.2 +
-      sunlight * 0.34 +
-      buttress * flare * 0.14 -
-      t * 0.16 +
+      BARK_TONE.base +
+      facing * BARK_TONE.facingGain +
+      furrow * BARK_TONE.furrowGain +
+      sunlight * BARK_TONE.sunlightGain +
+      buttress * flare * BARK_TONE.buttressGain -
+      t * BARK_TONE.topDarkness +
       toneOffset;
-    const moss = smoothstep(0.3, 0.55, flare + dapple * 0.4 + furrow * 0.3);
+    const moss = smoothstep(
+      ...MOSS.edges,
+      flare + dapple * MOSS.dappleGain + furrow * MOSS.furrowGain,
+    );
     const color = mixColors(
       sampleRamp(palette.wood, tone),
-      sampleRamp(palette.grass, tone * 0.85),
+      sampleRamp(palette.grass, tone * MOSS.toneGain),
       moss,
     );
     return withAlpha(color, clamp((1 - Math.abs(u)) * radius) * clamp(groundY - y));
@@ -75,5 +100,5 @@ export function createCedar(tree: Cedar): SceneObject {
       spread: 1.5,
     });
   };
-  return { x, y, height, halfWidth: height * 0.14, paint };
+  return { x, y, height, halfWidth: height * HALF_WIDTH_RATIO, paint };
 }

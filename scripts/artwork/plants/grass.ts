@@ -4,6 +4,18 @@ import { createRandom } from '../core/math';
 import type { Context } from '../core/raster';
 
 const BLADE_COUNT = 6;
+const BLADE = {
+  minHalfWidth: 0.5,
+  halfWidthGain: 0.032,
+  rootOffsetRange: [-0.3, 0.3],
+  heightRange: [0.45, 1.15],
+  splay: 1.1,
+  bendRange: [-0.15, 0.45],
+  rootDepthRange: [0, 4],
+  toneRange: [-0.05, 0.07],
+} as const;
+const LEFT_CONTROL_POINT = { bendRatio: 0.2, heightRatio: 0.65 };
+const RIGHT_CONTROL_POINT = { bendRatio: 0.25, heightRatio: 0.55 };
 
 interface GrassTuft extends Point {
   length: number;
@@ -17,26 +29,26 @@ export function paintGrassTuft(
   { x, y, length, tone, seed }: GrassTuft,
 ): void {
   const random = createRandom(seed);
-  const halfWidth = 0.5 + length * 0.032;
+  const halfWidth = BLADE.minHalfWidth + length * BLADE.halfWidthGain;
   for (let index = 0; index < BLADE_COUNT; index++) {
-    const rootX = x + length * random(-0.3, 0.3);
-    const height = length * random(0.45, 1.15);
-    const bend = (rootX - x) * 1.1 + height * random(-0.15, 0.45);
+    const rootX = x + length * random(...BLADE.rootOffsetRange);
+    const height = length * random(...BLADE.heightRange);
+    const bend = (rootX - x) * BLADE.splay + height * random(...BLADE.bendRange);
     context.beginPath();
     context.moveTo(rootX - halfWidth, y);
     context.quadraticCurveTo(
-      rootX - halfWidth + bend * 0.2,
-      y - height * 0.65,
+      rootX - halfWidth + bend * LEFT_CONTROL_POINT.bendRatio,
+      y - height * LEFT_CONTROL_POINT.heightRatio,
       rootX + bend,
       y - height,
     );
     context.quadraticCurveTo(
-      rootX + halfWidth + bend * 0.25,
-      y - height * 0.55,
+      rootX + halfWidth + bend * RIGHT_CONTROL_POINT.bendRatio,
+      y - height * RIGHT_CONTROL_POINT.heightRatio,
       rootX + halfWidth,
-      y + random(0, 4),
+      y + random(...BLADE.rootDepthRange),
     );
-    context.fillStyle = toCss(sampleRamp(ramp, tone + random(-0.05, 0.07)));
+    context.fillStyle = toCss(sampleRamp(ramp, tone + random(...BLADE.toneRange)));
     context.fill();
   }
 }

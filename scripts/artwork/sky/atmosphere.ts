@@ -14,9 +14,23 @@ const RAYS = {
   fadeIn: 240,
   fadeOut: 380,
   opacity: 0.2,
+  baseIntensity: 0.7,
+  noiseGain: 0.45,
+  angularFrequency: 7,
+  noiseRow: 3,
+  octaveCount: 2,
+  falloffStart: 300,
 };
-const SUNBEAM_SLANT = 0.55;
-const SMOKE = { height: 190, drift: 80, startRadius: 4, endRadius: 24, opacity: 0.75 };
+const SMOKE = { height: 190, drift: 80, startRadius: 4, endRadius: 24, opacity: 0.75, tone: 0.85 };
+const MIST = {
+  noiseHeightRatio: 1.3,
+  warp: 0.7,
+  baseOpacity: 0.85,
+  densityGain: 0.35,
+  grainGain: 0.06,
+};
+const FOG = { slant: 0.08, outlineWarp: 0.5 };
+const SUNBEAM = { slant: 0.55, shaftEdges: [-0.1, 0.5], falloffEdges: [1, 0.1] } as const;
 
 const sampleSunbeams = createNoise({ width: 210, height: 60000 });
 const sampleFog = createNoise({ width: 380, height: 90, octaveCount: 4 });
@@ -31,16 +45,18 @@ export function paintMist(
   const extent = mist.height * GAUSSIAN_EXTENT;
   const sampleDensity = createNoise({
     width: 340,
-    height: mist.height * 1.3,
+    height: mist.height * MIST.noiseHeightRatio,
     octaveCount: 4,
     phase: mist.y,
   });
   shadeRegion(context, { top: mist.y - extent, bottom: mist.y + extent }, (x, y) => {
     const density = sampleDensity(x, y);
-    const band = sampleGaussian((y - mist.y) / mist.height + density * 0.7);
+    const band = sampleGaussian((y - mist.y) / mist.height + density * MIST.warp);
     return withAlpha(
       palette.mist,
-      mist.opacity * band * (0.85 + density * 0.35 + sampleGrain(x, y) * 0.06),
+      mist.opacity *
+        band *
+        (MIST.baseOpacity + density * MIST.densityGain + sampleGrain(x, y) * MIST.grainGain),
     );
   });
 }
@@ -52,7 +68,8 @@ export function paintFogBank(
   fog: Ellipse & { opacity: number },
 ): void {
   shadeRegion(context, getEllipseRegion(fog, GAUSSIAN_EXTENT), (x, y) => {
-    const distance = getEllipseDistance(fog, x, y) + sampleFog(x, y + x * 0.08) * 0.5;
+    const distance =
+      getEllipseDistance(fog, x, y) + sampleFog(x, y + x * FOG.slant) * FOG.outlineWarp;
     return withAlpha(palette.mist, fog.opacity * sampleGaussian(Math.max(0, distance)));
   });
 }
@@ -77,8 +94,10 @@ export function paintLightRays(
   shadeRegion(context, { top, bottom }, (x, y) => {
     const offsetX = Math.abs(x - sourceX);
     const offsetY = y - top + RAYS.sourceOffsetY;
-    const rays = 0.7 + 0.45 * sampleFbm(Math.atan2(offsetY, offsetX) * 7, 3, 2);
-    const falloff = smoothstep(RAYS.reach, 300, Math.hypot(offsetX, offsetY));
+    const angle = Math.atan2(offsetY, offsetX);
+    const noise = sampleFbm(angle * RAYS.angularFrequency, RAYS.noiseRow, RAYS.octaveCount);
+    const rays = RAYS.baseIntensity + RAYS.noiseGain * noise;
+    const falloff = smoothstep(RAYS.reach, RAYS.falloffStart, Math.hypot(offsetX, offsetY));
     const fade =
       smoothstep(top, top + RAYS.fadeIn, y) * smoothstep(bottom, bottom - RAYS.fadeOut, y);
     return withAlpha(palette.glow, RAYS.opacity * rays * falloff * fade);
@@ -92,10 +111,10 @@ export function paintSunbeams(
   beams: Ellipse & { opacity: number },
 ): void {
   shadeRegion(context, getEllipseRegion(beams), (x, y) => {
-    const shaft = smoothstep(-0.1, 0.5, sampleSunbeams(x - y * SUNBEAM_SLANT, y));
+    const shaft = smoothstep(...SUNBEAM.shaftEdges, sampleSunbeams(x - y * SUNBEAM.slant, y));
     return withAlpha(
       palette.glow,
-      beams.opacity * shaft * smoothstep(1, 0.1, getEllipseDistance(beams, x, y)),
+      beams.opacity * shaft * smoothstep(...SUNBEAM.falloffEdges, getEllipseDistance(beams, x, y)),
     );
   });
 }
@@ -113,6 +132,6 @@ export function paintSmoke(context: Context, palette: Palette, source: Point): v
     const t = clamp((source.y - y) / height);
     const centerX = source.x + drift * t * t + endRadius * t * 2 * sampleSmoke(x, y);
     const density = sampleGaussian((x - centerX) / lerp(startRadius, endRadius, t));
-    return withAlpha(sampleRamp(palette.cloud, 0.85), opacity * density * (1 - t));
+    return withAlpha(sampleRamp(palette.cloud, SMOKE.tone), opacity * density * (1 - t));
   });
 }

@@ -7,6 +7,47 @@ import type { Palette } from '../core/palette';
 import { shadeRegion, type Context } from '../core/raster';
 
 const BILLOW = { aspect: 1.35, childCount: 5, maxLevel: 2, blurRadius: 3 };
+/** In radii of the parent billow. */
+const CHILD_BILLOW = {
+  offsetX: 1.1,
+  offsetY: 0.8,
+  radiusRange: [0.28, 0.5],
+  offsetZ: 0.25,
+} as const;
+const CUMULUS_SHAPE = {
+  mapHeightRatio: 1.7,
+  billowDensity: 9,
+  edgeHeight: 0.12,
+  domeHeight: 0.88,
+  domeExponent: 1.1,
+  elevationRange: [0, 0.68],
+  zeroDepthElevation: 0.7,
+  radiusRange: [0.22, 0.38],
+  baseRowRatio: 1.45,
+  warpX: 7,
+  warpY: 3,
+} as const;
+const SLOPE_RADIUS = 2;
+const CUMULUS_LIGHT = { sideGain: 0.8, topGain: 0.7 };
+const HIGHLIGHT = { edges: [0.16, 0.34], elevationGain: 0.25, grainGain: 0.1 } as const;
+const CUMULUS_TONE = { base: 0.3, elevationGain: 0.4, diffuseGain: 0.16, highlightGain: 0.2 };
+const CUMULUS_ALPHA = {
+  minCoverage: 0.01,
+  streakGain: 0.1,
+  fadeStart: -0.08,
+  outlineEdges: [0.15, 0.95],
+  grainGain: 0.12,
+} as const;
+const STRATUS = {
+  maxSquaredDistance: 2.4,
+  warp: 9,
+  centerDensity: 0.55,
+  falloff: 0.8,
+  wispGain: 0.85,
+  grainGain: 0.1,
+  alphaEdges: [-0.05, 1.1],
+} as const;
+const STRATUS_TONE = { base: 0.68, undersideGain: 0.25, densityDarkness: 0.12 };
 
 const sampleWarpX = createNoise({ width: 40, height: 14 });
 const sampleWarpY = createNoise({ width: 20, height: 20, octaveCount: 2, phase: 9 });
@@ -45,10 +86,10 @@ function addBillow(depth: Field, { x, y, z, radius, level }: Billow, random: Ran
   for (let index = 0; index < BILLOW.childCount; index++) {
     const angle = random(-Math.PI, 0);
     const child = {
-      x: x + Math.cos(angle) * radius * 1.1,
-      y: y + Math.sin(angle) * radius * 0.8,
-      z: z + radius / 4,
-      radius: radius * random(0.28, 0.5),
+      x: x + Math.cos(angle) * radius * CHILD_BILLOW.offsetX,
+      y: y + Math.sin(angle) * radius * CHILD_BILLOW.offsetY,
+      z: z + radius * CHILD_BILLOW.offsetZ,
+      radius: radius * random(...CHILD_BILLOW.radiusRange),
       level: level + 1,
     };
     addBillow(depth, child, random);
@@ -57,16 +98,22 @@ function addBillow(depth: Field, { x, y, z, radius, level }: Billow, random: Ran
 
 function buildDepthMap({ y, width, height, seed = y }: CumulusOptions, baseRow: number): Field {
   const random = createRandom(seed);
-  const depth = new Field(Math.ceil(width + height * 2), Math.ceil(height * 1.7));
-  for (let index = 0; index < (width / height) * 9; index++) {
+  const depth = new Field(
+    Math.ceil(width + height * 2),
+    Math.ceil(height * CUMULUS_SHAPE.mapHeightRatio),
+  );
+  for (let index = 0; index < (width / height) * CUMULUS_SHAPE.billowDensity; index++) {
     const u = random(-1, 1);
-    const envelope = height * (0.12 + 0.88 * (1 - Math.abs(u)) ** 1.1);
-    const elevation = random(0, 0.68);
+    const envelope =
+      height *
+      (CUMULUS_SHAPE.edgeHeight +
+        CUMULUS_SHAPE.domeHeight * (1 - Math.abs(u)) ** CUMULUS_SHAPE.domeExponent);
+    const elevation = random(...CUMULUS_SHAPE.elevationRange);
     const billow = {
       x: (depth.width + u * width) / 2,
       y: baseRow - envelope * elevation,
-      z: ((0.7 - elevation) * envelope) / 2,
-      radius: envelope * random(0.22, 0.38),
+      z: ((CUMULUS_SHAPE.zeroDepthElevation - elevation) * envelope) / 2,
+      radius: envelope * random(...CUMULUS_SHAPE.radiusRange),
       level: 0,
     };
     addBillow(depth, billow, random);
@@ -74,10 +121,35 @@ function buildDepthMap({ y, width, height, seed = y }: CumulusOptions, baseRow: 
   return depth;
 }
 
+function getCumulusDiffuse(surface: Field, column: number, row: number, light: Point3): number {
+  const slopeX =
+    (surface.get(column + SLOPE_RADIUS, row) - surface.get(column - SLOPE_RADIUS, row)) /
+    (2 * SLOPE_RADIUS);
+  const slopeY =
+    (surface.get(column, row + SLOPE_RADIUS) - surface.get(column, row - SLOPE_RADIUS)) /
+    (2 * SLOPE_RADIUS);
+  const sideLight = -slopeX * light.x * CUMULUS_LIGHT.sideGain;
+  const topLight = slopeY * CUMULUS_LIGHT.topGain;
+  return (sideLight + topLight) / Math.hypot(slopeX, slopeY, 1);
+}
+
+function getCumulusTone(diffuse: number, elevation: number, grain: number): number {
+  const highlight = smoothstep(
+    ...HIGHLIGHT.edges,
+    diffuse + elevation * HIGHLIGHT.elevationGain + grain * HIGHLIGHT.grainGain,
+  );
+  return (
+    CUMULUS_TONE.base +
+    elevation * CUMULUS_TONE.elevationGain +
+    diffuse * CUMULUS_TONE.diffuseGain +
+    highlight * CUMULUS_TONE.highlightGain
+  );
+}
+
 /** Paints a flat-based cumulus. `y` is the cloud base. */
 export function paintCumulus(context: Context, palette: Palette, cloud: CumulusOptions): void {
   const { height, opacity = 1, fade = 0.4 } = cloud;
-  const top = Math.round(cloud.y - height * 1.45);
+  const top = Math.round(cloud.y - height * CUMULUS_SHAPE.baseRowRatio);
   const depth = buildDepthMap(cloud, cloud.y - top);
   const left = Math.round(cloud.x - depth.width / 2);
   const surface = depth.blur(BILLOW.blurRadius);
@@ -88,23 +160,21 @@ export function paintCumulus(context: Context, palette: Palette, cloud: CumulusO
     context,
     { left, right: left + depth.width, top, bottom: top + depth.height },
     (x, y) => {
-      const column = Math.round(x - left + 7 * sampleWarpX(x, y));
-      const row = Math.round(y - top + 3 * sampleWarpY(x, y));
+      const column = Math.round(x - left + CUMULUS_SHAPE.warpX * sampleWarpX(x, y));
+      const row = Math.round(y - top + CUMULUS_SHAPE.warpY * sampleWarpY(x, y));
       const coverage = silhouette.get(column, row);
-      if (coverage < 0.01) return null;
-      const slopeX = (surface.get(column + 2, row) - surface.get(column - 2, row)) / 4;
-      const slopeY = (surface.get(column, row + 2) - surface.get(column, row - 2)) / 4;
-      const diffuse =
-        (-slopeX * palette.light.x * 0.8 + slopeY * 0.7) / Math.hypot(slopeX, slopeY, 1);
+      if (coverage < CUMULUS_ALPHA.minCoverage) return null;
+      const diffuse = getCumulusDiffuse(surface, column, row, palette.light);
       const elevation = (cloud.y - y) / height;
       const grain = sampleGrain(x, y);
-      const highlight = smoothstep(0.16, 0.34, diffuse + elevation * 0.25 + grain * 0.1);
-      const tone = 0.3 + elevation * 0.4 + diffuse * 0.16 + highlight * 0.2;
-      const baseAlpha = smoothstep(-0.08, fade, elevation + 0.1 * sampleBaseStreaks(x, y));
-      return withAlpha(
-        sampleRamp(palette.cloud, tone),
-        opacity * baseAlpha * smoothstep(0.15, 0.95, coverage + grain * 0.12),
+      const tone = getCumulusTone(diffuse, elevation, grain);
+      const streak = CUMULUS_ALPHA.streakGain * sampleBaseStreaks(x, y);
+      const baseAlpha = smoothstep(CUMULUS_ALPHA.fadeStart, fade, elevation + streak);
+      const outlineAlpha = smoothstep(
+        ...CUMULUS_ALPHA.outlineEdges,
+        coverage + grain * CUMULUS_ALPHA.grainGain,
       );
+      return withAlpha(sampleRamp(palette.cloud, tone), opacity * baseAlpha * outlineAlpha);
     },
   );
 }
@@ -123,12 +193,14 @@ export function paintStratus(
     const u = (x - cloud.x) / (width / 2);
     const v = (skewedY - cloud.y) / height;
     const squaredDistance = u * u + v * v;
-    if (squaredDistance > 2.4) return null;
+    if (squaredDistance > STRATUS.maxSquaredDistance) return null;
+    const wisps = sampleWisps(x, skewedY + STRATUS.warp * sampleStratusWarp(x, y));
     const density =
-      0.55 - squaredDistance * 0.8 + 0.85 * sampleWisps(x, skewedY + 9 * sampleStratusWarp(x, y));
-    return withAlpha(
-      sampleRamp(palette.cloud, 0.68 + v * 0.25 - density * 0.12),
-      opacity * smoothstep(-0.05, 1.1, density + sampleGrain(x / 2, y) * 0.1),
-    );
+      STRATUS.centerDensity - squaredDistance * STRATUS.falloff + STRATUS.wispGain * wisps;
+    const tone =
+      STRATUS_TONE.base + v * STRATUS_TONE.undersideGain - density * STRATUS_TONE.densityDarkness;
+    const grain = sampleGrain(x / 2, y) * STRATUS.grainGain;
+    const alpha = smoothstep(...STRATUS.alphaEdges, density + grain);
+    return withAlpha(sampleRamp(palette.cloud, tone), opacity * alpha);
   });
 }

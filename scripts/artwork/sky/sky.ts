@@ -5,7 +5,22 @@ import { createNoise } from '../core/noise';
 import type { Palette } from '../core/palette';
 import { fillEllipse, fillPolygon, shadeRegion, type Context } from '../core/raster';
 
-const HORIZON_GLOW = { radiusX: 430, radiusY: 125, elevation: 30, opacity: 0.8 };
+export const SKY_STROKE_ANGLE = -0.08;
+export const SKY_BRUSH = {
+  length: 190,
+  thickness: 24,
+  tolerance: 26,
+  getAngle: (): number => SKY_STROKE_ANGLE,
+};
+
+const HORIZON_GLOW = {
+  radiusX: 430,
+  radiusY: 125,
+  elevation: 30,
+  opacity: 0.8,
+  leftPosition: 0.04,
+  rightPosition: 0.96,
+};
 const GRADIENT_STEP = 1 / 300;
 const STAR_COLORS = parseRamp('#c4dcff #ffeed0');
 const MILKY_WAY = {
@@ -15,10 +30,32 @@ const MILKY_WAY = {
   halfWidth: 170,
   starDensity: 0.014,
   seed: 12,
+  baseDensity: 0.65,
+  dustGain: 0.45,
+  fadeStartRatio: 0.6,
+  starOpacity: 0.85,
+  glowOpacity: 0.17,
 };
-const MOON = { surface: parseRamp('#faf7e2 #d8e0d8'), halo: parseHex('#96c3d2'), haloRadius: 420 };
+const MOON = {
+  surface: parseRamp('#faf7e2 #d8e0d8'),
+  halo: parseHex('#96c3d2'),
+  haloRadius: 420,
+  mariaEdges: [-0.1, 0.45],
+} as const;
 const BIRD_UPPER_EDGE = parsePoints('-0.45,-0.42 0,-0.08 0.45,-0.5');
 const BIRD_LOWER_EDGE = parsePoints('0.45,-0.26 0,0.2 -0.45,-0.2');
+const BANDING = { amplitude: 16, slant: 0.08 };
+const STAR = {
+  magnitudeExponent: 7,
+  alphaRange: [0.15, 0.55],
+  alphaGain: 0.45,
+  fadeStartRatio: 0.55,
+  minRadius: 0.9,
+  radiusGain: 1.6,
+} as const;
+const BIRD = { meanWingLift: 0.4, wingLiftVariation: 0.25, rightWingRise: 0.15, opacity: 0.85 };
+const INNER_HALO = { opacity: 0.3, decayLength: 26 };
+const OUTER_HALO = { opacity: 0.2, decayLength: 110 };
 
 const sampleBanding = createNoise({ width: 600, height: 60 });
 const sampleGalaxyWarp = createNoise({ width: 260, height: 260, octaveCount: 4 });
@@ -49,10 +86,15 @@ export function paintSky(
       interpolateCatmullRom(palette.sky, position, (color) => color[channel]);
     return [getChannel(0), getChannel(1), getChannel(2)];
   });
-  const glowX = context.canvas.width * (palette.light.x < 0 ? 0.04 : 0.96);
+  const glowX =
+    context.canvas.width *
+    (palette.light.x < 0 ? HORIZON_GLOW.leftPosition : HORIZON_GLOW.rightPosition);
   const glowY = Math.max(...stopRows) - HORIZON_GLOW.elevation;
   shadeRegion(context, { top, bottom }, (x, y) => {
-    const color = getClampedItem(rowColors, y - top + 16 * sampleBanding(x, y + x * 0.08));
+    const color = getClampedItem(
+      rowColors,
+      y - top + BANDING.amplitude * sampleBanding(x, y + x * BANDING.slant),
+    );
     const glow = sampleGaussian(
       (x - glowX) / HORIZON_GLOW.radiusX,
       (y - glowY) / HORIZON_GLOW.radiusY,
@@ -73,9 +115,11 @@ export function paintStars(
   for (let index = 0; index < count; index++) {
     const x = random(0, context.canvas.width);
     const y = random(0, bottom);
-    const magnitude = random() ** 7;
-    const alpha = (random(0.15, 0.55) + magnitude * 0.45) * smoothstep(bottom, bottom * 0.55, y);
-    const radius = 0.9 + magnitude * 1.6;
+    const magnitude = random() ** STAR.magnitudeExponent;
+    const alpha =
+      (random(...STAR.alphaRange) + magnitude * STAR.alphaGain) *
+      smoothstep(bottom, bottom * STAR.fadeStartRatio, y);
+    const radius = STAR.minRadius + magnitude * STAR.radiusGain;
     fillEllipse(
       context,
       { x, y, radiusX: radius, radiusY: radius },
@@ -92,23 +136,28 @@ export function paintMilkyWay(context: Context, { bottom }: { bottom: number }):
     const skewedY = y - x * slope;
     const band = sampleGaussian((skewedY - leftY) / halfWidth + sampleGalaxyWarp(x, y) / 2);
     const density =
-      band * (0.65 + 0.45 * sampleGalaxyDust(x, skewedY)) * smoothstep(bottom, bottom * 0.6, y);
-    return withAlpha(color, density * (random() < starDensity ? 0.85 : 0.17));
+      band *
+      (MILKY_WAY.baseDensity + MILKY_WAY.dustGain * sampleGalaxyDust(x, skewedY)) *
+      smoothstep(bottom, bottom * MILKY_WAY.fadeStartRatio, y);
+    return withAlpha(
+      color,
+      density * (random() < starDensity ? MILKY_WAY.starOpacity : MILKY_WAY.glowOpacity),
+    );
   });
 }
 
 /** `pointList` holds `x,y,halfWingspan` for each bird. */
 export function paintBirds(context: Context, palette: Palette, pointList: string): void {
   for (const { x, y, z: span } of parsePoints(pointList)) {
-    const lift = 0.4 + 0.25 * Math.sin(x);
+    const lift = BIRD.meanWingLift + BIRD.wingLiftVariation * Math.sin(x);
     const outline = [
       { x: -1, y: -lift },
       ...BIRD_UPPER_EDGE,
-      { x: 1, y: -lift - 0.15 },
+      { x: 1, y: -lift - BIRD.rightWingRise },
       ...BIRD_LOWER_EDGE,
     ];
     const points = outline.map((point) => ({ x: x + point.x * span, y: y + point.y * span }));
-    fillPolygon(context, points, withAlpha(sampleRamp(palette.rock, 0), 0.85));
+    fillPolygon(context, points, withAlpha(sampleRamp(palette.rock, 0), BIRD.opacity));
   }
 }
 
@@ -119,8 +168,10 @@ export function paintMoon(context: Context, moon: Point & { radius: number }): v
     (x, y) => {
       const rimDistance = Math.hypot(x - moon.x, y - moon.y) - moon.radius;
       const disc = smoothstep(1, -1, rimDistance);
-      const halo = 0.3 * Math.exp(-rimDistance / 26) + 0.2 * Math.exp(-rimDistance / 110);
-      const surface = sampleRamp(MOON.surface, smoothstep(-0.1, 0.45, sampleMaria(x, y)));
+      const innerHalo = INNER_HALO.opacity * Math.exp(-rimDistance / INNER_HALO.decayLength);
+      const outerHalo = OUTER_HALO.opacity * Math.exp(-rimDistance / OUTER_HALO.decayLength);
+      const halo = innerHalo + outerHalo;
+      const surface = sampleRamp(MOON.surface, smoothstep(...MOON.mariaEdges, sampleMaria(x, y)));
       return withAlpha(mixColors(MOON.halo, surface, disc), clamp(Math.max(disc, halo)));
     },
   );

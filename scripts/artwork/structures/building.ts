@@ -3,10 +3,10 @@ import { movePoint, paintPanel, type Panel } from './panel';
 import { paintWall, type WallStyle } from './wall';
 import { mixColors, sampleRamp, type Ramp } from '../core/color';
 import type { Point } from '../core/geometry';
-import { smoothstep, type Sampler } from '../core/math';
+import { centerOnZero, smoothstep, type Sampler } from '../core/math';
 import type { Palette } from '../core/palette';
 import { strokePolyline, type Context } from '../core/raster';
-import { getSeed, type SceneObject } from '../core/scene-object';
+import { getSeed, type SceneObject } from '../core/sceneObject';
 import { paintSmoke } from '../sky/atmosphere';
 
 const UP: Point = { x: 0, y: -1 };
@@ -15,6 +15,26 @@ const ROOF_TONE = { lit: 0.76, shaded: 0.36 };
 /** Fractions of the gable width. */
 const OVERHANG = 0.11;
 const CHIMNEY = { width: 0.14, height: 0.24 };
+const ROOF = {
+  coverVariation: 0.3,
+  coverToneOffset: 0.2,
+  edgeShadowEdges: [4, 2],
+  edgeDarkness: 0.3,
+  ridgeLightEdges: [0.3, 1],
+  ridgeLightGain: 0.1,
+  mossEdges: [0.2, 0.6],
+  mossOpacity: 0.45,
+} as const;
+const CHIMNEY_STOREY_COUNT = 3;
+const FLUE_TONE = 0.1;
+const ROOF_SHADOW_HEIGHT_RATIO = 0.8;
+const DEFAULT_LENGTH_RATIO = 1.3;
+const FASCIA_TONE = 0.15;
+const CHIMNEY_RIDGE_POSITION = 0.7;
+/** In tower widths. */
+const BELFRY = { topOffset: 0.6, archOffset: 0.18, sillLevel: -0.35, archRadius: 0.12 };
+const STRING_COURSE = { spacingRatio: 1.1, height: 4, darkness: 0.2 };
+const ARCH_TONE_OFFSET = -1;
 
 export interface BuildingStyle extends WallStyle {
   roofRamp: Ramp;
@@ -23,11 +43,11 @@ export interface BuildingStyle extends WallStyle {
 }
 
 /** (x, y) is the foot of the corner nearest to the viewer. */
-export interface Building extends Point {
+interface Building extends Point {
   style: BuildingStyle;
   gableWidth: number;
   wallHeight: number;
-  /** Defaults to 1.3 gable widths. */
+  /** Defaults to `DEFAULT_LENGTH_RATIO` gable widths. */
   length?: number;
   /** Roof height divided by gable width. */
   pitch?: number;
@@ -59,17 +79,17 @@ function paintRoofPanel(
   const { roofRamp, roofCover = 0 } = style;
   paintPanel(context, panel, (u, v) => {
     const shiftedU = u + panel.origin.x;
-    const coverStart = 1 - roofCover * (1 + 0.3 * sampleWeathering(shiftedU, v));
+    const coverStart = 1 - roofCover * (1 + ROOF.coverVariation * sampleWeathering(shiftedU, v));
     if (roofCover > 0 && v / panel.height > coverStart)
-      return sampleRamp(palette.grass, tone + 0.2);
-    const edgeShadow = smoothstep(4, 2, v) * 0.3;
-    const ridgeLight = smoothstep(0.3, 1, v / panel.height) * 0.1;
+      return sampleRamp(palette.grass, tone + ROOF.coverToneOffset);
+    const edgeShadow = smoothstep(...ROOF.edgeShadowEdges, v) * ROOF.edgeDarkness;
+    const ridgeLight = smoothstep(...ROOF.ridgeLightEdges, v / panel.height) * ROOF.ridgeLightGain;
     const color = sampleRamp(
       roofRamp,
       tone + sampleShingles(shiftedU, v) + ridgeLight - edgeShadow,
     );
-    const moss = smoothstep(0.2, 0.6, sampleWeathering(shiftedU, v + panel.origin.y));
-    return mixColors(color, sampleRamp(palette.grass, tone), moss * 0.45);
+    const moss = smoothstep(...ROOF.mossEdges, sampleWeathering(shiftedU, v + panel.origin.y));
+    return mixColors(color, sampleRamp(palette.grass, tone), moss * ROOF.mossOpacity);
   });
 }
 
@@ -77,7 +97,12 @@ function paintChimney(context: Context, palette: Palette, house: Building, origi
   const { gableAxis, lengthAxis } = getAxes(house);
   const width = house.gableWidth * CHIMNEY.width;
   const height = house.gableWidth * CHIMNEY.height;
-  const style = { ...house.style, windowRatio: 0, hasIvy: false, storeyHeight: height / 3 };
+  const style = {
+    ...house.style,
+    windowRatio: 0,
+    hasIvy: false,
+    storeyHeight: height / CHIMNEY_STOREY_COUNT,
+  };
   for (const uAxis of [gableAxis, lengthAxis]) {
     paintWall(context, palette, { origin, uAxis, vAxis: UP, width, height, style, seed: 0 });
   }
@@ -88,23 +113,37 @@ function paintChimney(context: Context, palette: Palette, house: Building, origi
     width,
     height: width,
   };
-  paintPanel(context, flue, () => sampleRamp(style.ramp, 0.1));
+  paintPanel(context, flue, () => sampleRamp(style.ramp, FLUE_TONE));
   if (house.chimney === 'smoking') paintSmoke(context, palette, flue.origin);
 }
 
-function paintHouse(context: Context, palette: Palette, house: Building): void {
+interface Roof {
+  /** The end of the ridge above the visible gable. */
+  apex: Point;
+  near: Panel;
+  far: Panel;
+  overhang: number;
+}
+
+function getHouseDimensions(house: Building): {
+  length: number;
+  pitch: number;
+  ridgeHeight: number;
+} {
   const {
-    style,
     gableWidth,
     wallHeight,
-    length = gableWidth * 1.3,
+    length = gableWidth * DEFAULT_LENGTH_RATIO,
     pitch = 0.42,
-    chimney = 'cold',
   } = house;
+  return { length, pitch, ridgeHeight: wallHeight + gableWidth * pitch };
+}
+
+function buildRoof(house: Building): Roof {
+  const { gableWidth } = house;
+  const { length, pitch, ridgeHeight } = getHouseDimensions(house);
   const { gableAxis, lengthAxis } = getAxes(house);
-  const seed = getSeed(house);
   const overhang = gableWidth * OVERHANG;
-  const ridgeHeight = wallHeight + gableWidth * pitch;
   const gableTop = movePoint(movePoint(house, gableAxis, gableWidth / 2), UP, ridgeHeight);
   const apex = movePoint(gableTop, lengthAxis, -overhang);
   const createRoofPanel = (direction: number): Panel => {
@@ -118,15 +157,14 @@ function paintHouse(context: Context, palette: Palette, house: Building): void {
       height,
     };
   };
-  const nearRoof = createRoofPanel(1);
-  const farRoof = createRoofPanel(-1);
-  const isNearRoofLit = lengthAxis.x * palette.light.x > 0;
-  const wall = { origin: house, vAxis: UP, style, seed };
+  return { apex, near: createRoofPanel(1), far: createRoofPanel(-1), overhang };
+}
 
-  paintRoofPanel(context, palette, farRoof, {
-    style,
-    tone: isNearRoofLit ? ROOF_TONE.shaded : ROOF_TONE.lit,
-  });
+function paintHouseWalls(context: Context, palette: Palette, house: Building): void {
+  const { style, gableWidth, wallHeight } = house;
+  const { length, ridgeHeight } = getHouseDimensions(house);
+  const { gableAxis, lengthAxis } = getAxes(house);
+  const wall = { origin: house, vAxis: UP, style, seed: getSeed(house) };
   paintWall(context, palette, { ...wall, uAxis: lengthAxis, width: length, height: wallHeight });
   paintWall(context, palette, {
     ...wall,
@@ -136,29 +174,38 @@ function paintHouse(context: Context, palette: Palette, house: Building): void {
     taperStart: wallHeight,
     hasDoor: true,
   });
-  paintRoofPanel(context, palette, nearRoof, {
-    style,
-    tone: isNearRoofLit ? ROOF_TONE.lit : ROOF_TONE.shaded,
+}
+
+/** Paints the edge of `roof` above the gable, and the fascia board below that edge. */
+function paintVerge(context: Context, palette: Palette, roof: Roof, roofRamp: Ramp): void {
+  const vergeWidth = roof.overhang / 4;
+  const fasciaWidth = roof.overhang / 3;
+  const verge = [roof.far.origin, roof.apex, roof.near.origin];
+  const fascia = verge.map((point) => movePoint(point, UP, -vergeWidth));
+  strokePolyline(context, fascia, {
+    color: sampleRamp(palette.wood, FASCIA_TONE),
+    width: fasciaWidth,
   });
-  const verge = [farRoof.origin, apex, nearRoof.origin];
-  const fascia = verge.map((point) => movePoint(point, UP, -overhang / 4));
-  strokePolyline(context, fascia, { color: sampleRamp(palette.wood, 0.15), width: overhang / 3 });
-  strokePolyline(context, verge, {
-    color: sampleRamp(style.roofRamp, ROOF_TONE.lit),
-    width: overhang / 4,
-  });
-  if (chimney !== 'none') {
-    paintChimney(
-      context,
-      palette,
-      house,
-      movePoint(
-        movePoint(apex, lengthAxis, length * 0.7),
-        nearRoof.vAxis,
-        -gableWidth * CHIMNEY.width,
-      ),
-    );
-  }
+  strokePolyline(context, verge, { color: sampleRamp(roofRamp, ROOF_TONE.lit), width: vergeWidth });
+}
+
+function paintHouse(context: Context, palette: Palette, house: Building): void {
+  const { style, gableWidth, chimney = 'cold' } = house;
+  const { length } = getHouseDimensions(house);
+  const { lengthAxis } = getAxes(house);
+  const roof = buildRoof(house);
+  const isNearRoofLit = lengthAxis.x * palette.light.x > 0;
+  const nearTone = isNearRoofLit ? ROOF_TONE.lit : ROOF_TONE.shaded;
+  const farTone = isNearRoofLit ? ROOF_TONE.shaded : ROOF_TONE.lit;
+
+  paintRoofPanel(context, palette, roof.far, { style, tone: farTone });
+  paintHouseWalls(context, palette, house);
+  paintRoofPanel(context, palette, roof.near, { style, tone: nearTone });
+  paintVerge(context, palette, roof, style.roofRamp);
+  if (chimney === 'none') return;
+  const ridgePoint = movePoint(roof.apex, lengthAxis, length * CHIMNEY_RIDGE_POSITION);
+  const chimneyFoot = movePoint(ridgePoint, roof.near.vAxis, -gableWidth * CHIMNEY.width);
+  paintChimney(context, palette, house, chimneyFoot);
 }
 
 /** A house with a gabled roof. */
@@ -167,9 +214,25 @@ export function createHouse(house: Building): SceneObject {
   return {
     x,
     y,
-    height: wallHeight + gableWidth * 0.8,
+    height: wallHeight + gableWidth * ROOF_SHADOW_HEIGHT_RATIO,
     halfWidth: gableWidth,
     paint: (context, palette) => paintHouse(context, palette, house),
+  };
+}
+
+/** Adds belfry arches and string courses to the wall texture of `tower`. */
+function createTowerTexture(tower: Building): Sampler {
+  const { style, gableWidth: width, wallHeight } = tower;
+  return (u, v) => {
+    const belfryV = (v - wallHeight) / width + BELFRY.topOffset;
+    const archU = Math.abs(Math.abs(centerOnZero(u / width)) - BELFRY.archOffset);
+    const isArch =
+      belfryV > BELFRY.sillLevel && Math.hypot(archU, Math.max(0, belfryV)) < BELFRY.archRadius;
+    const isStringCourse =
+      (wallHeight - v) % (width * STRING_COURSE.spacingRatio) < STRING_COURSE.height;
+    return isArch
+      ? ARCH_TONE_OFFSET
+      : style.sampleTexture(u, v) - (isStringCourse ? STRING_COURSE.darkness : 0);
   };
 }
 
@@ -183,13 +246,7 @@ export function createTower(tower: Building): SceneObject {
   const eaves = movePoint(wallTop, diagonal, -overhang);
   const spireHeight = width * pitch;
   const apex = movePoint(movePoint(wallTop, diagonal, width / 2), UP, spireHeight);
-  const sampleTexture: Sampler = (u, v) => {
-    const belfryV = (v - wallHeight) / width + 0.6;
-    const archU = Math.abs(Math.abs(u / width - 0.5) - 0.18);
-    const isArch = belfryV > -0.35 && Math.hypot(archU, Math.max(0, belfryV)) < 0.12;
-    const isStringCourse = (wallHeight - v) % (width * 1.1) < 4;
-    return isArch ? -1 : style.sampleTexture(u, v) - (isStringCourse ? 0.2 : 0);
-  };
+  const sampleTexture = createTowerTexture(tower);
   const paint = (context: Context, palette: Palette): void => {
     for (const uAxis of [gableAxis, lengthAxis]) {
       paintWall(context, palette, {

@@ -1,27 +1,32 @@
 import { WATER_RAMP } from './river';
 import { createBoulder } from './stone';
-import { mixColors, sampleRamp, withAlpha } from '../core/color';
+import { ALPHA_CHANNEL, mixColors, sampleRamp, withAlpha } from '../core/color';
 import type { Ellipse } from '../core/geometry';
 import { createNoise } from '../core/noise';
 import type { Palette } from '../core/palette';
 import { createContext, PixelBuffer, shadeRegion, type Context } from '../core/raster';
-import { scatterObjects } from '../core/scene-object';
+import { scatterObjects } from '../core/sceneObject';
 import { scatterConifers } from '../plants/conifer';
 
 const TREE_HEIGHT = 230;
-const REFLECTION = { rippleAmplitude: 8, tint: 0.45, opacity: 0.7 };
+const REFLECTION = { rippleAmplitude: 8, tint: 0.45, opacity: 0.7, waterTone: 0.1 };
+const SPRITE_DEPTH_RATIO = 3;
+const WOOD_WIDTH_RATIO = 0.7;
 
 const sampleRipples = createNoise({ width: 80, height: 4, octaveCount: 1 });
 
 /** Paints a wooded, rocky islet and its reflection. */
 export function paintIsland(context: Context, palette: Palette, island: Ellipse): void {
-  const rows = { top: island.y - TREE_HEIGHT * 2, bottom: island.y + island.radiusY * 3 };
+  const rows = {
+    top: island.y - TREE_HEIGHT * 2,
+    bottom: island.y + island.radiusY * SPRITE_DEPTH_RATIO,
+  };
   const sprite = createContext(context.canvas.width, rows);
   const objects = [
     ...scatterConifers({
       x: island.x,
       y: island.y - island.radiusY,
-      radiusX: island.radiusX * 0.7,
+      radiusX: island.radiusX * WOOD_WIDTH_RATIO,
       radiusY: 8,
       count: 9,
       height: TREE_HEIGHT,
@@ -36,7 +41,7 @@ export function paintIsland(context: Context, palette: Palette, island: Ellipse)
   ];
   for (const object of objects.sort((a, b) => a.y - b.y)) object.paint(sprite, palette);
   const source = new PixelBuffer(sprite);
-  const waterColor = sampleRamp(WATER_RAMP, 0.1);
+  const waterColor = sampleRamp(WATER_RAMP, REFLECTION.waterTone);
   shadeRegion(context, { top: island.y, bottom: 2 * island.y - rows.top }, (x, y) => {
     const color = source.getColor(
       x + REFLECTION.rippleAmplitude * sampleRipples(x, y),
@@ -44,7 +49,7 @@ export function paintIsland(context: Context, palette: Palette, island: Ellipse)
     );
     return withAlpha(
       mixColors(color, waterColor, REFLECTION.tint),
-      (color[3] ?? 0) * REFLECTION.opacity,
+      (color[ALPHA_CHANNEL] ?? 0) * REFLECTION.opacity,
     );
   });
   context.drawImage(sprite.canvas, 0, rows.top);

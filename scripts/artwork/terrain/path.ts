@@ -6,6 +6,7 @@ import { createMask, fillEllipse, type Context } from '../core/raster';
 
 const EDGE_DISPLACEMENT = { x: 16, y: 5 };
 const FOOTPRINT = { stride: 21, spread: 7, radiusX: 8, radiusY: 4 };
+const EDGE_NOISE = { fineGain: 0.7, coarseGain: 1.6 };
 
 const sampleFineEdge = createNoise({ width: 60, height: 16 });
 const sampleCoarseEdge = createNoise({ width: 160, height: 60, octaveCount: 1 });
@@ -33,7 +34,10 @@ export function createPathMask({
     }
   });
   return (x, y) => {
-    const offset = (sampleFineEdge(x, y) * 0.7 + sampleCoarseEdge(x, y) * 1.6) * getRoughness(y);
+    const offset =
+      (sampleFineEdge(x, y) * EDGE_NOISE.fineGain +
+        sampleCoarseEdge(x, y) * EDGE_NOISE.coarseGain) *
+      getRoughness(y);
     return getCoverage(x + offset * EDGE_DISPLACEMENT.x, y + offset * EDGE_DISPLACEMENT.y);
   };
 }

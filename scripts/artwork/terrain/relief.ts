@@ -8,6 +8,7 @@ const FORESHORTENING = 0.7;
 /** Columns left of the canvas, whose terrain casts shadows into it. */
 const MARGIN = 160;
 const SLOPE_RADIUS = 2;
+const EXPOSURE = { shadowDepthEdges: [5, 0] } as const;
 
 interface ReliefOptions extends RowRange {
   width: number;
@@ -84,7 +85,10 @@ export function buildRelief(options: ReliefOptions): Relief {
       altitude: nearY - exactRow - y,
       steepness: 1 - normalY,
       diffuse: (light.y - slopeX * light.x - slopeZ * light.z) * normalY,
-      exposure: smoothstep(5, 0, shadow.get(column, row) - altitudes.get(column, row)),
+      exposure: smoothstep(
+        ...EXPOSURE.shadowDepthEdges,
+        shadow.get(column, row) - altitudes.get(column, row),
+      ),
     };
   };
 }

@@ -1,5 +1,5 @@
 import { mixColors, parseRamp, sampleRamp, withAlpha, type Color } from '../core/color';
-import { buildCurveField, type CurveField } from '../core/curve-field';
+import { buildCurveField, type CurveField } from '../core/curveField';
 import {
   getEllipseDistance,
   getRowRange,
@@ -13,12 +13,64 @@ import { clamp, createRandom, sampleGaussian, smoothstep, type Sampler } from '.
 import { createNoise, sampleGrain, sampleVoronoi } from '../core/noise';
 import type { Palette } from '../core/palette';
 import { fillEllipse, shadeRegion, type Context } from '../core/raster';
-import { getSeed, type SceneObject } from '../core/scene-object';
+import { getSeed, type SceneObject } from '../core/sceneObject';
 
 /** From deep water to foam. */
 export const WATER_RAMP = parseRamp('#183c4c #285e6c #45898f #7cb4ae #c2ded4 #fbfcf0');
-const GRAVEL = { bankWidth: 26, stoneWidth: 13, stoneHeight: 8 };
-const WAKE_DAB_COUNT = 46;
+const GRAVEL = {
+  bankWidth: 26,
+  stoneWidth: 13,
+  stoneHeight: 8,
+  baseTone: 0.52,
+  contrast: 0.3,
+  topLightGain: 0.2,
+  meanBankRatio: 0.5,
+  fadeWidth: 3,
+};
+const CHANNEL = { widthVariation: 0.22, currentWarp: 16, fullDepthRatio: 0.8 };
+const FOAM = {
+  calmChopGain: 0.2,
+  rapidsChopGain: 0.3,
+  edges: [0.42, 0.72],
+  currentGain: 0.8,
+  turbulenceGain: 0.6,
+} as const;
+const WATER_TONE = {
+  base: 0.56,
+  depthDarkness: 0.24,
+  currentGain: 0.14,
+  chopGain: 0.05,
+  turbulenceGain: 0.14,
+  foamGain: 0.46,
+};
+const WATER_OPACITY = { base: 0.6, depthGain: 0.4 };
+const WAKE = {
+  dabCount: 46,
+  wrapAngle: 0.6,
+  radiusRange: [0.85, 1.3],
+  aspect: 0.3,
+  dabRadiusXRange: [3, 10],
+  dabRadiusYRange: [0.8, 2.2],
+  opacityRange: [0.3, 0.8],
+} as const;
+const WAKE_SHADOW = { offsetRatio: 0.15, aspect: 0.36, opacity: 0.5 };
+const SPRAY = { widthRatio: 2.1, heightRatio: 0.8, extent: 3, density: 1.1, roughness: 0.3 };
+const SHEET = {
+  topWidth: 0.7,
+  spread: 0.5,
+  grainStretch: 4,
+  grainGain: 0.15,
+  sideEdges: [1.05, 0.85],
+  sideRoughness: 0.3,
+  topEdges: [-8, 10],
+  topRoughness: 14,
+  bottomFade: 8,
+  baseTone: 0.58,
+  aerationGain: 0.18,
+  streakGain: 0.28,
+  streakEdges: [-0.3, 0.25],
+  opacity: 0.95,
+} as const;
 
 const sampleBank = createNoise({ width: 150, height: 60 });
 const sampleCurrent = createNoise({ width: 34, height: 210, octaveCount: 4 });
@@ -48,23 +100,27 @@ export function buildRiver({
   const rows = getRowRange(samples, Math.max(...samples.map(({ z }) => z)) * 2 + GRAVEL.bankWidth);
   const field = buildCurveField(samples, canvasWidth, rows);
   const getInset: Sampler = (x, y) =>
-    field.getHalfWidth(x, y) * (1 + 0.22 * sampleBank(x, y)) - field.getDistance(x, y);
+    field.getHalfWidth(x, y) * (1 + CHANNEL.widthVariation * sampleBank(x, y)) -
+    field.getDistance(x, y);
   return { ...rows, samples, field, getInset, rapids };
 }
 
 function getGravelColor(palette: Palette, x: number, y: number): Color {
   const stone = sampleVoronoi(x / GRAVEL.stoneWidth, y / GRAVEL.stoneHeight);
-  return sampleRamp(palette.stone, 0.52 + stone.cellValue * 0.3 - stone.offsetY * 0.2);
+  return sampleRamp(
+    palette.stone,
+    GRAVEL.baseTone + stone.cellValue * GRAVEL.contrast - stone.offsetY * GRAVEL.topLightGain,
+  );
 }
 
 export function paintRiver(context: Context, palette: Palette, river: River): void {
   const { field, getInset, rapids } = river;
   shadeRegion(context, river, (x, y) => {
     const inset = getInset(x, y);
-    const bankWidth = GRAVEL.bankWidth * clamp(0.5 + sampleBank(y, x));
+    const bankWidth = GRAVEL.bankWidth * clamp(GRAVEL.meanBankRatio + sampleBank(y, x));
     if (inset < -bankWidth) return null;
     const current = sampleCurrent(
-      field.getOffset(x, y) + 16 * sampleBank(x, y),
+      field.getOffset(x, y) + CHANNEL.currentWarp * sampleBank(x, y),
       field.getArcLength(x, y),
     );
     const chop = sampleChop(x, y);
@@ -72,21 +128,23 @@ export function paintRiver(context: Context, palette: Palette, river: River): vo
       (sum, rapid) => sum + sampleGaussian(getEllipseDistance(rapid, x, y)),
       0,
     );
-    const depth = smoothstep(0, field.getHalfWidth(x, y) * 0.8, inset);
+    const depth = smoothstep(0, field.getHalfWidth(x, y) * CHANNEL.fullDepthRatio, inset);
+    const chopGain = FOAM.calmChopGain + turbulence * FOAM.rapidsChopGain;
     const foam = smoothstep(
-      0.42,
-      0.72,
-      current * 0.8 + chop * (0.2 + turbulence * 0.3) + turbulence * 0.6,
+      ...FOAM.edges,
+      current * FOAM.currentGain + chop * chopGain + turbulence * FOAM.turbulenceGain,
     );
-    const water = sampleRamp(
-      WATER_RAMP,
-      0.56 - depth * 0.24 + current * 0.14 + chop * 0.05 + turbulence * 0.14 + foam * 0.46,
-    );
-    const opacity = clamp(inset) * Math.max(foam, 0.6 + depth * 0.4);
-    return withAlpha(
-      mixColors(getGravelColor(palette, x, y), water, opacity),
-      (inset + bankWidth) / 3,
-    );
+    const tone =
+      WATER_TONE.base -
+      depth * WATER_TONE.depthDarkness +
+      current * WATER_TONE.currentGain +
+      chop * WATER_TONE.chopGain +
+      turbulence * WATER_TONE.turbulenceGain +
+      foam * WATER_TONE.foamGain;
+    const opacity =
+      clamp(inset) * Math.max(foam, WATER_OPACITY.base + depth * WATER_OPACITY.depthGain);
+    const color = mixColors(getGravelColor(palette, x, y), sampleRamp(WATER_RAMP, tone), opacity);
+    return withAlpha(color, (inset + bankWidth) / GRAVEL.fadeWidth);
   });
 }
 
@@ -95,18 +153,23 @@ export function addWake(object: SceneObject): SceneObject {
   const { x, y, halfWidth } = object;
   const paint = (context: Context, palette: Palette): void => {
     const random = createRandom(getSeed(object));
-    const shadow = { x, y: y + halfWidth * 0.15, radiusX: halfWidth, radiusY: halfWidth * 0.36 };
-    fillEllipse(context, shadow, withAlpha(sampleRamp(WATER_RAMP, 0), 0.5));
-    for (let index = 0; index < WAKE_DAB_COUNT; index++) {
-      const angle = random(-0.6, Math.PI + 0.6);
-      const radius = halfWidth * random(0.85, 1.3);
+    const shadow = {
+      x,
+      y: y + halfWidth * WAKE_SHADOW.offsetRatio,
+      radiusX: halfWidth,
+      radiusY: halfWidth * WAKE_SHADOW.aspect,
+    };
+    fillEllipse(context, shadow, withAlpha(sampleRamp(WATER_RAMP, 0), WAKE_SHADOW.opacity));
+    for (let index = 0; index < WAKE.dabCount; index++) {
+      const angle = random(-WAKE.wrapAngle, Math.PI + WAKE.wrapAngle);
+      const radius = halfWidth * random(...WAKE.radiusRange);
       const dab = {
         x: x + Math.cos(angle) * radius,
-        y: y + Math.sin(angle) * radius * 0.3,
-        radiusX: random(3, 10),
-        radiusY: random(0.8, 2.2),
+        y: y + Math.sin(angle) * radius * WAKE.aspect,
+        radiusX: random(...WAKE.dabRadiusXRange),
+        radiusY: random(...WAKE.dabRadiusYRange),
       };
-      fillEllipse(context, dab, withAlpha(sampleRamp(WATER_RAMP, 1), random(0.3, 0.8)));
+      fillEllipse(context, dab, withAlpha(sampleRamp(WATER_RAMP, 1), random(...WAKE.opacityRange)));
     }
     object.paint(context, palette);
   };
@@ -118,25 +181,39 @@ export function paintWaterfall(
   fall: RowRange & { x: number; halfWidth: number },
 ): void {
   const { top, bottom, halfWidth } = fall;
-  const spray = { x: fall.x, y: bottom, radiusX: halfWidth * 2.1, radiusY: halfWidth * 0.8 };
+  const spray = {
+    x: fall.x,
+    y: bottom,
+    radiusX: halfWidth * SPRAY.widthRatio,
+    radiusY: halfWidth * SPRAY.heightRatio,
+  };
   const region = {
-    left: fall.x - spray.radiusX * 3,
-    right: fall.x + spray.radiusX * 3,
+    left: fall.x - spray.radiusX * SPRAY.extent,
+    right: fall.x + spray.radiusX * SPRAY.extent,
     top: top - halfWidth,
-    bottom: bottom + spray.radiusY * 3,
+    bottom: bottom + spray.radiusY * SPRAY.extent,
   };
   shadeRegion(context, region, (x, y) => {
     const t = clamp((y - top) / (bottom - top));
-    const u = (x - fall.x) / (halfWidth * (0.7 + Math.sqrt(t) * 0.5));
-    const streak = sampleFallStreaks(fall.x + u * halfWidth, y) + sampleGrain(x, y / 4) * 0.15;
+    const u = (x - fall.x) / (halfWidth * (SHEET.topWidth + Math.sqrt(t) * SHEET.spread));
+    const streak =
+      sampleFallStreaks(fall.x + u * halfWidth, y) +
+      sampleGrain(x, y / SHEET.grainStretch) * SHEET.grainGain;
     const sheet =
-      smoothstep(1.05, 0.85, Math.abs(u) + streak * 0.3) *
-      smoothstep(-8, 10, y - top + streak * 14) *
-      smoothstep(bottom + 8, bottom - 8, y);
+      smoothstep(...SHEET.sideEdges, Math.abs(u) + streak * SHEET.sideRoughness) *
+      smoothstep(...SHEET.topEdges, y - top + streak * SHEET.topRoughness) *
+      smoothstep(bottom + SHEET.bottomFade, bottom - SHEET.bottomFade, y);
     const mist = clamp(
-      1.1 * sampleGaussian(getEllipseDistance(spray, x, y) + 0.3 * sampleSpray(x, y)),
+      SPRAY.density *
+        sampleGaussian(getEllipseDistance(spray, x, y) + SPRAY.roughness * sampleSpray(x, y)),
     );
-    const tone = 0.58 + Math.sqrt(t) * 0.18 + 0.28 * smoothstep(-0.3, 0.25, streak);
-    return withAlpha(sampleRamp(WATER_RAMP, tone + mist + 1 - sheet), Math.max(sheet * 0.95, mist));
+    const tone =
+      SHEET.baseTone +
+      Math.sqrt(t) * SHEET.aerationGain +
+      SHEET.streakGain * smoothstep(...SHEET.streakEdges, streak);
+    return withAlpha(
+      sampleRamp(WATER_RAMP, tone + mist + 1 - sheet),
+      Math.max(sheet * SHEET.opacity, mist),
+    );
   });
 }

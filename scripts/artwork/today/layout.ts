@@ -2,9 +2,9 @@ import { createProfile, parsePoints, sampleSpline } from '../core/geometry';
 import { clamp } from '../core/math';
 import { createShrub } from '../plants/broadleaf';
 import { createConifer, scatterConifers } from '../plants/conifer';
-import type { Hill, Landscape } from '../terrain/hill-types';
+import type { Hill, Landscape } from '../terrain/hillTypes';
 import { createLakeMask, type Lake } from '../terrain/lake';
-import { buildMountain, type Mountain } from '../terrain/mountain-geometry';
+import { buildMountain, type Mountain } from '../terrain/mountainGeometry';
 import { createPathMask } from '../terrain/path';
 import { createBoulder, createCairn } from '../terrain/stone';
 
@@ -161,6 +161,7 @@ export const NEAR_HILLS: readonly Hill[] = [
     ],
   },
 ];
+const PATH_SAMPLES_PER_SEGMENT = 90;
 
 export interface TodayScene extends Landscape {
   massif: Mountain;
@@ -181,7 +182,7 @@ export function buildTodayScene(): TodayScene {
     getScale,
     getPath: createPathMask({
       canvasWidth: WIDTH,
-      samples: sampleSpline(parsePoints(PATH), 90),
+      samples: sampleSpline(parsePoints(PATH), PATH_SAMPLES_PER_SEGMENT),
       foreshortening: 0.36,
       getRoughness: getScale,
     }),

@@ -16,7 +16,15 @@ import { createContext, shadeRegion, type Context } from '../core/raster';
 import { paintForestRidge } from '../plants/conifer';
 import { paintLightRays, paintMist } from '../sky/atmosphere';
 import { paintCumulus, paintStratus } from '../sky/clouds';
-import { paintBirds, paintMilkyWay, paintMoon, paintSky, paintStars } from '../sky/sky';
+import {
+  paintBirds,
+  paintMilkyWay,
+  paintMoon,
+  paintSky,
+  paintStars,
+  SKY_BRUSH,
+  SKY_STROKE_ANGLE,
+} from '../sky/sky';
 import { paintHill } from '../terrain/hill';
 import { paintLake, paintMoonReflection } from '../terrain/lake';
 import { paintMountain } from '../terrain/mountain';
@@ -27,16 +35,12 @@ const STARS: Record<Lighting, { count: number; bottom: number }> = {
   dusk: { count: 110, bottom: 560 },
   night: { count: 1300, bottom: 960 },
 };
+const WIND_ANGLE_GAIN = 0.2;
+const MASSIF_STROKES = { angle: 0.85, summitMargin: 5, outlineSlope: 0.55 };
 
 const sampleWind = createNoise({ width: 700, height: 300, octaveCount: 1 });
 
-function paintBackdrop(context: Context, lighting: Lighting): void {
-  const palette = PALETTES[lighting];
-  paintSky(context, palette, {
-    top: 0,
-    bottom: 1300,
-    stopRows: [0, 330, 620, 832, 925, 1015, 1110],
-  });
+function paintClouds(context: Context, palette: Palette): void {
   paintStratus(context, palette, { x: 930, y: 640, width: 900, height: 50, opacity: 0.07 });
   paintStratus(context, palette, { x: 200, y: 470, width: 900, height: 55, opacity: 0.06 });
   paintStratus(context, palette, { x: 1000, y: 872, width: 660, height: 32, opacity: 0.75 });
@@ -58,14 +62,22 @@ function paintBackdrop(context: Context, lighting: Lighting): void {
     seed: 8,
     opacity: 0.8,
   });
+}
+
+function paintBackdrop(context: Context, lighting: Lighting): void {
+  const palette = PALETTES[lighting];
+  paintSky(context, palette, {
+    top: 0,
+    bottom: 1300,
+    stopRows: [0, 330, 620, 832, 925, 1015, 1110],
+  });
+  paintClouds(context, palette);
   applyBrushStrokes(context, {
+    ...SKY_BRUSH,
     bottom: 1250,
-    length: 190,
-    thickness: 24,
-    tolerance: 26,
     jitter: 0.034,
     opacity: 0.65,
-    getAngle: (x, y) => -0.08 + 0.2 * sampleWind(x, y),
+    getAngle: (x, y) => SKY_STROKE_ANGLE + WIND_ANGLE_GAIN * sampleWind(x, y),
   });
   if (lighting === 'night') paintMilkyWay(context, { bottom: 900 });
   paintStars(context, STARS[lighting]);
@@ -83,8 +95,10 @@ function paintMountains(context: Context, palette: Palette, scene: TodayScene): 
     thickness: 7,
     tolerance: 34,
     jitter: 0.02,
-    getAngle: (x) => (x < SUMMIT.x ? -0.85 : 0.85),
-    isInside: (x, y) => y > SUMMIT.y + 5 + Math.abs(x - SUMMIT.x) * 0.55,
+    getAngle: (x) => (x < SUMMIT.x ? -MASSIF_STROKES.angle : MASSIF_STROKES.angle),
+    isInside: (x, y) =>
+      y >
+      SUMMIT.y + MASSIF_STROKES.summitMargin + Math.abs(x - SUMMIT.x) * MASSIF_STROKES.outlineSlope,
   });
   paintStratus(context, palette, {
     x: 980,

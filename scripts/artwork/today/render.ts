@@ -7,7 +7,7 @@ const PAINTING_FORMAT = { quality: 88, smartSubsample: true };
 const JPEG_FORMAT = { quality: 84, mozjpeg: true };
 const WIDGET = {
   crop: { left: 0, top: 470, width: WIDTH, height: 547 },
-  size: { width: 1014, height: 474 },
+  size: { width: 856, height: 400 },
 };
 const BOOK_COVER = {
   lighting: 'dawn',

@@ -6,7 +6,7 @@ import { parsePoints, sampleSpline } from '../core/geometry';
 import { smoothstep } from '../core/math';
 import { mixPalettes, type Palette } from '../core/palette';
 import { createContext, type Context } from '../core/raster';
-import { applyCloudShadows } from '../sky/cloud-shadows';
+import { applyCloudShadows } from '../sky/cloudShadows';
 import { createPathMask } from '../terrain/path';
 
 const DETAIL_SCALE = 0.66;

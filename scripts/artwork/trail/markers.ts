@@ -10,7 +10,7 @@ const SIDE_MARGIN = 110;
 const END_MARGIN = 420;
 const SPACING_PRECISION = 0.01;
 
-export interface Marker extends Point {
+interface Marker extends Point {
   series: Series;
   number: number;
 }

@@ -6,19 +6,23 @@ import {
   type Profile,
   type RowRange,
 } from '../core/geometry';
-import type { Sampler } from '../core/math';
+import { lerp, type Sampler } from '../core/math';
 import { createNoise } from '../core/noise';
-import type { Painter, SceneObject } from '../core/scene-object';
+import type { Painter, SceneObject } from '../core/sceneObject';
 import { paintMist } from '../sky/atmosphere';
 import { paintHill } from '../terrain/hill';
-import type { Hill } from '../terrain/hill-types';
+import type { Hill } from '../terrain/hillTypes';
 import { buildRelief, type Relief } from '../terrain/relief';
 
 const DEFAULT_HILL = { crestTone: 0.92, hollowTone: 0.38, falloff: 520, haze: 0.04 };
 const DEFAULT_ROUGHNESS = 7;
-const MIST = { height: 120, opacity: 0.3 };
+const MIST = { height: 120, opacity: 0.3, crestPosition: 0.75 };
 const ROUTE_TEST_SPACING = 16;
 const UNDULATION = { stepX: 30, stepY: 40, contrast: 0.55 };
+/** Rows by which a slope continues below the lowest point of the next crest. */
+const CREST_OVERLAP = 2;
+/** Approximates the outline of any object, to test whether it hides the route. */
+const SILHOUETTE = { taper: 0.8, minWidthRatio: 0.2 };
 
 const sampleHummocks = createNoise({ width: 900, height: 460, octaveCount: 2 });
 
@@ -38,7 +42,10 @@ export interface Slope extends Partial<Omit<Hill, 'getCrest' | 'top'>> {
 
 function getCrestRows(getCrest: Profile): RowRange {
   const rows = Array.from({ length: WIDTH }, (_, x) => getCrest(x));
-  return { top: Math.floor(Math.min(...rows)), bottom: Math.ceil(Math.max(...rows)) + 2 };
+  return {
+    top: Math.floor(Math.min(...rows)),
+    bottom: Math.ceil(Math.max(...rows)) + CREST_OVERLAP,
+  };
 }
 
 function createCrest({ crest, roughness = DEFAULT_ROUGHNESS }: Slope): Profile {
@@ -49,8 +56,11 @@ function hidesRoute(object: SceneObject, route: readonly Point3[]): boolean {
   return route.some(({ x, y, z: halfWidth }) => {
     const elevation = object.y - y;
     if (elevation < -halfWidth || elevation > object.height) return false;
-    const taper = 1 - 0.8 * Math.min(1, elevation / object.height) ** 2;
-    return Math.abs(x - object.x) < halfWidth + object.halfWidth * Math.max(0.2, taper);
+    const taper = 1 - SILHOUETTE.taper * Math.min(1, elevation / object.height) ** 2;
+    return (
+      Math.abs(x - object.x) <
+      halfWidth + object.halfWidth * Math.max(SILHOUETTE.minWidthRatio, taper)
+    );
   });
 }
 
@@ -73,7 +83,7 @@ export function paintSlopes(scene: StageScene, slopes: readonly Slope[]): void {
     });
     if (mistOpacity > 0) {
       paintMist(context, palette, {
-        y: (top + crestRows.bottom * 3) / 4,
+        y: lerp(top, crestRows.bottom, MIST.crestPosition),
         height: slope.mistHeight ?? MIST.height,
         opacity: mistOpacity,
       });

@@ -2,9 +2,9 @@ import type { Slope } from './slopes';
 import type { StageScene } from './stage';
 import { parseRamp, sampleRamp, withAlpha } from '../core/color';
 import { parsePoints, resamplePoints, type RowRange } from '../core/geometry';
-import { smoothstep } from '../core/math';
+import { getFraction, smoothstep } from '../core/math';
 import { createNoise } from '../core/noise';
-import type { Painter, SceneObject } from '../core/scene-object';
+import type { Painter, SceneObject } from '../core/sceneObject';
 import { createRoutePole } from '../structures/wayside';
 import { createPinnacle } from '../terrain/cliff';
 import { paintFootprints } from '../terrain/path';
@@ -16,7 +16,16 @@ export const SNOWLIT_STONE_RAMP = parseRamp('#414c7c #666c9a #a898ac #f3d4c0');
 const POLE = { spacing: 520, offsetY: -62, height: 84 };
 const FOOTPRINT_OPACITY = 0.6;
 const TRACK_DARKNESS = 0.08;
-const DRIFT = { spacing: 120, slant: 0.22, warp: 66, darkness: 0.36 };
+const DRIFT = {
+  spacing: 120,
+  slant: 0.22,
+  warp: 66,
+  darkness: 0.36,
+  crestEdges: [0, 0.03],
+  strengthEdges: [-0.15, 0.4],
+  rippleGain: 0.05,
+} as const;
+const FOOTPRINT_TONE = 0.35;
 
 const sampleDriftWarp = createNoise({ width: 420, height: 520, octaveCount: 2 });
 const sampleDriftStrength = createNoise({ width: 520, height: 100, octaveCount: 1 });
@@ -26,7 +35,11 @@ const sampleWindRipples = createNoise({ width: 130, height: 12, octaveCount: 2 }
 export function createTrackPainter(scene: StageScene, { top, bottom }: RowRange): Painter {
   const samples = scene.route.filter(({ y }) => y > top && y < bottom);
   return (context, palette) =>
-    paintFootprints(context, samples, withAlpha(sampleRamp(palette.rock, 0.35), FOOTPRINT_OPACITY));
+    paintFootprints(
+      context,
+      samples,
+      withAlpha(sampleRamp(palette.rock, FOOTPRINT_TONE), FOOTPRINT_OPACITY),
+    );
 }
 
 /** Returns poles beside the route between `top` and `bottom`. */
@@ -41,14 +54,11 @@ export function createRoutePoles(scene: StageScene, { top, bottom }: RowRange): 
 export function createSnowSlope(scene: StageScene): Omit<Slope, 'crest'> {
   const adjustTone = (x: number, y: number, tone: number): number => {
     const phase = (y + x * DRIFT.slant + DRIFT.warp * sampleDriftWarp(x, y)) / DRIFT.spacing;
-    const position = phase - Math.floor(phase);
-    const leeShadow = smoothstep(0, 0.03, position) * (1 - position) ** 2;
-    const strength = smoothstep(
-      -0.15,
-      0.4,
-      sampleDriftStrength(x, Math.floor(phase) * DRIFT.spacing),
-    );
-    const ripples = sampleWindRipples(x, y + x * DRIFT.slant) * 0.05;
+    const position = getFraction(phase);
+    const leeShadow = smoothstep(...DRIFT.crestEdges, position) * (1 - position) ** 2;
+    const crestY = Math.floor(phase) * DRIFT.spacing;
+    const strength = smoothstep(...DRIFT.strengthEdges, sampleDriftStrength(x, crestY));
+    const ripples = sampleWindRipples(x, y + x * DRIFT.slant) * DRIFT.rippleGain;
     return (
       tone - leeShadow * strength * DRIFT.darkness + ripples - scene.getPath(x, y) * TRACK_DARKNESS
     );

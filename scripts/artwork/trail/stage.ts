@@ -1,7 +1,7 @@
 import type { Point, Point3, RowRange } from '../core/geometry';
 import type { Palette } from '../core/palette';
 import type { Context } from '../core/raster';
-import type { Landscape } from '../terrain/hill-types';
+import type { Landscape } from '../terrain/hillTypes';
 
 export const WIDTH = 1170;
 export const STAGE_HEIGHT = 3200;

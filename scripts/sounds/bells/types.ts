@@ -29,7 +29,7 @@ export interface Mallet {
   noiseDecaySec: number;
 }
 
-export interface Strike {
+interface Strike {
   startSec: number;
   fundamentalHz: number;
   levelDb: number;

@@ -3,7 +3,7 @@ import { getEllipseDistance, type Ellipse } from '../../core/geometry';
 import { sampleGaussian, smoothstep } from '../../core/math';
 import { createNoise } from '../../core/noise';
 import { PALETTES, type Palette } from '../../core/palette';
-import { scatterObjects, type SceneObject } from '../../core/scene-object';
+import { scatterObjects, type SceneObject } from '../../core/sceneObject';
 import { createCedar } from '../../plants/cedar';
 import { scatterConifers } from '../../plants/conifer';
 import { createFern } from '../../plants/undergrowth';
@@ -20,15 +20,28 @@ const PALETTE: Palette = {
   mist: parseHex('#a9ccb8'),
   glow: parseHex('#fbf0b4'),
 };
+const SUNBEAM_ROWS = [700, 1750, 2750];
 const GLADE: Ellipse = { x: 480, y: 2170, radiusX: 420, radiusY: 200 };
+const DAPPLE = {
+  slant: 0.2,
+  gladeGain: 0.6,
+  toneGain: 0.34,
+  edges: [0.1, 0.5],
+  leafGain: 0.55,
+} as const;
 
 const sampleCanopyGaps = createNoise({ width: 300, height: 150, octaveCount: 2 });
 const sampleLeafShadows = createNoise({ width: 54, height: 20, octaveCount: 2 });
 
 function addDappledLight(x: number, y: number, tone: number): number {
   const openness =
-    sampleCanopyGaps(x, y - x * 0.2) + 0.6 * sampleGaussian(getEllipseDistance(GLADE, x, y));
-  return tone + 0.34 * smoothstep(0.1, 0.5, openness + sampleLeafShadows(x, y) * 0.55);
+    sampleCanopyGaps(x, y - x * DAPPLE.slant) +
+    DAPPLE.gladeGain * sampleGaussian(getEllipseDistance(GLADE, x, y));
+  return (
+    tone +
+    DAPPLE.toneGain *
+      smoothstep(...DAPPLE.edges, openness + sampleLeafShadows(x, y) * DAPPLE.leafGain)
+  );
 }
 
 const FLOOR = {
@@ -41,7 +54,7 @@ const FLOOR = {
 };
 
 /** Returns the trees, ferns and mossy stones of a band of forest centred on row `y`. */
-function createStand(y: number): SceneObject[] {
+function createStand({ y }: { y: number }): SceneObject[] {
   const band = { x: WIDTH / 2, y, radiusX: 900, radiusY: 290 };
   return [
     ...scatterObjects(createCedar, { ...band, count: 70, height: 600 }),
@@ -60,14 +73,14 @@ function paintForest(scene: StageScene): void {
       ...FLOOR,
       crest: '0,10 300,20 650,110 950,150 1170,100',
       crestTone: 0.75,
-      scenery: createStand(380),
+      scenery: createStand({ y: 380 }),
     },
-    { ...FLOOR, crest: '0,700 300,660 650,560 950,520 1170,560', scenery: createStand(900) },
+    { ...FLOOR, crest: '0,700 300,660 650,560 950,520 1170,560', scenery: createStand({ y: 900 }) },
     {
       ...FLOOR,
       crest: '0,1120 300,1170 650,1200 950,1150 1170,1170',
       haze: 0.22,
-      scenery: createStand(1620),
+      scenery: createStand({ y: 1620 }),
     },
     {
       ...FLOOR,
@@ -94,10 +107,10 @@ function paintForest(scene: StageScene): void {
       ...FLOOR,
       crest: '0,2480 300,2500 650,2560 950,2590 1170,2540',
       mistOpacity: 0.35,
-      scenery: [...createStand(2880), ...createStand(3330)],
+      scenery: [...createStand({ y: 2880 }), ...createStand({ y: 3330 })],
     },
   ]);
-  for (const y of [700, 1750, 2750]) {
+  for (const y of SUNBEAM_ROWS) {
     paintSunbeams(scene.context, PALETTE, { x: 430, y, radiusX: 850, radiusY: 680, opacity: 0.4 });
   }
 }

@@ -1,18 +1,18 @@
-import { FAR_RIDGE } from './far-ridge';
+import { FAR_RIDGE } from './farRidge';
 import { FOREST } from './forest';
 import { GLACIER } from './glacier';
 import { GORGE } from './gorge';
-import { HIGH_VILLAGE } from './high-village';
-import { HOMEWARD_ROAD } from './homeward-road';
+import { HIGH_VILLAGE } from './highVillage';
+import { HOMEWARD_ROAD } from './homewardRoad';
 import { LAKE } from './lake';
-import { MISTY_FORK } from './misty-fork';
+import { MISTY_FORK } from './mistyFork';
 import { RIVER } from './river';
 import { SCREE } from './scree';
 import { SNOWFIELD } from './snowfield';
 import { SPRINGS } from './springs';
 import { SUMMIT } from './summit';
 import { TERRACES } from './terraces';
-import { VALLEY_MEADOW } from './valley-meadow';
+import { VALLEY_MEADOW } from './valleyMeadow';
 import type { Stage } from '../stage';
 
 /** In course order, which is from the bottom of the painting to its top. */

@@ -8,7 +8,7 @@ import {
 } from '../../core/geometry';
 import { mixPalettes, PALETTES, type Palette } from '../../core/palette';
 import { createContext, type Context } from '../../core/raster';
-import { scatterObjects } from '../../core/scene-object';
+import { scatterObjects, type SceneObject } from '../../core/sceneObject';
 import { createBirch } from '../../plants/broadleaf';
 import { paintForestRidge, scatterConifers } from '../../plants/conifer';
 import { createReeds, paintLilyPads } from '../../plants/undergrowth';
@@ -19,18 +19,20 @@ import { paintJetty } from '../../structures/timber';
 import { paintIsland } from '../../terrain/island';
 import { createLakeMask, paintLake, paintShallows, type Lake } from '../../terrain/lake';
 import { paintMountain } from '../../terrain/mountain';
-import { buildMountain } from '../../terrain/mountain-geometry';
+import { buildMountain } from '../../terrain/mountainGeometry';
 import { createBoulder } from '../../terrain/stone';
 import { addUndulation, paintSlopes } from '../slopes';
 import { WIDTH, type Stage, type StageScene } from '../stage';
 
+const DAWN_RATIO = 0.25;
 const PALETTE: Palette = {
-  ...mixPalettes(PALETTES.day, PALETTES.dawn, 0.25),
+  ...mixPalettes(PALETTES.day, PALETTES.dawn, DAWN_RATIO),
   water: parseHex('#2e7482'),
   wood: parseRamp('#222e36 #4c5050 #8c8674 #d0c4a4'),
 };
+const REFLECTED_DAWN_RATIO = 0.55;
 const REFLECTED_PALETTE: Palette = {
-  ...mixPalettes(PALETTES.day, PALETTES.dawn, 0.55),
+  ...mixPalettes(PALETTES.day, PALETTES.dawn, REFLECTED_DAWN_RATIO),
   sky: parseRamp('#2f6c8a #45849e #69a2b4 #98c0c4 #c9d6cc #f4d8bc #ffe6bc'),
 };
 const OUTLINE = `-120,1040 200,1030 520,1036 760,1080 880,1230 890,1420 820,1600 900,1820 900,2100
@@ -64,6 +66,7 @@ const REFLECTED_RIDGES = [
   '130,520,0 180,640,-120 150,760,-260 210,940,-420',
   '730,550,10 770,680,-120 850,930,-360',
 ];
+const SHORE_STONES = { spacing: 190, left: 700, bottom: 2300 };
 
 /** Paints the sky and the summit that the lake mirrors. They are not otherwise visible here. */
 function paintReflectedScenery(): Context {
@@ -111,6 +114,92 @@ function paintReflectedScenery(): Context {
   return context;
 }
 
+function createShoreTrees(): SceneObject[] {
+  return [
+    ...scatterConifers({
+      x: 1080,
+      y: 850,
+      radiusX: 230,
+      radiusY: 140,
+      count: 22,
+      height: 250,
+      larchRatio: 0.3,
+    }),
+    ...scatterObjects(createBirch, {
+      x: 1150,
+      y: 2000,
+      radiusX: 50,
+      radiusY: 700,
+      count: 7,
+      height: 260,
+    }),
+  ];
+}
+
+function paintLakeSurface(context: Context, palette: Palette, lake: Lake): void {
+  paintLake(context, palette, lake, paintReflectedScenery());
+  paintFogBank(context, palette, {
+    x: 300,
+    y: 1060,
+    radiusX: 420,
+    radiusY: 30,
+    opacity: 0.5,
+  });
+  paintShallows(context, palette, lake);
+  paintIsland(context, palette, ISLAND);
+  paintLilyPads(context, palette, { x: 260, y: 2600, radiusX: 230, radiusY: 70 });
+  paintLilyPads(context, palette, { x: 730, y: 1960, radiusX: 110, radiusY: 60 });
+  paintJetty(context, palette, {
+    start: { x: 830, y: 2410 },
+    end: { x: 540, y: 2370 },
+    halfSpan: { x: -9, y: 20 },
+  });
+}
+
+function createShoreObjects(): SceneObject[] {
+  return [
+    ...FAR_SHORE_TREES,
+    ...resamplePoints(sampleSpline(parsePoints(OUTLINE)), SHORE_STONES.spacing)
+      .filter(({ x, y }) => x > SHORE_STONES.left && y < SHORE_STONES.bottom)
+      .flatMap(({ x, y }) =>
+        scatterObjects(createBoulder, { x, y, radiusX: 30, radiusY: 30, count: 3, height: 24 }),
+      ),
+    ...scatterObjects(createReeds, {
+      x: 810,
+      y: 1620,
+      radiusX: 70,
+      radiusY: 110,
+      count: 44,
+      height: 76,
+    }),
+    ...scatterObjects(createReeds, {
+      x: 870,
+      y: 2080,
+      radiusX: 50,
+      radiusY: 120,
+      count: 30,
+      height: 80,
+    }),
+    ...scatterObjects(createReeds, {
+      x: 130,
+      y: 2790,
+      radiusX: 280,
+      radiusY: 70,
+      count: 120,
+      height: 120,
+    }),
+    ...scatterObjects(createReeds, {
+      x: 720,
+      y: 2760,
+      radiusX: 150,
+      radiusY: 50,
+      slope: -0.6,
+      count: 60,
+      height: 100,
+    }),
+  ];
+}
+
 function paintLakeStage(scene: StageScene): void {
   const lake: Lake = {
     getWater: createLakeMask(WIDTH, OUTLINE),
@@ -139,85 +228,9 @@ function paintLakeStage(scene: StageScene): void {
       flowerDensity: 0.6,
       mistOpacity: 0.5,
       ground: { isBare: (x, y) => lake.getWater(x, y) > 0, adjustTone: addUndulation },
-      paintSurface: (context, palette): void => {
-        paintLake(context, palette, lake, paintReflectedScenery());
-        paintFogBank(context, palette, {
-          x: 300,
-          y: 1060,
-          radiusX: 420,
-          radiusY: 30,
-          opacity: 0.5,
-        });
-        paintShallows(context, palette, lake);
-        paintIsland(context, palette, ISLAND);
-        paintLilyPads(context, palette, { x: 260, y: 2600, radiusX: 230, radiusY: 70 });
-        paintLilyPads(context, palette, { x: 730, y: 1960, radiusX: 110, radiusY: 60 });
-        paintJetty(context, palette, {
-          start: { x: 830, y: 2410 },
-          end: { x: 540, y: 2370 },
-          halfSpan: { x: -9, y: 20 },
-        });
-      },
-      objects: [
-        ...FAR_SHORE_TREES,
-        ...resamplePoints(sampleSpline(parsePoints(OUTLINE)), 190)
-          .filter(({ x, y }) => x > 700 && y < 2300)
-          .flatMap(({ x, y }) =>
-            scatterObjects(createBoulder, { x, y, radiusX: 30, radiusY: 30, count: 3, height: 24 }),
-          ),
-        ...scatterObjects(createReeds, {
-          x: 810,
-          y: 1620,
-          radiusX: 70,
-          radiusY: 110,
-          count: 44,
-          height: 76,
-        }),
-        ...scatterObjects(createReeds, {
-          x: 870,
-          y: 2080,
-          radiusX: 50,
-          radiusY: 120,
-          count: 30,
-          height: 80,
-        }),
-        ...scatterObjects(createReeds, {
-          x: 130,
-          y: 2790,
-          radiusX: 280,
-          radiusY: 70,
-          count: 120,
-          height: 120,
-        }),
-        ...scatterObjects(createReeds, {
-          x: 720,
-          y: 2760,
-          radiusX: 150,
-          radiusY: 50,
-          slope: -0.6,
-          count: 60,
-          height: 100,
-        }),
-      ],
-      scenery: [
-        ...scatterConifers({
-          x: 1080,
-          y: 850,
-          radiusX: 230,
-          radiusY: 140,
-          count: 22,
-          height: 250,
-          larchRatio: 0.3,
-        }),
-        ...scatterObjects(createBirch, {
-          x: 1150,
-          y: 2000,
-          radiusX: 50,
-          radiusY: 700,
-          count: 7,
-          height: 260,
-        }),
-      ],
+      paintSurface: (context, palette) => paintLakeSurface(context, palette, lake),
+      objects: createShoreObjects(),
+      scenery: createShoreTrees(),
     },
     {
       crest: '0,2900 300,2910 650,2880 950,2800 1170,2790',

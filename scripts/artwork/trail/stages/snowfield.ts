@@ -1,6 +1,8 @@
 import { parseHex, sampleRamp } from '../../core/color';
+import type { Point } from '../../core/geometry';
 import { PALETTES, type Palette } from '../../core/palette';
-import { scatterObjects, type SceneObject } from '../../core/scene-object';
+import type { Context } from '../../core/raster';
+import { scatterObjects, varyHeight, type SceneObject } from '../../core/sceneObject';
 import { paintGlow } from '../../sky/atmosphere';
 import { createHouse } from '../../structures/building';
 import { REFUGE } from '../../structures/styles';
@@ -24,18 +26,44 @@ const PALETTE: Palette = {
   mist: parseHex('#e6dcea'),
   haze: parseHex('#a4acd6'),
 };
+const REFUGE_GLOW_TONE = 0.6;
 
-function createOutcrop(x: number, y: number): SceneObject[] {
+function createOutcrop({ x, y }: Point): SceneObject[] {
   return scatterObjects(
     (placement, variant) =>
       createBoulder({
-        ...placement,
-        height: placement.height * (0.25 + variant ** 2),
+        ...varyHeight(placement, variant, { minScale: 0.25, exponent: 2 }),
         capRampName: 'grass',
         capLevel: 0.66,
       }),
     { x, y, radiusX: 150, radiusY: 40, count: 7, height: 76 },
   );
+}
+
+function createRefuge(): SceneObject {
+  return createHouse({
+    x: 690,
+    y: 1640,
+    gableWidth: 140,
+    length: 190,
+    wallHeight: 74,
+    pitch: 0.5,
+    gableSide: 'right',
+    yaw: 0.85,
+    style: REFUGE,
+    chimney: 'smoking',
+  });
+}
+
+function paintRefugeGlow(context: Context): void {
+  paintGlow(context, {
+    x: 660,
+    y: 1650,
+    radiusX: 130,
+    radiusY: 36,
+    color: sampleRamp(LAMPLIGHT, REFUGE_GLOW_TONE),
+    opacity: 0.45,
+  });
 }
 
 function paintSnowfield(scene: StageScene): void {
@@ -45,49 +73,31 @@ function paintSnowfield(scene: StageScene): void {
       ...snow,
       crest: '0,170 300,150 650,60 950,10 1170,50',
       objects: createCrags('1120,640,280'),
-      scenery: createOutcrop(960, 640),
+      scenery: createOutcrop({ x: 960, y: 640 }),
     },
-    { ...snow, crest: '0,520 250,540 600,660 900,740 1170,700', scenery: createOutcrop(170, 1010) },
+    {
+      ...snow,
+      crest: '0,520 250,540 600,660 900,740 1170,700',
+      scenery: createOutcrop({ x: 170, y: 1010 }),
+    },
     {
       ...snow,
       crest: '0,1330 300,1290 600,1330 850,1260 1170,1130',
       falloff: 760,
-      objects: [
-        ...createCrags('640,1570,260 770,1580,370 910,1610,230'),
-        createHouse({
-          x: 690,
-          y: 1640,
-          gableWidth: 140,
-          length: 190,
-          wallHeight: 74,
-          pitch: 0.5,
-          gableSide: 'right',
-          yaw: 0.85,
-          style: REFUGE,
-          chimney: 'smoking',
-        }),
-      ],
-      scenery: createOutcrop(960, 1650),
-      paintOverlay: (context): void =>
-        paintGlow(context, {
-          x: 660,
-          y: 1650,
-          radiusX: 130,
-          radiusY: 36,
-          color: sampleRamp(LAMPLIGHT, 0.6),
-          opacity: 0.45,
-        }),
+      objects: [...createCrags('640,1570,260 770,1580,370 910,1610,230'), createRefuge()],
+      scenery: createOutcrop({ x: 960, y: 1650 }),
+      paintOverlay: paintRefugeGlow,
     },
     {
       ...snow,
       crest: '0,1930 250,1980 600,2090 900,2110 1170,2040',
       objects: createCrags('40,2300,300 170,2320,170'),
-      scenery: createOutcrop(260, 2320),
+      scenery: createOutcrop({ x: 260, y: 2320 }),
     },
     {
       ...snow,
       crest: '0,2680 300,2630 650,2540 950,2520 1170,2580',
-      scenery: createOutcrop(250, 3050),
+      scenery: createOutcrop({ x: 250, y: 3050 }),
     },
   ]);
   const rows = { top: 20, bottom: LAYER_ROWS.bottom };

@@ -1,9 +1,9 @@
 import { parseHex, parseRamp } from '../../core/color';
-import { getEllipseDistance } from '../../core/geometry';
+import { getEllipseDistance, type Ellipse } from '../../core/geometry';
 import { smoothstep } from '../../core/math';
 import { createNoise, sampleGrain, sampleVoronoi } from '../../core/noise';
 import { PALETTES, type Palette } from '../../core/palette';
-import { scatterObjects, type Placement, type SceneObject } from '../../core/scene-object';
+import { scatterObjects, type Placement, type SceneObject } from '../../core/sceneObject';
 import { createBeech, createBirch, createShrub } from '../../plants/broadleaf';
 import { scatterConifers } from '../../plants/conifer';
 import { createFern } from '../../plants/undergrowth';
@@ -80,6 +80,19 @@ const LOWER_POOLS: readonly Pool[] = [
   },
 ];
 const OUTFLOW = '300,2230,50 240,2340,42 80,2410,44 -140,2500,50';
+const CUSHION = {
+  warp: 0.25,
+  width: 110,
+  height: 56,
+  topLightGain: 0.16,
+  sideLightGain: 0.07,
+  borderEdges: [0, 0.12],
+  grainGain: 0.03,
+} as const;
+const BASIN = { widthRatio: 1.15, marginY: 10 };
+const BARE_INSET = -20;
+const BASIN_MARGIN = { widthRatio: 1.35, heightRatio: 1.3 };
+const BASIN_SURROUNDINGS = { widthRatio: 2.6, heightRatio: 1.6 };
 
 const sampleCushionWarp = createNoise({ width: 60, height: 40, octaveCount: 2 });
 
@@ -88,23 +101,50 @@ function createMossyBoulder(placement: Placement): SceneObject {
 }
 
 function addMossCushions(x: number, y: number, tone: number): number {
-  const warp = sampleCushionWarp(x, y) * 0.25;
-  const cushion = sampleVoronoi(x / 110 + warp, y / 56 + warp);
+  const warp = sampleCushionWarp(x, y) * CUSHION.warp;
+  const cushion = sampleVoronoi(x / CUSHION.width + warp, y / CUSHION.height + warp);
   const relief =
-    -(cushion.offsetY * 0.16 + cushion.offsetX * 0.07) * smoothstep(0, 0.12, cushion.edgeDistance);
-  return tone + relief + sampleGrain(x, y) * 0.03;
+    -(cushion.offsetY * CUSHION.topLightGain + cushion.offsetX * CUSHION.sideLightGain) *
+    smoothstep(...CUSHION.borderEdges, cushion.edgeDistance);
+  return tone + relief + sampleGrain(x, y) * CUSHION.grainGain;
+}
+
+function createBasinScenery(basin: Ellipse): SceneObject[] {
+  const margin = {
+    ...basin,
+    radiusX: basin.radiusX * BASIN_MARGIN.widthRatio,
+    radiusY: basin.radiusY * BASIN_MARGIN.heightRatio,
+  };
+  const surroundings = {
+    ...basin,
+    radiusX: basin.radiusX * BASIN_SURROUNDINGS.widthRatio,
+    radiusY: basin.radiusY * BASIN_SURROUNDINGS.heightRatio,
+  };
+  return [
+    ...scatterObjects(createFern, { ...margin, count: 70, height: 62 }),
+    ...scatterObjects(createMossyBoulder, { ...margin, x: basin.x + 1, count: 50, height: 52 }),
+    ...scatterObjects(createShrub, { ...surroundings, x: basin.x + 2, count: 12, height: 54 }),
+    ...scatterConifers({
+      x: basin.x < WIDTH / 2 ? WIDTH : 0,
+      y: basin.y,
+      radiusX: 70,
+      radiusY: 170,
+      count: 4,
+      height: 330,
+    }),
+  ];
 }
 
 function createSpringSlope(pools: readonly Pool[], outflow?: River): Omit<Slope, 'crest'> {
   const basins = pools.map((pool) => ({
     ...pool,
     y: pool.y - pool.ledgeHeight / 2,
-    radiusX: pool.radiusX * 1.15,
-    radiusY: pool.radiusY + pool.ledgeHeight / 2 + 10,
+    radiusX: pool.radiusX * BASIN.widthRatio,
+    radiusY: pool.radiusY + pool.ledgeHeight / 2 + BASIN.marginY,
   }));
   const isBare = (x: number, y: number): boolean =>
     basins.some((basin) => getEllipseDistance(basin, x, y) < 1) ||
-    (outflow !== undefined && outflow.getInset(x, y) > -20);
+    (outflow !== undefined && outflow.getInset(x, y) > BARE_INSET);
   return {
     crestTone: 0.84,
     hollowTone: 0.48,
@@ -125,24 +165,37 @@ function createSpringSlope(pools: readonly Pool[], outflow?: River): Omit<Slope,
           opacity: 0.3,
         });
     },
-    scenery: basins.flatMap((basin) => {
-      const margin = { ...basin, radiusX: basin.radiusX * 1.35, radiusY: basin.radiusY * 1.3 };
-      const surroundings = { ...basin, radiusX: basin.radiusX * 2.6, radiusY: basin.radiusY * 1.6 };
-      return [
-        ...scatterObjects(createFern, { ...margin, count: 70, height: 62 }),
-        ...scatterObjects(createMossyBoulder, { ...margin, x: basin.x + 1, count: 50, height: 52 }),
-        ...scatterObjects(createShrub, { ...surroundings, x: basin.x + 2, count: 12, height: 54 }),
-        ...scatterConifers({
-          x: basin.x < WIDTH / 2 ? WIDTH : 0,
-          y: basin.y,
-          radiusX: 70,
-          radiusY: 170,
-          count: 4,
-          height: 330,
-        }),
-      ];
-    }),
+    scenery: basins.flatMap(createBasinScenery),
   };
+}
+
+function createForegroundScenery(): SceneObject[] {
+  return [
+    ...scatterObjects(createMossyBoulder, {
+      x: 700,
+      y: 2860,
+      radiusX: 330,
+      radiusY: 90,
+      count: 14,
+      height: 64,
+    }),
+    ...scatterObjects(createFern, {
+      x: 700,
+      y: 2900,
+      radiusX: 380,
+      radiusY: 90,
+      count: 26,
+      height: 56,
+    }),
+    ...scatterConifers({
+      x: 1090,
+      y: 2950,
+      radiusX: 190,
+      radiusY: 110,
+      count: 12,
+      height: 300,
+    }),
+  ];
 }
 
 function paintSprings(scene: StageScene): void {
@@ -190,32 +243,7 @@ function paintSprings(scene: StageScene): void {
     {
       ...createSpringSlope([]),
       crest: '0,2620 300,2590 650,2520 950,2500 1170,2540',
-      scenery: [
-        ...scatterObjects(createMossyBoulder, {
-          x: 700,
-          y: 2860,
-          radiusX: 330,
-          radiusY: 90,
-          count: 14,
-          height: 64,
-        }),
-        ...scatterObjects(createFern, {
-          x: 700,
-          y: 2900,
-          radiusX: 380,
-          radiusY: 90,
-          count: 26,
-          height: 56,
-        }),
-        ...scatterConifers({
-          x: 1090,
-          y: 2950,
-          radiusX: 190,
-          radiusY: 110,
-          count: 12,
-          height: 300,
-        }),
-      ],
+      scenery: createForegroundScenery(),
     },
   ]);
   paintSunbeams(scene.context, PALETTE, {

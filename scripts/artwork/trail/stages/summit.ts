@@ -3,12 +3,12 @@ import { mixColors, parseRamp, sampleRamp, withAlpha } from '../../core/color';
 import { parsePoints, type Point } from '../../core/geometry';
 import { smoothstep } from '../../core/math';
 import { PALETTES, type Palette } from '../../core/palette';
-import { shadeRegion, strokePolyline } from '../../core/raster';
+import { shadeRegion, strokePolyline, type Context } from '../../core/raster';
 import { paintGlow } from '../../sky/atmosphere';
 import { paintCumulus, paintStratus } from '../../sky/clouds';
-import { paintSky, paintStars } from '../../sky/sky';
+import { paintSky, paintStars, SKY_BRUSH } from '../../sky/sky';
 import { paintMountain } from '../../terrain/mountain';
-import { buildMountain } from '../../terrain/mountain-geometry';
+import { buildMountain } from '../../terrain/mountainGeometry';
 import { createCairn } from '../../terrain/stone';
 import { paintSlopes } from '../slopes';
 import { createCrags, createSnowSlope, createTrackPainter, SNOWLIT_STONE_RAMP } from '../snow';
@@ -37,10 +37,18 @@ const DISTANT_RIDGES = [
 /** `x,y,height` of each cloud around the foot of the peak, from far to near. */
 const CLOUDS =
   '1130,1640,150 20,1680,150 1090,1850,160 100,1900,140 960,2040,140 -20,2120,160 1150,2230,170';
-const TRODDEN_SNOW = { widths: [70, 58, 48, 40, 32], opacity: 0.2 };
-const CLOUD_SEA = { top: 1560, opaqueY: 1880, bottom: 2500 };
+const TRODDEN_SNOW = { widths: [70, 58, 48, 40, 32], opacity: 0.2, tone: 0.85 };
+const CLOUD_SEA = {
+  top: 1560,
+  opaqueY: 1880,
+  bottom: 2500,
+  shadeTone: 0.25,
+  shadeEdges: [1750, 2300],
+} as const;
+const PEAK_STROKES = { angle: 0.9, summitMargin: 30 };
+const CAIRN_OFFSET_Y = 22;
 
-function paintPeak({ context }: StageScene): void {
+function paintSummitSky(context: Context): void {
   paintSky(context, PALETTE, {
     top: -420,
     bottom: 2500,
@@ -49,18 +57,12 @@ function paintPeak({ context }: StageScene): void {
   });
   paintStratus(context, PALETTE, { x: 960, y: 620, width: 760, height: 40, opacity: 0.55 });
   paintStratus(context, PALETTE, { x: 150, y: 800, width: 760, height: 38, opacity: 0.7 });
-  applyBrushStrokes(context, {
-    top: 0,
-    bottom: 1400,
-    length: 190,
-    thickness: 24,
-    tolerance: 26,
-    opacity: 0.5,
-    jitter: 0.02,
-    getAngle: () => -0.08,
-  });
+  applyBrushStrokes(context, { ...SKY_BRUSH, top: 0, bottom: 1400, opacity: 0.5, jitter: 0.02 });
   paintStars(context, { count: 50, bottom: 420 });
   paintGlow(context, { ...PEAK, radiusX: 300, radiusY: 240, color: PALETTE.glow, opacity: 0.45 });
+}
+
+function paintPeak(context: Context): void {
   paintMountain(
     context,
     PALETTE,
@@ -93,12 +95,19 @@ function paintPeak({ context }: StageScene): void {
     length: 44,
     thickness: 10,
     jitter: 0.025,
-    getAngle: (x) => (x < PEAK.x ? -0.9 : 0.9),
-    isInside: (x, y) => y > PEAK.y + 30 + Math.abs(x - PEAK.x),
+    getAngle: (x) => (x < PEAK.x ? -PEAK_STROKES.angle : PEAK_STROKES.angle),
+    isInside: (x, y) => y > PEAK.y + PEAK_STROKES.summitMargin + Math.abs(x - PEAK.x),
   });
+}
+
+function paintCloudSea(context: Context): void {
   shadeRegion(context, CLOUD_SEA, (_x, y) =>
     withAlpha(
-      mixColors(PALETTE.mist, sampleRamp(PALETTE.grass, 0.25), smoothstep(1750, 2300, y)),
+      mixColors(
+        PALETTE.mist,
+        sampleRamp(PALETTE.grass, CLOUD_SEA.shadeTone),
+        smoothstep(...CLOUD_SEA.shadeEdges, y),
+      ),
       smoothstep(CLOUD_SEA.top, CLOUD_SEA.opaqueY, y),
     ),
   );
@@ -110,7 +119,7 @@ function paintPeak({ context }: StageScene): void {
 /** Softens the gullies along the route, so that the footprints and markers stand out. */
 function paintTroddenSnow({ context, route }: StageScene): void {
   const samples = route.filter(({ y }) => y < CLOUD_SEA.opaqueY);
-  const color = withAlpha(sampleRamp(PALETTE.grass, 0.85), TRODDEN_SNOW.opacity);
+  const color = withAlpha(sampleRamp(PALETTE.grass, TRODDEN_SNOW.tone), TRODDEN_SNOW.opacity);
   for (const width of TRODDEN_SNOW.widths) strokePolyline(context, samples, { color, width });
 }
 
@@ -118,9 +127,11 @@ function paintSummit(scene: StageScene): void {
   const { context } = scene;
   const snow = createSnowSlope(scene);
 
-  paintPeak(scene);
+  paintSummitSky(context);
+  paintPeak(context);
+  paintCloudSea(context);
   paintTroddenSnow(scene);
-  createCairn({ x: PEAK.x, y: PEAK.y + 22, height: 104 }).paint(context, PALETTES.dawn);
+  createCairn({ x: PEAK.x, y: PEAK.y + CAIRN_OFFSET_Y, height: 104 }).paint(context, PALETTES.dawn);
   paintSlopes(scene, [
     {
       ...snow,

@@ -3,22 +3,46 @@ import { parsePoints } from '../../core/geometry';
 import { createRandom, getClampedItem, smoothstep } from '../../core/math';
 import { sampleVoronoi } from '../../core/noise';
 import { mixPalettes, PALETTES, type Palette } from '../../core/palette';
-import { getSeed, type SceneObject } from '../../core/scene-object';
+import { getSeed, type SceneObject } from '../../core/sceneObject';
 import { createBeech, createOak, createPoplar, createShrub } from '../../plants/broadleaf';
 import { scatterConifers } from '../../plants/conifer';
 import { paintBirds } from '../../sky/sky';
 import { createHouse, createTower } from '../../structures/building';
 import { LIMEWASHED_HOUSE, STONE_HOUSE, TILED_HOUSE } from '../../structures/styles';
 import { createFieldWall } from '../../structures/wayside';
-import { paintSlopes } from '../slopes';
+import { paintSlopes, type Slope } from '../slopes';
 import type { Stage, StageScene } from '../stage';
 
+const DAWN_RATIO = 0.5;
 const PALETTE: Palette = {
-  ...mixPalettes(PALETTES.day, PALETTES.dawn, 0.5),
+  ...mixPalettes(PALETTES.day, PALETTES.dawn, DAWN_RATIO),
   grass: parseRamp('#182c34 #304a46 #586e50 #90995e #c8bc78 #f6dea0'),
 };
 const HOUSE_STYLES = [STONE_HOUSE, TILED_HOUSE, STONE_HOUSE, LIMEWASHED_HOUSE, TILED_HOUSE];
-const COBBLE = { width: 15, height: 9 };
+const COBBLE = {
+  width: 15,
+  height: 9,
+  contrast: 0.14,
+  jointDarkness: 0.14,
+  jointEdges: [0.18, 0],
+} as const;
+const HOUSE = {
+  twoStoreyWidth: 108,
+  twoStoreyHeightRange: [104, 120],
+  oneStoreyHeightRange: [62, 74],
+  leftGableProbability: 0.55,
+  yawRange: [0.5, 0.95],
+  pitchRange: [0.36, 0.48],
+  smokeProbability: 0.35,
+} as const;
+const YARD_TREE = {
+  offsetXRange: [0.6, 1],
+  setback: 40,
+  heightRange: [130, 190],
+  toneRange: [-0.15, 0.1],
+  probability: 0.45,
+} as const;
+const YARD_SHRUB = { offsetXRange: [0.4, 0.9], heightRange: [28, 44] } as const;
 
 /** `pointList` holds `x,y,gableWidth` for each house. Each gets a shrub, and some a tree. */
 function createHouses(pointList: string): SceneObject[] {
@@ -28,44 +52,80 @@ function createHouses(pointList: string): SceneObject[] {
       x,
       y,
       gableWidth,
-      wallHeight: gableWidth > 108 ? random(104, 120) : random(62, 74),
+      wallHeight:
+        gableWidth > HOUSE.twoStoreyWidth
+          ? random(...HOUSE.twoStoreyHeightRange)
+          : random(...HOUSE.oneStoreyHeightRange),
       style: getClampedItem(HOUSE_STYLES, random(0, HOUSE_STYLES.length)),
-      gableSide: random() < 0.55 ? 'left' : 'right',
-      yaw: random(0.5, 0.95),
-      pitch: random(0.36, 0.48),
-      chimney: random() < 0.35 ? 'smoking' : 'cold',
+      gableSide: random() < HOUSE.leftGableProbability ? 'left' : 'right',
+      yaw: random(...HOUSE.yawRange),
+      pitch: random(...HOUSE.pitchRange),
+      chimney: random() < HOUSE.smokeProbability ? 'smoking' : 'cold',
     });
     const tree = createBeech({
-      x: x - gableWidth * random(0.6, 1),
-      y: y - 40,
-      height: random(130, 190),
-      toneOffset: random(-0.15, 0.1),
+      x: x - gableWidth * random(...YARD_TREE.offsetXRange),
+      y: y - YARD_TREE.setback,
+      height: random(...YARD_TREE.heightRange),
+      toneOffset: random(...YARD_TREE.toneRange),
     });
     return [
       house,
-      ...(random() < 0.45 ? [tree] : []),
+      ...(random() < YARD_TREE.probability ? [tree] : []),
       createShrub({
-        x: x + gableWidth * random(0.4, 0.9),
+        x: x + gableWidth * random(...YARD_SHRUB.offsetXRange),
         y: y + 1,
-        height: random(28, 44),
+        height: random(...YARD_SHRUB.heightRange),
         toneOffset: -0.08,
       }),
     ];
   });
 }
 
-function paintHighVillage(scene: StageScene): void {
+function createStreetSlope(scene: StageScene): Omit<Slope, 'crest'> {
   const addCobbles = (x: number, y: number, tone: number): number => {
     if (scene.getPath(x, y) === 0) return tone;
     const cobble = sampleVoronoi(x / COBBLE.width, y / COBBLE.height);
-    return tone - 0.14 * cobble.cellValue - 0.14 * smoothstep(0.18, 0, cobble.edgeDistance);
+    return (
+      tone -
+      COBBLE.contrast * cobble.cellValue -
+      COBBLE.jointDarkness * smoothstep(...COBBLE.jointEdges, cobble.edgeDistance)
+    );
   };
-  const street = {
+  return {
     ground: { adjustTone: addCobbles },
     flowerDensity: 0.8,
     hollowTone: 0.44,
     mistOpacity: 0.42,
   };
+}
+
+function createChurch(): SceneObject[] {
+  return [
+    createTower({
+      x: 520,
+      y: 1600,
+      gableWidth: 88,
+      wallHeight: 340,
+      pitch: 1.7,
+      yaw: 0.7,
+      style: STONE_HOUSE,
+    }),
+    createHouse({
+      x: 690,
+      y: 1630,
+      gableWidth: 150,
+      length: 230,
+      wallHeight: 128,
+      pitch: 0.55,
+      yaw: 0.7,
+      chimney: 'none',
+      style: { ...LIMEWASHED_HOUSE, hasTimberGable: false, storeyHeight: 82, windowRatio: 1 },
+    }),
+  ];
+}
+
+function paintHighVillage(scene: StageScene): void {
+  const street = createStreetSlope(scene);
   paintSlopes(scene, [
     {
       crest: '0,120 300,90 650,10 950,-10 1170,50',
@@ -93,26 +153,7 @@ function paintHighVillage(scene: StageScene): void {
       crest: '0,1180 300,1160 650,1130 950,1150 1170,1220',
       falloff: 800,
       objects: [
-        createTower({
-          x: 520,
-          y: 1600,
-          gableWidth: 88,
-          wallHeight: 340,
-          pitch: 1.7,
-          yaw: 0.7,
-          style: STONE_HOUSE,
-        }),
-        createHouse({
-          x: 690,
-          y: 1630,
-          gableWidth: 150,
-          length: 230,
-          wallHeight: 128,
-          pitch: 0.55,
-          yaw: 0.7,
-          chimney: 'none',
-          style: { ...LIMEWASHED_HOUSE, hasTimberGable: false, storeyHeight: 82, windowRatio: 1 },
-        }),
+        ...createChurch(),
         ...createHouses(
           '860,1230,112 1060,1270,118 930,1390,126 1110,1470,134 1020,1640,106 370,1400,96',
         ),

@@ -18,7 +18,18 @@ const SPUR = {
   maxLength: 380,
   maxTurn: 0.35,
   branchProbability: 0.6,
-};
+  firstDescentRange: [0.8, 1.05],
+  descentRange: [0.5, 1.1],
+  descentPerLevel: 0.08,
+  leftBranchProbability: 0.5,
+  branchTurnRange: [0.6, 1.1],
+  branchLengthRatio: 0.45,
+  headingRange: [0.8, 1.4],
+} as const;
+const SLOPE = { meanSteepness: 1.1, baseSteepness: 1.08, crestGain: 24, crestWidth: 50 };
+const EROSION = { depth: 3, width: 70, length: 130 };
+const WARP = { x: 10, z: 7 };
+const SMOOTHING_RADIUS = 18;
 
 const sampleWarpX = createNoise({ width: 170, height: 150 });
 const sampleWarpZ = createNoise({ width: 170, height: 170, phase: 40 });
@@ -42,7 +53,7 @@ interface Spur {
   level: number;
 }
 
-export interface MountainOptions {
+interface MountainOptions {
   /** Point lists of `screenX,screenY,z`, with negative z toward the viewer. */
   ridges: readonly string[];
   baseY: number;
@@ -72,7 +83,10 @@ function buildSpur(spur: Spur, random: Random): Segment[] {
   while (distance < spur.length && start.altitude > 0) {
     const step = random(SPUR.minStep, SPUR.maxStep);
     heading += random(-SPUR.maxTurn, SPUR.maxTurn);
-    const descent = distance === 0 ? random(0.8, 1.05) : random(0.5, 1.1) + spur.level * 0.08;
+    const descent =
+      distance === 0
+        ? random(...SPUR.firstDescentRange)
+        : random(...SPUR.descentRange) + spur.level * SPUR.descentPerLevel;
     const end = {
       x: start.x + Math.cos(heading) * step,
       z: start.z + Math.sin(heading) * step,
@@ -80,10 +94,16 @@ function buildSpur(spur: Spur, random: Random): Segment[] {
     };
     segments.push({ start, end, isSpur: true });
     if (spur.level === 0 && random() < SPUR.branchProbability) {
-      const turn = (random() < 0.5 ? -1 : 1) * random(0.6, 1.1);
+      const turn =
+        (random() < SPUR.leftBranchProbability ? -1 : 1) * random(...SPUR.branchTurnRange);
       segments.push(
         ...buildSpur(
-          { start: end, heading: heading + turn, length: spur.length * 0.45, level: 1 },
+          {
+            start: end,
+            heading: heading + turn,
+            length: spur.length * SPUR.branchLengthRatio,
+            level: 1,
+          },
           random,
         ),
       );
@@ -116,7 +136,7 @@ function buildRidge(ridge: readonly Vertex[], spurProbability: number, random: R
         if (random() >= spurProbability) continue;
         const spur = {
           start: end,
-          heading: heading + side * random(0.8, 1.4),
+          heading: heading + side * random(...SPUR.headingRange),
           length: random(SPUR.minLength, SPUR.maxLength),
           level: 0,
         };
@@ -135,7 +155,8 @@ function addSlopes(
   originRow: number,
   maxRadius: number,
 ): void {
-  const slopeLength = (Math.max(start.altitude, end.altitude) - FLOOR_ALTITUDE) / 1.1;
+  const slopeLength =
+    (Math.max(start.altitude, end.altitude) - FLOOR_ALTITUDE) / SLOPE.meanSteepness;
   const radius = Math.min(maxRadius, slopeLength) + SPUR.maxStep;
   const [deltaX, deltaZ] = [end.x - start.x, end.z - start.z];
   const squaredLength = deltaX * deltaX + deltaZ * deltaZ;
@@ -151,7 +172,7 @@ function addSlopes(
       const offsetX = x - t * deltaX;
       const offsetZ = z - t * deltaZ;
       const distance = Math.sqrt(offsetX * offsetX + offsetZ * offsetZ);
-      const steepness = 1.08 + 24 / (distance + 50);
+      const steepness = SLOPE.baseSteepness + SLOPE.crestGain / (distance + SLOPE.crestWidth);
       envelope.setMaximum(
         column,
         row,
@@ -187,14 +208,15 @@ export function buildMountain(options: MountainOptions): Mountain {
     addSlopes(envelope, segment, originRow, segment.isSpur ? spurRadius : RIDGE.radius);
   }
   const altitudes = Field.generate(width, depth, (column, row) => {
-    const erosion = 3 * Math.abs(sampleNoise(column / 70, row / 130));
+    const erosion =
+      EROSION.depth * Math.abs(sampleNoise(column / EROSION.width, row / EROSION.length));
     return (
       envelope.sampleBilinear(
-        column + 10 * sampleWarpX(column, row),
-        row + 7 * sampleWarpZ(column, row),
+        column + WARP.x * sampleWarpX(column, row),
+        row + WARP.z * sampleWarpZ(column, row),
       ) - erosion
     );
   });
   const maxAltitude = Math.max(...ridges.flat().map((vertex) => vertex.altitude));
-  return { altitudes, smoothed: altitudes.blur(18), originRow, baseY, maxAltitude };
+  return { altitudes, smoothed: altitudes.blur(SMOOTHING_RADIUS), originRow, baseY, maxAltitude };
 }

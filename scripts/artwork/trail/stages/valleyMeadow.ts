@@ -1,7 +1,7 @@
 import { parseRamp, type Ramp } from '../../core/color';
 import type { Ellipse } from '../../core/geometry';
 import { mixPalettes, PALETTES, type Palette } from '../../core/palette';
-import { scatterObjects, type Painter } from '../../core/scene-object';
+import { scatterObjects, type Painter } from '../../core/sceneObject';
 import { createBeech, createBirch, createOak, createShrub } from '../../plants/broadleaf';
 import { scatterConifers } from '../../plants/conifer';
 import { paintFlowerDrift } from '../../plants/flower';
@@ -10,11 +10,12 @@ import { createHouse } from '../../structures/building';
 import { BARN } from '../../structures/styles';
 import { createFieldWall } from '../../structures/wayside';
 import { createBoulder, createCairn } from '../../terrain/stone';
-import { paintSlopes } from '../slopes';
+import { paintSlopes, type Slope } from '../slopes';
 import type { Stage, StageScene } from '../stage';
 
+const DAWN_RATIO = 0.2;
 const PALETTE: Palette = {
-  ...mixPalettes(PALETTES.day, PALETTES.dawn, 0.2),
+  ...mixPalettes(PALETTES.day, PALETTES.dawn, DAWN_RATIO),
   grass: parseRamp('#193234 #315444 #587c50 #8ea768 #c4c882 #f2e6a8'),
   flower: parseRamp('#fffbee #f6cf5c #9c8cd8'),
 };
@@ -24,16 +25,16 @@ const POPPIES = parseRamp('#b8443c #e8684c #f8a078');
 const BUTTERCUPS = parseRamp('#d8a838 #f8d860 #fff4b8');
 const CORNFLOWERS = parseRamp('#6c68b0 #9c90d8 #dccff0');
 
-function paintValleyMeadow(scene: StageScene): void {
-  const createDriftPainter =
-    (drift: Ellipse & { ramp: Ramp }): Painter =>
-    (context) =>
-      paintFlowerDrift(context, drift, (x, y) => scene.getPath(x, y) > 0);
-  paintSlopes(scene, [
+function createDriftPainter(scene: StageScene, drift: Ellipse & { ramp: Ramp }): Painter {
+  return (context) => paintFlowerDrift(context, drift, (x, y) => scene.getPath(x, y) > 0);
+}
+
+function createFarSlopes(scene: StageScene): Slope[] {
+  return [
     {
       ...MEADOW,
       crest: '0,130 300,150 650,50 900,-10 1170,30',
-      paintSurface: createDriftPainter({
+      paintSurface: createDriftPainter(scene, {
         x: 580,
         y: 500,
         radiusX: 380,
@@ -57,7 +58,7 @@ function paintValleyMeadow(scene: StageScene): void {
     {
       ...MEADOW,
       crest: '0,540 260,560 600,660 900,690 1170,620',
-      paintSurface: createDriftPainter({
+      paintSurface: createDriftPainter(scene, {
         x: 930,
         y: 800,
         radiusX: 380,
@@ -104,11 +105,16 @@ function paintValleyMeadow(scene: StageScene): void {
         createBirch({ x: 60, y: 1480, height: 300 }),
       ],
     },
+  ];
+}
+
+function createNearSlopes(scene: StageScene): Slope[] {
+  return [
     {
       ...MEADOW,
       crest: '0,1560 250,1530 560,1450 850,1460 1170,1560',
       falloff: 900,
-      paintSurface: createDriftPainter({
+      paintSurface: createDriftPainter(scene, {
         x: 330,
         y: 2110,
         radiusX: 560,
@@ -125,7 +131,7 @@ function paintValleyMeadow(scene: StageScene): void {
     {
       ...MEADOW,
       crest: '0,2290 300,2300 650,2240 950,2170 1170,2150',
-      paintSurface: createDriftPainter({
+      paintSurface: createDriftPainter(scene, {
         x: 600,
         y: 2370,
         radiusX: 420,
@@ -147,7 +153,7 @@ function paintValleyMeadow(scene: StageScene): void {
     {
       ...MEADOW,
       crest: '0,2690 300,2720 650,2800 950,2830 1170,2790',
-      paintSurface: createDriftPainter({
+      paintSurface: createDriftPainter(scene, {
         x: 640,
         y: 2960,
         radiusX: 900,
@@ -164,7 +170,11 @@ function paintValleyMeadow(scene: StageScene): void {
         createShrub({ x: 1110, y: 3220, height: 130, toneOffset: -0.2 }),
       ],
     },
-  ]);
+  ];
+}
+
+function paintValleyMeadow(scene: StageScene): void {
+  paintSlopes(scene, [...createFarSlopes(scene), ...createNearSlopes(scene)]);
   paintSunbeams(scene.context, PALETTE, {
     x: 250,
     y: 1500,

@@ -6,24 +6,32 @@ import {
   withAlpha,
   type Color,
 } from '../../core/color';
-import { buildCurveField } from '../../core/curve-field';
-import { getEllipseDistance, parsePoints, type Ellipse, type RowRange } from '../../core/geometry';
-import { clamp, getClampedItem, lerp, smoothstep } from '../../core/math';
+import { buildCurveField, type CurveField } from '../../core/curveField';
+import {
+  getEllipseDistance,
+  parsePoints,
+  type Ellipse,
+  type Point,
+  type RowRange,
+} from '../../core/geometry';
+import { centerOnZero, clamp, getClampedItem, lerp, smoothstep } from '../../core/math';
 import { createNoise, sampleGrain } from '../../core/noise';
 import { mixPalettes, PALETTES, type Palette } from '../../core/palette';
 import { shadeRegion, type Context } from '../../core/raster';
-import { scatterObjects } from '../../core/scene-object';
+import { scatterObjects } from '../../core/sceneObject';
 import { createConifer, scatterConifers } from '../../plants/conifer';
 import { paintCumulus } from '../../sky/clouds';
-import type { Ground } from '../../terrain/hill-types';
+import type { Ground } from '../../terrain/hillTypes';
 import { paintMountain } from '../../terrain/mountain';
-import { buildMountain } from '../../terrain/mountain-geometry';
+import { buildMountain } from '../../terrain/mountainGeometry';
+import type { ReliefSample } from '../../terrain/relief';
 import { createBoulder, createCairn } from '../../terrain/stone';
 import { buildStageRelief, paintSlopes } from '../slopes';
 import { LAYER_ROWS, STAGE_HEIGHT, WIDTH, type Stage, type StageScene } from '../stage';
 
+const DAY_RATIO = 0.35;
 const PALETTE: Palette = {
-  ...mixPalettes(PALETTES.dawn, PALETTES.day, 0.35),
+  ...mixPalettes(PALETTES.dawn, PALETTES.day, DAY_RATIO),
   light: { x: -0.8, y: 0.5, z: -0.25 },
   grass: parseRamp('#1c2c40 #324a52 #587058 #8c9a64 #c4be7c #f4e0a4'),
   mist: parseHex('#d4cce0'),
@@ -38,8 +46,13 @@ const SPINE = {
   gradient: 1.5,
   hazeStart: -65,
   fadeStart: -160,
-  fadeEnd: -245,
-};
+  minAltitude: -245,
+  shoulderEdges: [-30, 50],
+  fadeRoughness: 30,
+  hazeEnd: -180,
+  transparentAltitude: -210,
+  bareAltitude: -24,
+} as const;
 /** A spur beside the route that carries the lone larch. */
 const LOOKOUT: Ellipse = { x: 560, y: 1560, radiusX: 150, radiusY: 70 };
 /** `x,y,height` of each cloud. */
@@ -51,6 +64,9 @@ const FOOTHILLS = {
   amplitude: 130,
   fadeHeight: 190,
   opacity: 0.55,
+  tone: 0.25,
+  hazeFlatness: 0.5,
+  rangeOffsetY: 10,
 };
 /** Each range is seen through a bend of the ridge. */
 const RANGES = [
@@ -74,63 +90,85 @@ const RANGES = [
   },
   { baseY: 2740, haze: 0.3, ridges: ['-80,2540 80,2450 200,2530 330,2500 560,2660'] },
 ];
+const GULLY = { depth: 85, distanceEdges: [0, 70] } as const;
+const SHADE = { base: 0.36, diffuseGain: 0.3 };
+const SUNLIGHT = { base: 0.7, diffuseGain: 0.6, diffuseEdges: [0.2, 0.34] } as const;
+const ROCK = {
+  steepnessGain: 0.6,
+  depthScale: 170,
+  noiseGain: 0.25,
+  grainGain: 0.04,
+  scoreEdges: [0.5, 0.53],
+} as const;
+const HAZE_EDGE = { roughness: 110, slant: 0.14, overlap: 160 };
+/** Trees stand only where `sampleSpineWidth` exceeds this value. */
+const WOOD_THRESHOLD = 0.15;
 
 const sampleGullies = createNoise({ width: 210, height: 240, octaveCount: 4 });
 const sampleSpineWidth = createNoise({ width: 300, height: 220, octaveCount: 2 });
 const sampleSkyline = createNoise({ width: 620, height: 100, octaveCount: 6 });
 
+function getRidgeAltitude(spine: CurveField, x: number, groundY: number): number {
+  const spineDistance =
+    spine.getDistance(x, groundY) -
+    SPINE.halfWidth -
+    SPINE.widthVariation * sampleSpineWidth(x, groundY);
+  const lookoutDistance = (getEllipseDistance(LOOKOUT, x, groundY) - 1) * LOOKOUT.radiusY;
+  const distance = Math.max(0, Math.min(spineDistance, lookoutDistance));
+  const gully =
+    Math.abs(sampleGullies(x, groundY)) *
+    GULLY.depth *
+    smoothstep(...GULLY.distanceEdges, distance);
+  const shoulder = smoothstep(...SPINE.shoulderEdges, distance);
+  return Math.max(SPINE.minAltitude, -distance * SPINE.gradient * shoulder - gully);
+}
+
+function getRidgeLight({ diffuse, exposure }: ReliefSample): number {
+  const shaded = SHADE.base + diffuse * SHADE.diffuseGain;
+  const lit = SUNLIGHT.base + diffuse * SUNLIGHT.diffuseGain;
+  return lerp(shaded, lit, exposure * smoothstep(...SUNLIGHT.diffuseEdges, diffuse));
+}
+
+function getRidgeColor(
+  palette: Palette,
+  { altitude, steepness }: ReliefSample,
+  { x, y }: Point,
+  tone: number,
+): Color {
+  const noise = sampleGullies(y, x * 2);
+  const rockScore =
+    steepness * ROCK.steepnessGain -
+    altitude / ROCK.depthScale +
+    noise * ROCK.noiseGain +
+    sampleGrain(x, y) * ROCK.grainGain;
+  const rockiness = smoothstep(...ROCK.scoreEdges, rockScore);
+  const color = mixColors(
+    sampleRamp(palette.grass, tone),
+    sampleRamp(palette.rock, tone),
+    rockiness,
+  );
+  const depth = altitude + noise * SPINE.fadeRoughness;
+  // The flank takes the colour of the haze before it turns transparent, or it would look like glass.
+  const hazed = mixColors(
+    color,
+    sampleRamp(VALLEY_HAZE, y / STAGE_HEIGHT),
+    smoothstep(SPINE.hazeStart, SPINE.hazeEnd, depth),
+  );
+  const flankOpacity = smoothstep(SPINE.transparentAltitude, SPINE.fadeStart, depth);
+  return withAlpha(hazed, flankOpacity * smoothstep(HAZE_FADE.top, HAZE_FADE.bottom, y));
+}
+
 function createRidgeGround(scene: StageScene): Ground {
   const spine = buildCurveField(scene.route, WIDTH, LAYER_ROWS);
-  const getAltitude = (x: number, groundY: number): number => {
-    const spineDistance =
-      spine.getDistance(x, groundY) -
-      SPINE.halfWidth -
-      SPINE.widthVariation * sampleSpineWidth(x, groundY);
-    const lookoutDistance = (getEllipseDistance(LOOKOUT, x, groundY) - 1) * LOOKOUT.radiusY;
-    const distance = Math.max(0, Math.min(spineDistance, lookoutDistance));
-    const gully = Math.abs(sampleGullies(x, groundY)) * 85 * smoothstep(0, 70, distance);
-    return Math.max(
-      SPINE.fadeEnd,
-      -distance * SPINE.gradient * smoothstep(-30, 50, distance) - gully,
-    );
-  };
   const relief = buildStageRelief(scene, {
-    getAltitude,
-    minAltitude: SPINE.fadeEnd,
+    getAltitude: (x, groundY) => getRidgeAltitude(spine, x, groundY),
+    minAltitude: SPINE.minAltitude,
     maxAltitude: 0,
   });
   return {
-    isBare: (x, y) => relief(x, y).altitude < -24,
-    adjustTone: (x, y, tone): number => {
-      const { diffuse, exposure } = relief(x, y);
-      return (
-        tone *
-        lerp(0.36 + diffuse * 0.3, 0.7 + diffuse * 0.6, exposure * smoothstep(0.2, 0.34, diffuse))
-      );
-    },
-    getColor: (palette, x, y, tone): Color => {
-      const { altitude, steepness } = relief(x, y);
-      const noise = sampleGullies(y, x * 2);
-      const rockiness = smoothstep(
-        0.5,
-        0.53,
-        steepness * 0.6 - altitude / 170 + noise * 0.25 + sampleGrain(x, y) * 0.04,
-      );
-      const color = mixColors(
-        sampleRamp(palette.grass, tone),
-        sampleRamp(palette.rock, tone),
-        rockiness,
-      );
-      const depth = altitude + noise * 30;
-      // The flank takes the colour of the haze before it turns transparent, or it would look like glass.
-      const hazed = mixColors(
-        color,
-        sampleRamp(VALLEY_HAZE, y / STAGE_HEIGHT),
-        smoothstep(SPINE.hazeStart, SPINE.fadeStart - 20, depth),
-      );
-      const flankOpacity = smoothstep(SPINE.fadeEnd + 35, SPINE.fadeStart, depth);
-      return withAlpha(hazed, flankOpacity * smoothstep(HAZE_FADE.top, HAZE_FADE.bottom, y));
-    },
+    isBare: (x, y) => relief(x, y).altitude < SPINE.bareAltitude,
+    adjustTone: (x, y, tone) => tone * getRidgeLight(relief(x, y)),
+    getColor: (palette, x, y, tone) => getRidgeColor(palette, relief(x, y), { x, y }, tone),
   };
 }
 
@@ -139,7 +177,7 @@ function paintFoothill(context: Context, baseY: number): void {
   const { amplitude, fadeHeight, opacity } = FOOTHILLS;
   const skyline = Array.from(
     { length: WIDTH },
-    (_, x) => baseY + amplitude * (Math.abs(sampleSkyline(x, baseY)) - 0.5),
+    (_, x) => baseY + amplitude * centerOnZero(Math.abs(sampleSkyline(x, baseY))),
   );
   shadeRegion(
     context,
@@ -148,27 +186,21 @@ function paintFoothill(context: Context, baseY: number): void {
       const depth = y - getClampedItem(skyline, x);
       const color = mixColors(
         sampleRamp(VALLEY_HAZE, y / STAGE_HEIGHT),
-        sampleRamp(PALETTE.rock, 0.25),
-        opacity * smoothstep(fadeHeight, -fadeHeight / 2, lerp(depth, y - baseY, 0.5)),
+        sampleRamp(PALETTE.rock, FOOTHILLS.tone),
+        opacity *
+          smoothstep(fadeHeight, -fadeHeight / 2, lerp(depth, y - baseY, FOOTHILLS.hazeFlatness)),
       );
       return withAlpha(color, clamp(depth) * smoothstep(fadeHeight * 2, fadeHeight, depth));
     },
   );
 }
 
-function paintFarRidge(scene: StageScene): void {
-  const { context } = scene;
-  const wholeStage = { x: WIDTH / 2, y: 1500, radiusX: 800, radiusY: 1600 };
-  shadeRegion(context, {}, (x, y) =>
-    withAlpha(
-      sampleRamp(VALLEY_HAZE, y / STAGE_HEIGHT),
-      smoothstep(
-        HAZE_FADE.top - 160,
-        HAZE_FADE.bottom,
-        y + 110 * sampleGullies(x / 2, y * 2) - x * 0.14,
-      ),
-    ),
-  );
+function paintValley(context: Context): void {
+  shadeRegion(context, {}, (x, y) => {
+    const warpedY = y + HAZE_EDGE.roughness * sampleGullies(x / 2, y * 2) - x * HAZE_EDGE.slant;
+    const alpha = smoothstep(HAZE_FADE.top - HAZE_EDGE.overlap, HAZE_FADE.bottom, warpedY);
+    return withAlpha(sampleRamp(VALLEY_HAZE, y / STAGE_HEIGHT), alpha);
+  });
   for (let y = FOOTHILLS.firstY; y < FOOTHILLS.lastY; y += FOOTHILLS.spacing)
     paintFoothill(context, y);
   for (const { baseY, haze, ridges } of RANGES) {
@@ -178,8 +210,14 @@ function paintFarRidge(scene: StageScene): void {
       buildMountain({ ridges, baseY, seed: baseY, canvasWidth: WIDTH, frontDepth: 320 }),
       { haze, snowLine: 0.55, hasTransparentFoot: true },
     );
-    paintFoothill(context, baseY + 10);
+    paintFoothill(context, baseY + FOOTHILLS.rangeOffsetY);
   }
+}
+
+function paintFarRidge(scene: StageScene): void {
+  const { context } = scene;
+  const wholeStage = { x: WIDTH / 2, y: 1500, radiusX: 800, radiusY: 1600 };
+  paintValley(context);
   paintSlopes(scene, [
     {
       crest: '0,-120 600,-100 880,-60 1170,-100',
@@ -196,7 +234,7 @@ function paintFarRidge(scene: StageScene): void {
       ],
       scenery: [
         ...scatterConifers({ ...wholeStage, count: 1500, height: 95, larchRatio: 0.3 }).filter(
-          ({ x, y }) => sampleSpineWidth(x, y) > 0.15,
+          ({ x, y }) => sampleSpineWidth(x, y) > WOOD_THRESHOLD,
         ),
         ...scatterObjects(createBoulder, { ...wholeStage, y: 1501, count: 420, height: 24 }),
       ],

@@ -3,6 +3,9 @@ import { createRandom } from './math';
 import type { Palette } from './palette';
 import type { Context } from './raster';
 
+const SEEDS_PER_COLUMN = 7;
+const CLUSTER = { heightRange: [0.6, 1.15], heightFalloff: 0.45, seedStride: 1000 } as const;
+
 export type Painter = (context: Context, palette: Palette) => void;
 
 /** Something that stands on the ground at (x, y). A hill paints its objects in order of y. */
@@ -22,7 +25,7 @@ export interface Placement extends Point {
 }
 
 export function getSeed({ x, y, seed }: Point & { seed?: number }): number {
-  return seed ?? Math.round(x * 7 + y);
+  return seed ?? Math.round(x * SEEDS_PER_COLUMN + y);
 }
 
 export interface ClusterOptions extends Ellipse {
@@ -34,9 +37,21 @@ export interface ClusterOptions extends Ellipse {
 }
 
 /** `variant` is a uniform random value in [0, 1), for choosing between species. */
-export type ObjectFactory = (placement: Placement, variant: number) => SceneObject;
+type ObjectFactory = (placement: Placement, variant: number) => SceneObject;
 
-/** Scatters `count` objects in an ellipse, tallest at its centre. */
+/** Scales `placement.height` by `variant`. A higher `exponent` makes large objects rarer. */
+export function varyHeight(
+  placement: Placement,
+  variant: number,
+  { minScale, exponent }: { minScale: number; exponent: number },
+): Placement {
+  return { ...placement, height: placement.height * (minScale + variant ** exponent) };
+}
+
+/**
+ * Scatters `count` objects in an ellipse, tallest at its centre. The seed is `x + y`, so clusters
+ * that share an ellipse must shift it by a pixel.
+ */
 export function scatterObjects(
   createObject: ObjectFactory,
   options: ClusterOptions,
@@ -49,8 +64,8 @@ export function scatterObjects(
     const placement = {
       x: x + u * radiusX,
       y: y + v * radiusY + u * radiusX * slope,
-      height: height * random(0.6, 1.15) * (1 - 0.45 * u * u),
-      seed: (x + y) * 1000 + index,
+      height: height * random(...CLUSTER.heightRange) * (1 - CLUSTER.heightFalloff * u * u),
+      seed: (x + y) * CLUSTER.seedStride + index,
       toneOffset,
     };
     return createObject(placement, random());

@@ -4,26 +4,35 @@ import { createProfile, resamplePoints, type RowRange } from '../../core/geometr
 import { createRandom } from '../../core/math';
 import { mixPalettes, PALETTES, type Palette } from '../../core/palette';
 import type { Context } from '../../core/raster';
-import type { SceneObject } from '../../core/scene-object';
+import type { SceneObject } from '../../core/sceneObject';
 import { createBeech, createBroadleafFactory, SPECIES } from '../../plants/broadleaf';
 import { paintForestRidge } from '../../plants/conifer';
 import { paintGlow } from '../../sky/atmosphere';
 import { paintStratus } from '../../sky/clouds';
-import { paintMoon, paintSky, paintStars } from '../../sky/sky';
+import { paintMoon, paintSky, paintStars, SKY_BRUSH } from '../../sky/sky';
 import { createHouse, createTower } from '../../structures/building';
 import { TOWN_HOUSE } from '../../structures/styles';
 import { LAMPLIGHT } from '../../structures/wall';
 import { createStreetLamp } from '../../structures/wayside';
 import { paintMountain } from '../../terrain/mountain';
-import { buildMountain } from '../../terrain/mountain-geometry';
+import { buildMountain } from '../../terrain/mountainGeometry';
 import { paintSlopes } from '../slopes';
 import { WIDTH, type Stage, type StageScene } from '../stage';
 
+const DUSK_RATIO = 0.55;
 const PALETTE: Palette = {
-  ...mixPalettes(PALETTES.dawn, PALETTES.dusk, 0.55),
+  ...mixPalettes(PALETTES.dawn, PALETTES.dusk, DUSK_RATIO),
   sky: PALETTES.dusk.sky,
 };
-const ORCHARD = { spacingX: 165, spacingY: 125, rowSlope: 0.12, treeHeight: 150 };
+const ORCHARD = {
+  spacingX: 165,
+  spacingY: 125,
+  rowSlope: 0.12,
+  treeHeight: 150,
+  offsetXRange: [-10, 10],
+  heightRange: [0.85, 1.12],
+  toneRange: [0, 0.16],
+} as const;
 const LAMP = { spacing: 300, offsetY: -52, height: 92, bottom: 2500 };
 const HOME_RIDGES = [
   '-80,700 80,640 200,680 330,650 480,690 600,680',
@@ -45,6 +54,17 @@ const createAppleTree = createBroadleafFactory({
   lobeCount: 10,
   fruitColor: parseHex('#e8744c'),
 });
+const TOWN = {
+  spacingRange: [1.5, 2.1],
+  offsetYRange: [-22, 22],
+  treeProbability: 0.2,
+  treeHeightRatio: 2,
+  wallHeightRange: [0.7, 1.15],
+  pitchRange: [0.45, 0.65],
+  yawRange: [0.45, 1],
+  leftGableProbability: 0.5,
+  glowTone: 0.3,
+} as const;
 
 function createOrchard({ top, bottom }: RowRange): SceneObject[] {
   const random = createRandom(top);
@@ -57,10 +77,10 @@ function createOrchard({ top, bottom }: RowRange): SceneObject[] {
     ) {
       trees.push(
         createAppleTree({
-          x: x + random(-10, 10),
+          x: x + random(...ORCHARD.offsetXRange),
           y: y + (x - WIDTH / 2) * ORCHARD.rowSlope,
-          height: ORCHARD.treeHeight * random(0.85, 1.12),
-          toneOffset: random(0, 0.16),
+          height: ORCHARD.treeHeight * random(...ORCHARD.heightRange),
+          toneOffset: random(...ORCHARD.toneRange),
         }),
       );
     }
@@ -72,18 +92,22 @@ function createTown(): SceneObject[] {
   return STREETS.flatMap(({ y, left, right, gableWidth }) => {
     const random = createRandom(y);
     const objects: SceneObject[] = [];
-    for (let x = left; x < right; x += gableWidth * random(1.5, 2.1)) {
-      const position = { x, y: y + random(-22, 22) };
+    for (let x = left; x < right; x += gableWidth * random(...TOWN.spacingRange)) {
+      const position = { x, y: y + random(...TOWN.offsetYRange) };
       objects.push(
-        random() < 0.2
-          ? createBeech({ ...position, height: gableWidth * 2, toneOffset: -0.1 })
+        random() < TOWN.treeProbability
+          ? createBeech({
+              ...position,
+              height: gableWidth * TOWN.treeHeightRatio,
+              toneOffset: -0.1,
+            })
           : createHouse({
               ...position,
               gableWidth,
-              wallHeight: gableWidth * random(0.7, 1.15),
-              pitch: random(0.45, 0.65),
-              yaw: random(0.45, 1),
-              gableSide: random() < 0.5 ? 'left' : 'right',
+              wallHeight: gableWidth * random(...TOWN.wallHeightRange),
+              pitch: random(...TOWN.pitchRange),
+              yaw: random(...TOWN.yawRange),
+              gableSide: random() < TOWN.leftGableProbability ? 'left' : 'right',
               style: TOWN_HOUSE,
             }),
       );
@@ -97,15 +121,7 @@ function paintEveningSky(context: Context): void {
   paintSky(context, palette, { top: 0, bottom: 1000, stopRows: [0, 170, 320, 440, 540, 630, 720] });
   paintStratus(context, palette, { x: 220, y: 500, width: 760, height: 30, opacity: 0.65 });
   paintStratus(context, palette, { x: 1000, y: 440, width: 640, height: 28, opacity: 0.4 });
-  applyBrushStrokes(context, {
-    top: 0,
-    bottom: 800,
-    length: 190,
-    thickness: 24,
-    tolerance: 26,
-    opacity: 0.6,
-    getAngle: () => -0.08,
-  });
+  applyBrushStrokes(context, { ...SKY_BRUSH, top: 0, bottom: 800, opacity: 0.6 });
   paintStars(context, { count: 160, bottom: 380 });
   paintMoon(context, { x: 930, y: 230, radius: 30 });
   paintMountain(
@@ -127,6 +143,17 @@ function paintEveningSky(context: Context): void {
     treeHeight: 22,
     haze: 0.75,
     seed: 1,
+  });
+}
+
+function paintTownGlow(context: Context): void {
+  paintGlow(context, {
+    x: 600,
+    y: 1020,
+    radiusX: 480,
+    radiusY: 170,
+    color: sampleRamp(LAMPLIGHT, TOWN.glowTone),
+    opacity: 0.2,
   });
 }
 
@@ -158,15 +185,7 @@ function paintHomewardRoad(scene: StageScene): void {
         }),
       ],
       scenery: createTown(),
-      paintOverlay: (context): void =>
-        paintGlow(context, {
-          x: 600,
-          y: 1020,
-          radiusX: 480,
-          radiusY: 170,
-          color: sampleRamp(LAMPLIGHT, 0.3),
-          opacity: 0.2,
-        }),
+      paintOverlay: paintTownGlow,
     },
     {
       ...evening,

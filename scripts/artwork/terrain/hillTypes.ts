@@ -2,7 +2,7 @@ import type { Color } from '../core/color';
 import type { Ellipse, Profile, RowRange } from '../core/geometry';
 import type { Sampler } from '../core/math';
 import type { Palette } from '../core/palette';
-import type { Painter, SceneObject } from '../core/scene-object';
+import type { Painter, SceneObject } from '../core/sceneObject';
 
 /** What all hills of one painting share. */
 export interface Landscape {

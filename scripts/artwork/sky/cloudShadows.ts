@@ -10,6 +10,7 @@ const NEUTRAL_GAIN: Color = [1, 1, 1];
 const SLANT = 0.3;
 /** Biases the shadows toward the sides, which frames the path. */
 const VIGNETTE = 0.42;
+const CLOUD_COVER = { shadowEdges: [-0.05, 0.7] } as const;
 
 const sampleClouds = createNoise({ width: 1500, height: 760, octaveCount: 3 });
 
@@ -23,7 +24,11 @@ export function applyCloudShadows(
     for (let x = pixels.left; x < pixels.right; x++) {
       const cover =
         sampleClouds(x, y + offsetY - x * SLANT) + VIGNETTE * ((2 * x) / pixels.right - 1) ** 2;
-      const fullGain = mixColors(LIGHT_GAIN, SHADOW_GAIN, smoothstep(-0.05, 0.7, cover));
+      const fullGain = mixColors(
+        LIGHT_GAIN,
+        SHADOW_GAIN,
+        smoothstep(...CLOUD_COVER.shadowEdges, cover),
+      );
       const gain = mixColors(NEUTRAL_GAIN, fullGain, strength);
       const color = pixels.getColor(x, y);
       pixels.tintPixel(x, y, [color[0] * gain[0], color[1] * gain[1], color[2] * gain[2]], 1);
