@@ -1,11 +1,12 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { LanguageScope } from './LanguageScope';
 import { ToastHost } from './ToastHost';
-import { useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUiLanguage } from '../../store/selectors';
+import { modalMounted, modalUnmounted } from '../../store/slices/device';
 import { PrivacyCover } from '../privacy/PrivacyCover';
 
 interface ModalLayerProps {
@@ -20,6 +21,12 @@ interface ModalLayerProps {
  */
 export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps): ReactNode {
   const language = useAppSelector(selectUiLanguage);
+  const dispatch = useAppDispatch();
+
+  useEffect(() => {
+    dispatch(modalMounted());
+    return () => void dispatch(modalUnmounted());
+  }, [dispatch]);
 
   return (
     <Modal

@@ -7,7 +7,7 @@ const RELOAD_DELAY_MS = 1000;
 
 /**
  * Hermes caches the time zone for the life of the runtime, so a new zone needs a reload.
- * The reload waits until it interrupts nothing: no practice, and no screen above the tabs.
+ * The reload waits until it interrupts nothing: no practice, modal or screen above the tabs.
  */
 export function registerTimeZoneListeners({
   startListening,
@@ -20,6 +20,7 @@ export function registerTimeZoneListeners({
     state.startup.status === 'open' &&
     state.device.appStatus === 'active' &&
     state.device.isShowingTabs &&
+    state.device.modalCount === 0 &&
     selectDeviceLocale(state).timeZone !== startupTimeZone &&
     !selectIsPracticeActive(state);
 

@@ -10,12 +10,15 @@ export interface DeviceState {
   locale: DeviceLocale;
   /** Whether the tabs are the top screen, so that no form or editor is open. */
   isShowingTabs: boolean;
+  /** The mounted sheets and dialogs, which can hold unsaved text. */
+  modalCount: number;
 }
 
 const initialState: DeviceState = {
   appStatus: 'active',
   clockMs: 0,
   isShowingTabs: false,
+  modalCount: 0,
   locale: {
     languageTags: [],
     regionCode: null,
@@ -41,11 +44,23 @@ export const deviceSlice = createSlice({
     tabsFocusChanged(state, action: PayloadAction<boolean>) {
       state.isShowingTabs = action.payload;
     },
+    modalMounted(state) {
+      state.modalCount += 1;
+    },
+    modalUnmounted(state) {
+      state.modalCount -= 1;
+    },
   },
 });
 
-export const { appStatusChanged, clockTicked, deviceLocaleChanged, tabsFocusChanged } =
-  deviceSlice.actions;
+export const {
+  appStatusChanged,
+  clockTicked,
+  deviceLocaleChanged,
+  tabsFocusChanged,
+  modalMounted,
+  modalUnmounted,
+} = deviceSlice.actions;
 
 export function isAppActivation(action: UnknownAction): boolean {
   return appStatusChanged.match(action) && action.payload === 'active';

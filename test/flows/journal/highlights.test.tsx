@@ -3,8 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { saveHighlight } from '../../../src/database/highlights';
 import { buildHighlight } from '../../fixtures/records';
 import { killApp, renderApp } from '../../renderApp';
-import { readTable } from '../../testDevice';
-import { flushUpdates, press, setAppStatus, typeText } from '../../userActions';
+import { moveToTimeZone, readTable } from '../../testDevice';
+import { advanceTime, flushUpdates, press, setAppStatus, typeText } from '../../userActions';
 
 const NOTE_FIELD = 'Add a note, if you like';
 
@@ -68,6 +68,19 @@ test('a note survives a kill in the background', async () => {
   await killApp(device);
 
   expect(await readTable(device, 'highlight')).toMatchObject([{ note: 'Me too' }]);
+});
+
+test('the reload after a time-zone change waits until the open note is saved', async () => {
+  const { device } = await renderFirstStep();
+  await holdFirstParagraph();
+  await typeText(NOTE_FIELD, 'Me too');
+  moveToTimeZone(device, 'Europe/Paris');
+  await advanceTime(device, 60_000);
+  expect(device.lifecycle.reloadCount).toBe(0);
+
+  await press('Save');
+  await advanceTime(device, 1000);
+  expect(device.lifecycle.reloadCount).toBe(1);
 });
 
 test('a failed save keeps the sheet open with its text', async () => {
