@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { seedEntry } from '../../fixtures/records';
 import { relaunchApp, renderApp } from '../../renderApp';
 import { readTable } from '../../testDevice';
-import { press, setAppStatus } from '../../userActions';
+import { advanceTime, press, setAppStatus } from '../../userActions';
 
 test('a new daily target survives a kill in the background', async () => {
   const { device } = await renderApp();
@@ -51,4 +51,32 @@ test('a restart skips the cycle numbers of restored records', async () => {
   await press('Begin again');
 
   expect(await readTable(device, 'progress')).toMatchObject([{ cycleNumber: 3 }]);
+});
+
+describe('after a launch that could not read the settings', () => {
+  async function relaunchWithReadError() {
+    const { device } = await renderApp({ settings: { targetMinutes: 25 } });
+    device.settingsStorage.error = new Error('database is locked');
+    await relaunchApp(device);
+    device.settingsStorage.error = null;
+    await advanceTime(device, 1000);
+    return device;
+  }
+
+  test('the next launch has the stored settings', async () => {
+    const { store } = await relaunchApp(await relaunchWithReadError());
+
+    expect(store.getState().settings.targetMinutes).toBe(25);
+  });
+
+  test('a changed setting is stored', async () => {
+    const device = await relaunchWithReadError();
+    await press('Settings');
+    await press(/^Daily target/);
+    await press('20 minutes', 'radio');
+    await advanceTime(device, 1000);
+    const { store } = await relaunchApp(device);
+
+    expect(store.getState().settings.targetMinutes).toBe(20);
+  });
 });
