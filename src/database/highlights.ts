@@ -1,4 +1,4 @@
-import { upsertRow } from './rows';
+import { findRow, upsertRow } from './rows';
 import type { StepLanguage } from '../constants/languages';
 import type { StepRef } from '../types/course';
 import type { Highlight } from '../types/records';
@@ -19,6 +19,10 @@ export interface HighlightRange extends Pick<
 
 export function saveHighlight(sql: SqlConnection, highlight: Highlight): Promise<void> {
   return upsertRow(sql, 'highlight', highlight);
+}
+
+export function findHighlight(sql: SqlConnection, highlightId: string): Promise<Highlight | null> {
+  return findRow(sql, 'SELECT * FROM highlight WHERE id = ?', [highlightId]);
 }
 
 export async function deleteHighlight(sql: SqlConnection, highlightId: string): Promise<void> {

@@ -3,6 +3,7 @@ import { defineMutation, definePrivateQuery, defineQuery } from './defineEndpoin
 import { MAX_NOTE_LENGTH } from '../../constants/limits';
 import {
   deleteHighlight,
+  findHighlight,
   listAllHighlights,
   listHighlightRanges,
   listStepHighlights,
@@ -20,13 +21,18 @@ export const highlightApi = api.injectEndpoints({
       ),
     ),
     saveHighlight: build.mutation(
-      defineMutation(['Highlight'], ({ database }, highlight: Highlight) => {
-        const length = highlight.note?.length ?? 0;
-        if (length > MAX_NOTE_LENGTH) {
-          throw new AppError('noteTooLong', `Note length ${length} exceeds ${MAX_NOTE_LENGTH}`);
-        }
-        return database.write((sql) => saveHighlight(sql, highlight));
-      }),
+      defineMutation(['Highlight'], ({ database }, highlight: Highlight) =>
+        database.write(async (sql) => {
+          // A restore joins two versions of a note, and the result can exceed `MAX_NOTE_LENGTH`.
+          const storedHighlight = await findHighlight(sql, highlight.id);
+          const maxLength = Math.max(MAX_NOTE_LENGTH, storedHighlight?.note?.length ?? 0);
+          const length = highlight.note?.length ?? 0;
+          if (length > maxLength) {
+            throw new AppError('noteTooLong', `Note length ${length} exceeds ${maxLength}`);
+          }
+          await saveHighlight(sql, highlight);
+        }),
+      ),
     ),
     deleteHighlight: build.mutation(
       defineMutation(['Highlight'], ({ database }, highlightId: string) =>

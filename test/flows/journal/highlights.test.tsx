@@ -105,6 +105,15 @@ test('a note of 10,001 characters is refused and the earlier text kept', async (
   expect(screen.getByLabelText(NOTE_FIELD)).toHaveDisplayValue('Short');
 });
 
+test('a stored note of over 10,000 characters can be shortened', async () => {
+  const { device } = await renderFirstStep([{ note: 'a'.repeat(12_000) }]);
+  await press('Margin note');
+  await typeText(NOTE_FIELD, 'a'.repeat(11_000));
+  await press('Save');
+
+  expect(await readTable(device, 'highlight')).toMatchObject([{ note: 'a'.repeat(11_000) }]);
+});
+
 test('an overlapping highlight keeps both notes', async () => {
   await renderFirstStep([{ note: 'Inner' }]);
   await holdFirstParagraph();
