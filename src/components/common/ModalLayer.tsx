@@ -1,4 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import { use, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -15,11 +16,17 @@ interface ModalLayerProps {
   children: ReactNode;
 }
 
+/** A modal would cover a screen that opens above its own, as after a tap on a reminder. */
+function FocusGate({ children }: PropsWithChildren): ReactNode {
+  return useIsFocused() ? children : null;
+}
+
 /**
  * A modal is a native window of its own, so it repeats the root's direction, toast and cover.
  * iOS presents one modal for each parent: render a second one inside the first, not beside it.
  */
 export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps): ReactNode {
+  const isInNavigator = use(NavigationContext) !== undefined;
   const language = useAppSelector(selectUiLanguage);
   const dispatch = useAppDispatch();
 
@@ -28,7 +35,7 @@ export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps)
     return () => void dispatch(modalUnmounted());
   }, [dispatch]);
 
-  return (
+  const modal = (
     <Modal
       transparent
       statusBarTranslucent
@@ -49,6 +56,8 @@ export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps)
       </GestureHandlerRootView>
     </Modal>
   );
+
+  return isInNavigator ? <FocusGate>{modal}</FocusGate> : modal;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeDevice } from '../../fakes/device';
 import {
@@ -11,7 +11,7 @@ import {
 import { renderAppWithReminders } from '../../reminderActions';
 import { relaunchApp } from '../../renderApp';
 import { startPractice } from '../../timerActions';
-import { flushUpdates, press, setAppStatus } from '../../userActions';
+import { flushUpdates, press, setAppStatus, typeText } from '../../userActions';
 
 /** Taps the notification that is due next. */
 function tapNotification({ reminderScheduler }: FakeDevice) {
@@ -70,6 +70,25 @@ test('the evening reminder keeps an open editor under the new one', async () => 
   await press('Back');
 
   expect(getEditorText()).toBe('Half a thought');
+});
+
+describe('the evening reminder with an open margin note', () => {
+  beforeEach(async () => {
+    const { device } = await renderAppWithReminders({ eveningOn: true });
+    await flushUpdates(() => fireEvent(screen.getAllByTestId('paragraph')[0], 'longPress'));
+    await typeText('Add a note, if you like', 'Half a note');
+    await tapNotification(device);
+  });
+
+  test('leaves no sheet over the editor', () => {
+    expect(screen.queryByDisplayValue('Half a note', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('returns to the note from the editor', async () => {
+    await press('Back');
+
+    expect(screen.getByDisplayValue('Half a note')).toBeOnTheScreen();
+  });
 });
 
 test('a tap on a timer bell stays on the timer', async () => {
