@@ -1,5 +1,6 @@
 import { listNotesOnDate } from './highlights';
 import { listSessionsOnDate } from './practiceSessions';
+import { findRow } from './rows';
 import { getFirstDateOf, type DayActivity, type Month } from '../domain/calendar';
 import type { Highlight, PracticeSession, StepDone } from '../types/records';
 import type { SqlConnection } from '../types/services/storage';
@@ -7,6 +8,8 @@ import type { LocalDate } from '../types/time';
 
 export interface DayRecords {
   marks: StepDone[];
+  /** The first mark on or after the date, which names the step that the user was on. */
+  nextMark: StepDone | null;
   sessions: PracticeSession[];
   entryIds: string[];
   notes: Highlight[];
@@ -79,6 +82,9 @@ export function listMonthEntryIds(sql: SqlConnection, month: Month): Promise<str
 export async function getDayRecords(sql: SqlConnection, date: LocalDate): Promise<DayRecords> {
   return {
     marks: await sql.getAll('SELECT * FROM stepDone WHERE date = ?', [date]),
+    nextMark: await findRow(sql, 'SELECT * FROM stepDone WHERE date >= ? ORDER BY date LIMIT 1', [
+      date,
+    ]),
     sessions: await listSessionsOnDate(sql, date),
     entryIds: await listEntryIdsBetween(sql, date, date),
     notes: await listNotesOnDate(sql, date),

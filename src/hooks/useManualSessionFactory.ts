@@ -9,22 +9,22 @@ import { selectSettings } from '../store/selectors';
 import type { PracticeSession, StepDone } from '../types/records';
 import type { LocalDate } from '../types/time';
 
-type ManualSessionFactory = (localDate: LocalDate, mark?: StepDone) => PracticeSession;
+type ManualSessionFactory = (localDate: LocalDate, nextMark: StepDone | null) => PracticeSession;
 
-/** A session added by hand is for the step marked on its day, or else for the displayed step. */
+/** A session added by hand is for the step of `nextMark`, or else for the displayed step. */
 export function useManualSessionFactory(): ManualSessionFactory {
   const { clock, random } = useServices();
   const { progress, displayedStep } = useProgress();
   const { dayStartHour } = useAppSelector(selectSettings);
 
-  return (localDate, mark) => {
-    const step = getStepOutline(mark ?? displayedStep ?? getCurrentStep(progress));
+  return (localDate, nextMark) => {
+    const step = getStepOutline(nextMark ?? displayedStep ?? getCurrentStep(progress));
     const durationSec = step.suggestedMinutes * SECONDS_PER_MINUTE;
     return {
       id: random.createUuid(),
       series: step.series,
       stepNumber: step.number,
-      cycleNumber: (mark ?? progress).cycleNumber,
+      cycleNumber: (nextMark ?? progress).cycleNumber,
       startedAt: getTimeOnDate(localDate, new Date(clock.getNowMs()), dayStartHour),
       localDate,
       plannedSec: durationSec,

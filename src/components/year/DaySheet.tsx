@@ -44,7 +44,7 @@ export function DaySheet({ date, onClose }: DaySheetProps): ReactNode {
           label={t('year.addSession')}
           icon="add"
           variant="tonal"
-          onPress={() => setEditedSession(createSession(date, marks[0]))}
+          onPress={() => setEditedSession(createSession(date, records?.nextMark ?? null))}
         />
       }
     >

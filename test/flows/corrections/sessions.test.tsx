@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { savePracticeSession } from '../../../src/database/practiceSessions';
+import { insertStepDone } from '../../../src/database/stepsDone';
 import { buildSession } from '../../fixtures/records';
 import { renderApp } from '../../renderApp';
 import { readTable } from '../../testDevice';
@@ -40,6 +41,23 @@ describe('after adding 20 minutes for yesterday', () => {
 
     expect(screen.getByLabelText('0 of 15 minutes today')).toBeOnTheScreen();
   });
+});
+
+test('a session added for a day without a mark is for the step that was marked next', async () => {
+  const seed = (sql) =>
+    insertStepDone(sql, {
+      id: 'mark',
+      series: 'main',
+      number: 34,
+      cycleNumber: 1,
+      date: '2027-03-02',
+    });
+  const { device } = await renderApp({ seed });
+  await openDay('Monday 1 March');
+  await press('Add a practice');
+  await press('Save');
+
+  expect(await readTable(device, 'practiceSession')).toMatchObject([{ stepNumber: 34 }]);
 });
 
 test("a session's minutes can be changed", async () => {
