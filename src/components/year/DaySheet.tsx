@@ -8,6 +8,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useManualSessionFactory } from '../../hooks/useManualSessionFactory';
 import { useSheet } from '../../hooks/useSheet';
 import { useGetDayRecordsQuery } from '../../store/api/year';
+import { useAppSelector } from '../../store/hooks';
+import { selectToday } from '../../store/selectors';
 import { spacing } from '../../theme';
 import type { PracticeSession } from '../../types/records';
 import type { LocalDate } from '../../types/time';
@@ -27,6 +29,7 @@ interface DaySheetProps {
 export function DaySheet({ date, onClose }: DaySheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const today = useAppSelector(selectToday);
   const sheet = useSheet(onClose);
   const createSession = useManualSessionFactory();
   const { data: records, error, refetch } = useGetDayRecordsQuery(date);
@@ -40,12 +43,14 @@ export function DaySheet({ date, onClose }: DaySheetProps): ReactNode {
       controller={sheet}
       title={formatDate(date, 'weekdayDate')}
       footer={
-        <Button
-          label={t('year.addSession')}
-          icon="add"
-          variant="tonal"
-          onPress={() => setEditedSession(createSession(date, records?.nextMark ?? null))}
-        />
+        date <= today && (
+          <Button
+            label={t('year.addSession')}
+            icon="add"
+            variant="tonal"
+            onPress={() => setEditedSession(createSession(date, records?.nextMark ?? null))}
+          />
+        )
       }
     >
       {error && <ErrorBanner onRetry={refetch} />}

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { savePracticeSession } from '../../../src/database/practiceSessions';
 import { insertStepDone } from '../../../src/database/stepsDone';
-import { buildSession } from '../../fixtures/records';
+import { buildSession, seedEntry } from '../../fixtures/records';
 import { renderApp } from '../../renderApp';
 import { readTable } from '../../testDevice';
 import { pickDateTime, press } from '../../userActions';
@@ -94,4 +94,11 @@ test("the calendar's today follows the day start hour", async () => {
   await press(/^March/);
 
   expect(screen.getByLabelText('Tuesday 9 March')).toBeDisabled();
+});
+
+test('no session can be added for a future day that has an entry', async () => {
+  await renderApp({ seed: (sql) => seedEntry(sql, { localDate: '2027-03-20' }) });
+  await openDay('Saturday 20 March, Written');
+
+  expect(screen.queryByRole('button', { name: 'Add a practice' })).not.toBeOnTheScreen();
 });
