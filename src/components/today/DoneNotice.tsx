@@ -33,12 +33,14 @@ export function DoneNotice(): ReactNode {
           {describeTomorrow()}
         </Text>
       </View>
-      <IconButton
-        icon="arrow-undo-outline"
-        label={t('today.undo')}
-        variant="tonal"
-        onPress={() => undoMarkDone().unwrap().catch(showError)}
-      />
+      {progress.previousState && (
+        <IconButton
+          icon="arrow-undo-outline"
+          label={t('today.undo')}
+          variant="tonal"
+          onPress={() => undoMarkDone().unwrap().catch(showError)}
+        />
+      )}
     </View>
   );
 }

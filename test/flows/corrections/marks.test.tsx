@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { relaunchApp, renderApp } from '../../renderApp';
-import { readTable } from '../../testDevice';
+import { moveToTimeZone, readTable } from '../../testDevice';
 import { press } from '../../userActions';
 
 const YESTERDAY_LABEL = 'I did this step yesterday';
@@ -29,6 +29,18 @@ test.each([false, true])(
     ]);
   },
 );
+
+test('no second undo is offered for an earlier mark that travel west displays again', async () => {
+  const { device } = await renderApp();
+  await press('Mark done');
+  await relaunchApp(device, '2027-03-09T00:30');
+  await press('Mark done');
+  moveToTimeZone(device, 'America/New_York');
+  await relaunchApp(device);
+  await press('Undo “Mark done”');
+
+  expect(screen.queryByRole('button', { name: 'Undo “Mark done”' })).not.toBeOnTheScreen();
+});
 
 test('"I did this step yesterday" marks yesterday and shows the next step now', async () => {
   const { device } = await renderApp();
