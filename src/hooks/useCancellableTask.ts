@@ -28,7 +28,8 @@ export function useCancellableTask(onError: (error: ErrorDetails) => void): Canc
     if (isCancellableRef.current) requestRef.current?.abort();
   }, []);
 
-  useEffect(() => cancelTask, [cancelTask]);
+  // Also at a ratio of 1: RTK Query delays every invalidation while a request is pending.
+  useEffect(() => () => requestRef.current?.abort(), []);
 
   function handleProgress(ratio: number): void {
     // At 1 the work is irreversible, so its outcome must still be shown.

@@ -111,3 +111,18 @@ test('a locked journal hides the form', async () => {
   expect(device.authenticator.promptCount).toBe(1);
   expect(screen.queryByText('Export PDF')).not.toBeOnTheScreen();
 });
+
+test('Today still updates while a print job is pending', async () => {
+  const { device } = await openExport({ seed });
+  let closePrintDialog: () => void;
+  device.printing.openPrintDialog = () => new Promise((resolve) => (closePrintDialog = resolve));
+  await press('Book', 'radio');
+  await press('Print book');
+  await press('Back');
+  await press('Back');
+  await press('Mark done');
+
+  expect(screen.getByRole('button', { name: 'Undo “Mark done”' })).toBeOnTheScreen();
+  // Releases the export mutex, which all tests of this file share.
+  await flushUpdates(closePrintDialog);
+});
