@@ -1,5 +1,5 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -15,9 +15,15 @@ export function UnsavedChangesGuard({ form }: UnsavedChangesGuardProps): ReactNo
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const isSavingRef = useRef(false);
 
   usePreventRemove(form.saveStatus === 'unsaved', async ({ data: { action } }) => {
-    if (await form.flushChanges()) navigation.dispatch(action);
+    // A second action during the save would also close the screen under the editor.
+    if (isSavingRef.current) return;
+    isSavingRef.current = true;
+    const isSaved = await form.flushChanges();
+    isSavingRef.current = false;
+    if (isSaved) navigation.dispatch(action);
     else setBlockedAction(action);
   });
 
