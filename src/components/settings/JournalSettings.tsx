@@ -22,6 +22,7 @@ export function JournalSettings(): ReactNode {
   const isKeyBackupFailing = useAppSelector(selectIsKeyBackupFailing);
   const { lastBackupDate, isNearQuota, hasEarlierJournal } = useGetBackupStatusQuery().data ?? {};
   const [isRecovering, setIsRecovering] = useState(false);
+  if (isLocked && isRecovering) setIsRecovering(false);
 
   return (
     <Section title={t('tabs.Journal')}>
@@ -72,7 +73,7 @@ export function JournalSettings(): ReactNode {
           action={{ label: t('backup.create'), onPress: () => navigate('Backup') }}
         />
       )}
-      {isRecovering && !isLocked && <EarlierJournalSheet onClose={() => setIsRecovering(false)} />}
+      {isRecovering && <EarlierJournalSheet onClose={() => setIsRecovering(false)} />}
     </Section>
   );
 }

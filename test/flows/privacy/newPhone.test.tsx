@@ -20,7 +20,7 @@ import {
 } from '../../privacyActions';
 import { killApp, launchApp, relaunchApp, renderApp } from '../../renderApp';
 import { runInJournal } from '../../testDevice';
-import { press, typeText } from '../../userActions';
+import { backgroundAppFor, press, typeText } from '../../userActions';
 
 const UNREADABLE_TITLE = 'Journal can’t be opened on this device';
 
@@ -188,6 +188,20 @@ describe('after a fresh start', () => {
 
     await press('Back');
     await expectSameSearchableJournal(device, oldDevice);
+  });
+
+  test('the recovery sheet stays closed after a relock and a later unlock', async () => {
+    const { device } = await changePhone();
+    await launchApp(device);
+    await startFreshJournal();
+    await press('Settings');
+    await press(/lock/i, 'switch');
+    await press('Recover earlier journal');
+    await backgroundAppFor(device, 60_000);
+    await press('Backup file');
+    await press('Back');
+
+    expect(screen.queryByText('Also switch to its step')).not.toBeOnTheScreen();
   });
 
   test('a key that arrives late fills in the code', async () => {
