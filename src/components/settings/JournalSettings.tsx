@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAuthentication } from '../../hooks/useAuthentication';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLock } from '../../hooks/useLock';
 import { useGetBackupStatusQuery } from '../../store/api/backup';
@@ -17,7 +18,8 @@ import { LockSwitchRow } from '../privacy/LockSwitchRow';
 export function JournalSettings(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { isLocked, unlockJournal } = useLock();
+  const { isLocked } = useLock();
+  const authenticate = useAuthentication();
   const { navigate } = useAppNavigation();
   const isKeyBackupFailing = useAppSelector(selectIsKeyBackupFailing);
   const { lastBackupDate, isNearQuota, hasEarlierJournal } = useGetBackupStatusQuery().data ?? {};
@@ -43,7 +45,8 @@ export function JournalSettings(): ReactNode {
           <ListRow
             icon="time-outline"
             title={t('restore.earlierTitle')}
-            onPress={() => unlockJournal().then(setIsRecovering)}
+            // The earlier journal can have its lock on while the current one has it off.
+            onPress={() => authenticate(t('lock.confirmPrompt')).then(setIsRecovering)}
           />
         )}
         <ListRow

@@ -204,6 +204,17 @@ describe('after a fresh start', () => {
     expect(screen.queryByText('Also switch to its step')).not.toBeOnTheScreen();
   });
 
+  test('the code of a key that arrives late needs authentication', async () => {
+    const { oldDevice, device, code } = await changePhone();
+    await launchApp(device);
+    await startFreshJournal();
+    device.keyBackup.items = oldDevice.keyBackup.items;
+    device.authenticator.isAccepting = false;
+    await openSettingsRow('Recover earlier journal');
+
+    expect(screen.queryByDisplayValue(code)).not.toBeOnTheScreen();
+  });
+
   test('a key that arrives late fills in the code', async () => {
     const { oldDevice, device, code } = await changePhone();
     await launchApp(device);
