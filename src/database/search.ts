@@ -13,6 +13,8 @@ export const SEARCH_KINDS: readonly SearchKind[] = ['tag', 'note', 'entry'];
 
 const TRIGRAM_LENGTH = 3;
 
+const MAX_RETAINED_LOG_BYTE_COUNT = 8_000_000;
+
 /** A text row's id holds a day, a minute and a document id in 53 bits, so it sorts by time. */
 const MAX_EPOCH_DAY = 2 ** 16;
 const MINUTE_KEY_COUNT = 2 ** 12;
@@ -155,5 +157,16 @@ export function findHits(
     `SELECT sourceId, rowid AS cursor FROM ${kind}Text
      WHERE ${conditions.join(' AND ')} ORDER BY rowid DESC LIMIT ?`,
     [cursor ?? Number.MAX_SAFE_INTEGER, ...matchExpressions, ...shortTerms, limit],
+  );
+}
+
+/**
+ * Lets the index commit without waiting for the disk. A power failure then loses its latest
+ * commits but leaves it consistent, and the journal's change log supplies them again.
+ */
+export function enableWriteAheadLog(sql: SqlConnection): Promise<void> {
+  return sql.execute(
+    `PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL;
+     PRAGMA journal_size_limit = ${MAX_RETAINED_LOG_BYTE_COUNT}`,
   );
 }

@@ -4,7 +4,7 @@ import type { JournalStorage } from './journalStorage';
 import { applyChanges, buildIndex } from './searchIndexing';
 import { openEncryptedConnection } from '../database/cipher';
 import { createDatabase, type Database } from '../database/database';
-import { runPurgeStep } from '../database/search';
+import { enableWriteAheadLog, runPurgeStep } from '../database/search';
 import type { Services } from '../types/services';
 
 /**
@@ -33,10 +33,10 @@ export function createSearchIndex(
   let isDeletionPending = false;
 
   async function getOpenIndex(): Promise<Database> {
+    if (openIndex) return openIndex;
     const { key } = journal.getOpenJournal();
-    openIndex ??= createDatabase(
-      await openEncryptedConnection(sqlite, `${directory}/index.db`, key),
-    );
+    openIndex = createDatabase(await openEncryptedConnection(sqlite, `${directory}/index.db`, key));
+    await openIndex.read(enableWriteAheadLog);
     return openIndex;
   }
 

@@ -45,7 +45,14 @@ test('writing reaches no file, stored setting, notification or widget as plainte
     Object.keys(files)
       .map((path) => path.split('/').at(-1))
       .sort(),
-  ).toEqual(['backup-2027-03-08.daycairn', 'index.db', 'journal.db', 'key-id']);
+  ).toEqual([
+    'backup-2027-03-08.daycairn',
+    'index.db',
+    'index.db-shm',
+    'index.db-wal',
+    'journal.db',
+    'key-id',
+  ]);
   // The index splits words into trigrams, so its header is what would show it unencrypted.
   const plaintextPattern = new RegExp(`${SENTINEL}|SQLite format`);
   expect(Object.keys(files).filter((path) => plaintextPattern.test(files[path]))).toEqual([]);
