@@ -1,10 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { LockGate } from '../components/privacy/LockGate';
 import { ExportForm } from '../components/transfer/ExportForm';
+import { usePurgeExportsMutation } from '../store/api/exports';
 import type { ExportChoices } from '../types/export';
 
 const INITIAL_CHOICES: ExportChoices = {
@@ -19,6 +21,13 @@ export function ExportScreen(): ReactNode {
   const { t } = useTranslation();
   // Above the gate, so that the choices outlast a lock.
   const [choices, setChoices] = useState(INITIAL_CHOICES);
+  const [purgeExports] = usePurgeExportsMutation();
+
+  // iOS can report a share as finished while its sheet is still open, so the file stays until the
+  // screen closes. On Android the receiving app may read it even later.
+  useEffect(() => {
+    if (Platform.OS === 'ios') return () => void purgeExports();
+  }, [purgeExports]);
 
   return (
     <Screen>

@@ -10,12 +10,6 @@ import { AppError } from '../utils/errors';
 
 type ExportServices = ExportContext['services'];
 
-export interface ShareOptions {
-  format: ExportFormat;
-  /** Leave unset where the receiving app may read the file after the share sheet has closed. */
-  deletesAfterSharing?: boolean;
-}
-
 /** The renderer never settles when the system kills its process for lack of memory. */
 const RENDER_TIMEOUT_MS = 5 * MS_PER_MINUTE;
 
@@ -27,8 +21,7 @@ const exportMutex = new Mutex();
 
 const getExportDirectory = ({ files }: ExportServices): string => `${files.cacheDirectory}/exports`;
 
-/** Deletes every unencrypted file that an export has left in the cache. */
-export async function purgeExports(services: ExportServices): Promise<void> {
+async function deleteExportFiles(services: ExportServices): Promise<void> {
   await services.files.deletePath(getExportDirectory(services));
   await services.files.deletePath(services.printing.outputDirectory);
 }
@@ -60,7 +53,7 @@ async function writeExport(
 /** Writes the selection to a temporary file named after `today`, and opens the share sheet. */
 export function shareExport(
   context: ExportContext,
-  { format, deletesAfterSharing }: ShareOptions,
+  format: ExportFormat,
   today: LocalDate,
 ): Promise<void> {
   const { services, reportProgress } = context;
@@ -68,25 +61,27 @@ export function shareExport(
   const path = `${getExportDirectory(services)}/${APP_NAME}-${today}.${extension}`;
 
   return exportMutex.runExclusive(async () => {
-    await purgeExports(services);
+    await deleteExportFiles(services);
     try {
       await writeExport(context, format, path);
       reportProgress(1);
       await services.files.shareFile(path, mimeType);
     } catch (error) {
-      await purgeExports(services);
+      await deleteExportFiles(services);
       throw error;
     }
-    if (deletesAfterSharing) await purgeExports(services);
   });
 }
 
 /** Opens the print dialog on the book, without writing a file. */
-export function printBook(context: ExportContext): Promise<void> {
-  return exportMutex.runExclusive(async () => {
-    await purgeExports(context.services);
-    const job = await buildBookJob(context);
-    context.reportProgress(1);
-    await context.services.printing.openPrintDialog(job);
-  });
+export async function printBook(context: ExportContext): Promise<void> {
+  const job = await exportMutex.runExclusive(() => buildBookJob(context));
+  context.reportProgress(1);
+  // Outside the mutex, so that a dialog that never reports back blocks no later export.
+  await context.services.printing.openPrintDialog(job);
+}
+
+/** Deletes every unencrypted file that an export has left in the cache. */
+export function purgeExports(services: ExportServices): Promise<void> {
+  return exportMutex.runExclusive(() => deleteExportFiles(services));
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { TaskProgress } from './TaskProgress';
 import { useToast } from '../../contexts/ToastContext';
@@ -31,11 +31,7 @@ export function ExportFooter({ format, selection, countLabel }: ExportFooterProp
 
   function handleShare(): void {
     if (!selection) return;
-    // On Android, the receiving app may read the file after the share sheet has closed.
-    const deletesAfterSharing = Platform.OS === 'ios';
-    void runTask((onProgress) =>
-      shareExport({ selection, format, deletesAfterSharing, onProgress }),
-    );
+    void runTask((onProgress) => shareExport({ selection, format, onProgress }));
   }
 
   function handlePrint(): void {

@@ -1,11 +1,16 @@
 import { api, privateApi } from './baseApis';
-import { definePrivateMutation, definePrivateQuery, type EndpointContext } from './defineEndpoint';
+import {
+  defineMutation,
+  definePrivateMutation,
+  definePrivateQuery,
+  type EndpointContext,
+} from './defineEndpoint';
 import { createProgressReporter, type ProgressArgument } from './progressReporter';
 import { getExportSummary } from '../../database/exportRecords';
 import { getTranslator } from '../../i18n';
-import type { ExportSelection } from '../../types/export';
+import type { ExportFormat, ExportSelection } from '../../types/export';
 import type { ExportContext } from '../../usecases/exportDocuments';
-import { printBook, shareExport, type ShareOptions } from '../../usecases/exportJournal';
+import { printBook, purgeExports, shareExport } from '../../usecases/exportJournal';
 import { AppError } from '../../utils/errors';
 import {
   getToday,
@@ -61,10 +66,11 @@ export const exportQueries = privateApi.injectEndpoints({
 export const exportApi = api.injectEndpoints({
   endpoints: (build) => ({
     shareExport: build.mutation(
-      definePrivateMutation([], (context, argument: ExportArgument & ShareOptions) =>
-        shareExport(createExportContext(context, argument), argument, getToday(context)),
+      definePrivateMutation([], (context, argument: ExportArgument & { format: ExportFormat }) =>
+        shareExport(createExportContext(context, argument), argument.format, getToday(context)),
       ),
     ),
+    purgeExports: build.mutation(defineMutation([], ({ services }) => purgeExports(services))),
     printBook: build.mutation(
       definePrivateMutation([], (context, argument: ExportArgument) =>
         printBook(createExportContext(context, argument)),
@@ -74,4 +80,4 @@ export const exportApi = api.injectEndpoints({
 });
 
 export const { useGetExportSummaryQuery } = exportQueries;
-export const { useShareExportMutation, usePrintBookMutation } = exportApi;
+export const { useShareExportMutation, usePrintBookMutation, usePurgeExportsMutation } = exportApi;

@@ -31,9 +31,10 @@ test.each([
   ]);
 });
 
-test('no plaintext file is left after the share sheet closes', async () => {
+test('no plaintext file is left after leaving the screen', async () => {
   const { device } = await openExport({ seed });
   await exportText(device);
+  await press('Back');
 
   expect(listPlaintextFiles(device)).toEqual([]);
 });
