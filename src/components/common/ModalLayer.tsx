@@ -1,20 +1,15 @@
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import { use, useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { LanguageScope } from './LanguageScope';
+import { ModalWindow, type ModalWindowProps } from './ModalWindow';
 import { ToastHost } from './ToastHost';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUiLanguage } from '../../store/selectors';
 import { modalMounted, modalUnmounted } from '../../store/slices/device';
 import { PrivacyCover } from '../privacy/PrivacyCover';
-
-interface ModalLayerProps {
-  label: string;
-  onRequestClose: () => void;
-  children: ReactNode;
-}
 
 /** A modal would cover a screen that opens above its own, as after a tap on a reminder. */
 function FocusGate({ children }: PropsWithChildren): ReactNode {
@@ -25,7 +20,7 @@ function FocusGate({ children }: PropsWithChildren): ReactNode {
  * A modal is a native window of its own, so it repeats the root's direction, toast and cover.
  * iOS presents one modal for each parent: render a second one inside the first, not beside it.
  */
-export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps): ReactNode {
+export function ModalLayer({ label, onRequestClose, children }: ModalWindowProps): ReactNode {
   const isInNavigator = use(NavigationContext) !== undefined;
   const language = useAppSelector(selectUiLanguage);
   const dispatch = useAppDispatch();
@@ -36,13 +31,7 @@ export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps)
   }, [dispatch]);
 
   const modal = (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onRequestClose}
-    >
+    <ModalWindow label={label} onRequestClose={onRequestClose}>
       <GestureHandlerRootView style={styles.fill}>
         <LanguageScope
           language={language}
@@ -54,7 +43,7 @@ export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps)
           <PrivacyCover />
         </LanguageScope>
       </GestureHandlerRootView>
-    </Modal>
+    </ModalWindow>
   );
 
   return isInNavigator ? <FocusGate>{modal}</FocusGate> : modal;
