@@ -31,7 +31,6 @@ export function useStepHighlights(step: Step): StepHighlights {
   const { currentData: storedRanges = [] } = useListHighlightRangesQuery(stepTextRef);
   const [saveHighlight] = useSaveHighlightMutation();
   const [openHighlightId, setOpenHighlightId] = useState<string | null>(null);
-  if (isLocked && openHighlightId !== null) setOpenHighlightId(null);
 
   const ranges: HighlightRange[] = [];
   const detachedNoteIds: string[] = [];

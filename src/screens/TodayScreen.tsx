@@ -4,11 +4,11 @@ import { PaintedScreen } from '../components/common/PaintedScreen';
 import { CourseComplete } from '../components/today/CourseComplete';
 import { TodayStep } from '../components/today/TodayStep';
 import { getStepIndex } from '../domain/course';
-import { useProgress } from '../hooks/useProgress';
+import { useHeldStep } from '../hooks/useHeldStep';
 import { useStepLookup } from '../hooks/useStepLookup';
 
 export function TodayScreen(): ReactNode {
-  const { displayedStep } = useProgress();
+  const displayedStep = useHeldStep();
   const lookUpStep = useStepLookup();
 
   return (

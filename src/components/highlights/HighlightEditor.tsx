@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { NoteSheet } from './NoteSheet';
 import type { StepTextRef } from '../../database/highlights';
@@ -27,13 +27,15 @@ export function HighlightEditor({
   onClose,
 }: HighlightEditorProps): ReactNode {
   const { currentData: highlights, error, refetch } = useListStepHighlightsQuery(stepTextRef);
-  const highlight = highlights?.find(({ id }) => id === highlightId);
+  const storedHighlight = highlights?.find(({ id }) => id === highlightId);
+  // Locking purges the query, which must not unmount a sheet with unsaved text.
+  const [highlight, setHighlight] = useState(storedHighlight);
+  if (storedHighlight && storedHighlight !== highlight) setHighlight(storedHighlight);
   if (!highlight) return error && <ErrorBanner onRetry={refetch} />;
   const location = locateHighlight(joinStepText(step), highlight);
 
   return (
     <NoteSheet
-      key={highlightId}
       highlight={{ ...highlight, ...location }}
       paragraph={listParagraphs(step).find(
         (paragraph) => location && containsRange(paragraph, location),

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { QuotedPassage } from './QuotedPassage';
 import { MAX_NOTE_LENGTH } from '../../constants/limits';
 import { sliceParagraph, type Passage } from '../../domain/highlights';
 import { useHighlightDraft } from '../../hooks/useHighlightDraft';
+import { useLock } from '../../hooks/useLock';
 import { useSheet } from '../../hooks/useSheet';
 import { spacing } from '../../theme';
 import type { Highlight } from '../../types/records';
@@ -25,6 +26,7 @@ interface NoteSheetProps {
 
 export function NoteSheet({ highlight, paragraph, onClose }: NoteSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { isLocked } = useLock();
   const sheet = useSheet(onClose);
   const { draft, changeDraft, saveDraft, deleteDraft } = useHighlightDraft(highlight);
   const [wasInputRefused, setWasInputRefused] = useState(false);
@@ -44,6 +46,13 @@ export function NoteSheet({ highlight, paragraph, onClose }: NoteSheetProps): Re
     setIsConfirmingDeletion(false);
     if (await deleteDraft()) onClose();
   }
+
+  // If this save fails, the sheet returns with its text after the next unlock.
+  const handleLock = useEffectEvent(saveAndClose);
+  useEffect(() => {
+    if (isLocked) void handleLock();
+  }, [isLocked]);
+  if (isLocked) return null;
 
   return (
     <Sheet

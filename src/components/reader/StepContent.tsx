@@ -62,6 +62,7 @@ export function StepContent({ step }: StepContentProps): ReactNode {
       <EarlierCycleEntries step={toStepRef(step)} />
       {highlights.openHighlightId !== null && (
         <HighlightEditor
+          key={highlights.openHighlightId}
           step={step}
           stepTextRef={highlights.stepTextRef}
           highlightId={highlights.openHighlightId}

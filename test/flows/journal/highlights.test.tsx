@@ -4,7 +4,14 @@ import { saveHighlight } from '../../../src/database/highlights';
 import { buildHighlight } from '../../fixtures/records';
 import { killApp, renderApp } from '../../renderApp';
 import { moveToTimeZone, readTable } from '../../testDevice';
-import { advanceTime, flushUpdates, press, setAppStatus, typeText } from '../../userActions';
+import {
+  advanceTime,
+  backgroundAppFor,
+  flushUpdates,
+  press,
+  setAppStatus,
+  typeText,
+} from '../../userActions';
 
 const NOTE_FIELD = 'Add a note, if you like';
 
@@ -165,4 +172,29 @@ test('unlocking from a margin note opens it', async () => {
   await press('Margin note');
 
   expect(screen.getByDisplayValue('Secret')).toBeOnTheScreen();
+});
+
+test('a note that cannot be saved survives a relock', async () => {
+  const { device } = await renderFirstStep([{ note: 'Old' }], { lockOn: true });
+  await press('Margin note');
+  await typeText(NOTE_FIELD, 'New');
+  device.sqlite.beforeStatement = (source) => {
+    if (source.startsWith('INSERT INTO highlight')) throw new Error('database or disk is full');
+  };
+  await backgroundAppFor(device, 60_000);
+  expect(screen.queryByDisplayValue('New')).toBeNull();
+  await press('Margin note');
+
+  expect(screen.getByDisplayValue('New')).toBeOnTheScreen();
+});
+
+test('an open note keeps its step past midnight', async () => {
+  const { device } = await renderFirstStep([{ note: 'Old' }], { time: '2027-03-08T23:59' });
+  await press('Mark done');
+  await press('Margin note');
+  await advanceTime(device, 60_000);
+  expect(screen.getByDisplayValue('Old')).toBeOnTheScreen();
+  await press('Close');
+
+  expect(screen.getByText('STEP 2 · VALLEY MEADOW')).toBeOnTheScreen();
 });
