@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RootNavigator } from './RootNavigator';
@@ -11,11 +11,12 @@ import { PrivacyCover } from '../components/privacy/PrivacyCover';
 import { useServices } from '../contexts/ServicesContext';
 import { TextLanguageContext } from '../contexts/TextLanguageContext';
 import { useTheme } from '../contexts/ThemeContext';
+import { useToast } from '../contexts/ToastContext';
 import { getTextDirection } from '../domain/language';
 import { StartupFailureScreen } from '../screens/StartupFailureScreen';
 import { useGetProgressQuery } from '../store/api/progress';
 import { useAppSelector } from '../store/hooks';
-import { selectUiLanguage } from '../store/selectors';
+import { selectSettings, selectUiLanguage } from '../store/selectors';
 import { FONT_ASSETS } from '../theme/fontAssets';
 
 /** Keeps the splash screen up until the fonts and the journal are ready, or have failed. */
@@ -24,6 +25,9 @@ export function AppRoot(): ReactNode {
   const { colors, isDark } = useTheme();
   const language = useAppSelector(selectUiLanguage);
   const startup = useAppSelector((state) => state.startup);
+  const settingsWriteError = useAppSelector((state) => state.device.settingsWriteError);
+  const { themeMode } = useAppSelector(selectSettings);
+  const { showError } = useToast();
   const progressQuery = useGetProgressQuery(undefined, { skip: startup.status !== 'open' });
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
 
@@ -42,9 +46,14 @@ export function AppRoot(): ReactNode {
     if (isReady) lifecycle.hideSplashScreen();
   }, [isReady, lifecycle]);
 
+  const showSettingsError = useEffectEvent(showError);
+  useEffect(() => {
+    if (settingsWriteError) showSettingsError(settingsWriteError);
+  }, [settingsWriteError]);
+
   return (
     <TextLanguageContext value={language}>
-      <views.RootView direction={getTextDirection(language)}>
+      <views.RootView direction={getTextDirection(language)} themeMode={themeMode}>
         <View style={[styles.root, { backgroundColor: colors.background }]}>
           <StatusBar style={isDark ? 'light' : 'dark'} />
           <ErrorBoundary>{content}</ErrorBoundary>

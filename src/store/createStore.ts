@@ -6,8 +6,11 @@ import { api, privateApi } from './api/baseApis';
 import { createStoreDependencies } from './dependencies';
 import { registerListeners } from './listeners';
 import { createRootReducer } from './rootReducer';
+import { settingsWriteFailed } from './slices/device';
 import { openJournal } from './slices/startup';
+import { createSliceStorage } from './sliceStorage';
 import type { AppDispatch, RootState } from './types';
+import { getErrorDetails } from '../utils/errors';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
@@ -17,8 +20,11 @@ const stores = new WeakMap<Services, AppStore>();
 function createStore(services: Services): AppStore {
   const dependencies = createStoreDependencies(services);
   const listenerMiddleware = createListenerMiddleware<RootState, AppDispatch>();
+  const sliceStorage = createSliceStorage(services.settingsStorage, (error): void => {
+    store.dispatch(settingsWriteFailed(getErrorDetails(error)));
+  });
   const store = configureStore({
-    reducer: createRootReducer(services.settingsStorage),
+    reducer: createRootReducer(sliceStorage),
     devTools: false,
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
@@ -37,7 +43,7 @@ function createStore(services: Services): AppStore {
     dispatch: store.dispatch,
     getState: store.getState,
     startListening: listenerMiddleware.startListening,
-    flushPersistedState: persistor.flush,
+    flushPersistedState: () => persistor.flush().then(sliceStorage.retryFailedWrites),
   });
   return store;
 }

@@ -24,26 +24,6 @@ export interface RootState {
   timer: TimerState;
 }
 
-/** redux-persist follows a failed read with a write of the defaults, which this storage skips. */
-function preserveUnreadItems(storage: KeyValueStorage): KeyValueStorage {
-  const unreadNames = new Set<string>();
-  return {
-    async getItem(name) {
-      try {
-        return await storage.getItem(name);
-      } catch (error) {
-        unreadNames.add(name);
-        throw error;
-      }
-    },
-    async setItem(name, value) {
-      if (unreadNames.has(name)) unreadNames.delete(name);
-      else await storage.setItem(name, value);
-    },
-    removeItem: (name) => storage.removeItem(name),
-  };
-}
-
 function persistSlice<State>(
   slice: { name: string; reducer: Reducer<State> },
   storage: KeyValueStorage,
@@ -59,8 +39,7 @@ function persistSlice<State>(
 }
 
 /** Slices are persisted one by one, never the root: its query cache holds the user's writing. */
-export function createRootReducer(settingsStorage: KeyValueStorage): Reducer<RootState> {
-  const storage = preserveUnreadItems(settingsStorage);
+export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> {
   return combineReducers({
     api: api.reducer,
     privateApi: privateApi.reducer,

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
 
+import type { ErrorDetails } from '../../types/errors';
 import type { AppStatus, DeviceLocale } from '../../types/services/system';
 
 /** A copy of the device's state. The device listener fills it before the first render. */
@@ -8,6 +9,8 @@ export interface DeviceState {
   /** The wall-clock time of the latest minute tick or activation. */
   clockMs: number;
   locale: DeviceLocale;
+  /** The latest failure to store a persisted slice. */
+  settingsWriteError: ErrorDetails | null;
   /** Whether the tabs are the top screen, so that no form or editor is open. */
   isShowingTabs: boolean;
   /** The mounted sheets and dialogs, which can hold unsaved text. */
@@ -17,6 +20,7 @@ export interface DeviceState {
 const initialState: DeviceState = {
   appStatus: 'active',
   clockMs: 0,
+  settingsWriteError: null,
   isShowingTabs: false,
   modalCount: 0,
   locale: {
@@ -41,6 +45,9 @@ export const deviceSlice = createSlice({
     deviceLocaleChanged(state, action: PayloadAction<DeviceLocale>) {
       state.locale = action.payload;
     },
+    settingsWriteFailed(state, action: PayloadAction<ErrorDetails>) {
+      state.settingsWriteError = action.payload;
+    },
     tabsFocusChanged(state, action: PayloadAction<boolean>) {
       state.isShowingTabs = action.payload;
     },
@@ -55,6 +62,7 @@ export const deviceSlice = createSlice({
 
 export const {
   appStatusChanged,
+  settingsWriteFailed,
   clockTicked,
   deviceLocaleChanged,
   tabsFocusChanged,

@@ -2,9 +2,11 @@ import type { ComponentType, ReactNode } from 'react';
 import type { SwitchProps } from 'react-native';
 
 import type { TextDirection } from '../../constants/languages';
+import type { ThemeMode } from '../settings';
 
 export interface RootViewProps {
   direction: TextDirection;
+  themeMode: ThemeMode;
   children: ReactNode;
 }
 
@@ -24,7 +26,7 @@ export interface DateTimePickerProps {
 
 /** Views that only a phone can draw. */
 export interface NativeViews {
-  /** Provides the safe-area insets and the layout direction. */
+  /** Provides the safe-area insets, the layout direction and the theme of system dialogs. */
   RootView: ComponentType<RootViewProps>;
   Switch: ComponentType<SwitchProps>;
   /** An inline view on iOS. On Android, mounting it opens the system dialog. */

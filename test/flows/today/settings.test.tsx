@@ -80,3 +80,27 @@ describe('after a launch that could not read the settings', () => {
     expect(store.getState().settings.targetMinutes).toBe(20);
   });
 });
+
+describe('after a setting could not be stored', () => {
+  let device;
+  beforeEach(async () => {
+    ({ device } = await renderApp());
+    await press('Settings');
+    await press(/^Daily target/);
+    device.settingsStorage.error = new Error('database or disk is full');
+    await press('20 minutes', 'radio');
+    await advanceTime(device, 1000);
+  });
+
+  test('the failure is shown', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent(/storage is full/);
+  });
+
+  test('the write is retried when the app is backgrounded', async () => {
+    device.settingsStorage.error = null;
+    await setAppStatus(device, 'background');
+    const { store } = await relaunchApp(device);
+
+    expect(store.getState().settings.targetMinutes).toBe(20);
+  });
+});
