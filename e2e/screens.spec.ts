@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { SCREEN_STATES } from './states';
 import { openScreenState } from './states/screenState';
+import { SHARED_SCANS } from './states/sharedScans';
 import { findAxeViolations } from './support/axe';
 import { findTargetFaults, findTextFaults } from './support/layoutFaults';
 import { setFontScale, setPhoneLanguage, VIEWPORTS } from './support/phone';
@@ -10,13 +11,16 @@ import { test } from './support/sharedPage';
 /** Long compounds, wide letters, right-to-left and no spaces. */
 const SWEEP_LANGUAGES = (process.env.SWEEP_LANGUAGES ?? 'de,fi,ru,ta,ar,ja').split(',');
 
-/** Each shows the same component and text as a state of the journal list, which is scanned. */
-const DUPLICATE_STATE_PATTERN =
-  /^(editor|export|import|privacy|search|year)-(error|loading|locked)$/;
-
-const SCANNED_STATES = SCREEN_STATES.filter(({ name }) => !DUPLICATE_STATE_PATTERN.test(name));
+const COVERED_NAMES = Object.values(SHARED_SCANS).flat();
+const SCANNED_STATES = SCREEN_STATES.filter(({ name }) => !COVERED_NAMES.includes(name));
 
 test.use({ viewport: VIEWPORTS.small });
+
+test('each state that shares its scan is scanned', () => {
+  const scannedNames = SCANNED_STATES.map(({ name }) => name);
+
+  expect(scannedNames).toEqual(expect.arrayContaining(Object.keys(SHARED_SCANS)));
+});
 
 // One test for each state, with a soft assertion for each scan, because opening a state is slow.
 for (const state of SCANNED_STATES) {
