@@ -1,6 +1,7 @@
+import type { Series, StepOutline, StepText } from '../src/types/course';
+
 import courseJson from './course.json';
 import { STAGE_LOADERS } from './index';
-import type { Series, StepOutline, StepText } from '../src/types/course';
 
 interface EnglishStep extends StepText {
   stageNumber: number;

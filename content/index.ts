@@ -1,3 +1,6 @@
+import type { StepLanguage } from '../src/constants/languages';
+import type { StageText } from '../src/types/course';
+
 import ar from './ar';
 import de from './de';
 import en from './en';
@@ -11,8 +14,6 @@ import ko from './ko';
 import pt from './pt';
 import ru from './ru';
 import zhHans from './zh-Hans';
-import type { StepLanguage } from '../src/constants/languages';
-import type { StageText } from '../src/types/course';
 
 /** For each language, one function for each stage, which evaluates its file when first called. */
 export type StageLoaders = Record<StepLanguage, (() => StageText)[]>;

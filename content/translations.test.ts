@@ -1,5 +1,6 @@
-import { STAGE_LOADERS } from './index';
 import { STEP_LANGUAGES } from '../src/constants/languages';
+
+import { STAGE_LOADERS } from './index';
 
 const SCRIPT_PATTERNS = {
   ru: /\p{Script=Cyrillic}/gu,

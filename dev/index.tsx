@@ -4,10 +4,11 @@ import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../App';
+import { getStore } from '../src/store/createStore';
+
 import { createPreviewDevice } from './previewDevice';
 import { loadScenario } from './scenarios';
 import { Workbench } from './workbench/Workbench';
-import { getStore } from '../src/store/createStore';
 
 const root = createRoot(document.getElementById('root') as HTMLElement);
 const parameters = new URLSearchParams(location.search);

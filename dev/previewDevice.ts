@@ -1,3 +1,5 @@
+import type { Services } from '../src/types/services';
+
 import { createPreviewAudio } from './standIns/audio';
 import { createPreviewEditor } from './standIns/editor';
 import { files } from './standIns/files';
@@ -11,7 +13,6 @@ import { sqlite } from './standIns/sqlite';
 import { createBrowserStorage, createPreviewSystem, type PreviewSystem } from './standIns/system';
 import { DateTimePicker, RootView, Switch } from './standIns/views';
 import { createPreviewWidgets } from './standIns/widgets';
-import type { Services } from '../src/types/services';
 
 /** The app's services, with the extra controls of their stand-ins. */
 export interface PreviewDevice extends Services {

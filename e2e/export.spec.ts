@@ -1,11 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 
+import { getTranslator } from '../src/i18n';
+import { buildDayOneEntry } from '../test/fixtures/dayOne';
+
 import { readPdf } from './support/pdf';
 import { openScenario, press } from './support/phone';
 import { test } from './support/sharedPage';
 import { openExportWithEntries } from './support/transfer';
-import { getTranslator } from '../src/i18n';
-import { buildDayOneEntry } from '../test/fixtures/dayOne';
 
 const t = getTranslator('en');
 

@@ -1,7 +1,8 @@
 const { withPlugins } = require('expo/config-plugins');
 
-const withAndroidString = require('./withAndroidString');
 const widgetNames = require('../src/widgets/widgetNames.json');
+
+const withAndroidString = require('./withAndroidString');
 
 /** The shortest period that Android allows. */
 const UPDATE_PERIOD_MS = 30 * 60_000;

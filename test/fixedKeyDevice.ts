@@ -1,9 +1,10 @@
 /** A phone with a known journal key, whose files another process or a later version can open. */
-import { createFakeDevice, type FakeDevice } from './fakes/device';
 import type { Database } from '../src/database/database';
 import { openJournalDatabase } from '../src/database/openJournalDatabase';
 import { getDatabasePath, getJournalDirectory, saveKeyId } from '../src/usecases/journalFiles';
 import { getKeyName } from '../src/usecases/journalKey';
+
+import { createFakeDevice, type FakeDevice } from './fakes/device';
 
 /** The files in fixtures/formats depend on both values. */
 const TEST_KEY_ID = 'test-key';

@@ -1,7 +1,8 @@
 /** The real store on a fake phone, without React or Jest, so that the benchmarks can use it too. */
-import type { FakeDevice } from './fakes/device';
 import { getStore, type AppStore } from '../src/store/createStore';
 import type { AppThunk, StoreContext } from '../src/store/types';
+
+import type { FakeDevice } from './fakes/device';
 
 export interface HeadlessApp extends StoreContext {
   device: FakeDevice;

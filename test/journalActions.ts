@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import type { JournalEntry } from '../src/types/records';
+
 import type { FakeDevice } from './fakes/device';
 import { readTable } from './testDevice';
 import { press, typeText } from './userActions';
-import type { JournalEntry } from '../src/types/records';
 
 export const EDITOR_LABEL = 'Entry text';
 

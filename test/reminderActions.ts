@@ -1,11 +1,12 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
+import { remindersRestored } from '../src/store/slices/reminders';
+import type { ReminderSettings } from '../src/types/reminders';
+
 import type { FakeDevice } from './fakes/device';
 import type { TimedNotification } from './fakes/reminderScheduler';
 import { killApp, renderApp } from './renderApp';
 import { flushUpdates, press } from './userActions';
-import { remindersRestored } from '../src/store/slices/reminders';
-import type { ReminderSettings } from '../src/types/reminders';
 
 export async function openReminders() {
   await press('Settings');

@@ -1,10 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 
 import { App } from '../App';
-import { exitProcess, type FakeDevice } from './fakes/device';
-import { buildProgress } from './fixtures/records';
-import { createTestDevice, runInJournal } from './testDevice';
-import { flushUpdates } from './userActions';
 import { saveLockOn } from '../src/database/privacy';
 import { saveProgress } from '../src/database/progress';
 import { getStore } from '../src/store/createStore';
@@ -12,6 +8,11 @@ import { settingsChanged } from '../src/store/slices/settings';
 import type { Progress } from '../src/types/records';
 import type { SqlConnection } from '../src/types/services/storage';
 import type { Settings } from '../src/types/settings';
+
+import { exitProcess, type FakeDevice } from './fakes/device';
+import { buildProgress } from './fixtures/records';
+import { createTestDevice, runInJournal } from './testDevice';
+import { flushUpdates } from './userActions';
 
 /** redux-persist writes on a timer. */
 const PERSIST_DELAY_MS = 50;

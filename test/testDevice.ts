@@ -2,9 +2,10 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { createFakeDevice, exitProcess, type FakeDevice } from './fakes/device';
 import type { SqlConnection } from '../src/types/services/storage';
 import { createJournalStorage } from '../src/usecases/journalStorage';
+
+import { createFakeDevice, exitProcess, type FakeDevice } from './fakes/device';
 
 /** A Monday. */
 const DEFAULT_TIME = '2027-03-08T09:00';

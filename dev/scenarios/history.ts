@@ -1,4 +1,3 @@
-import { SAMPLE_ENTRIES, SAMPLE_HIGHLIGHTS } from './sampleWriting';
 import { MS_PER_HOUR, MS_PER_MINUTE, SECONDS_PER_MINUTE } from '../../src/constants/time';
 import { saveEntry } from '../../src/database/entries';
 import { saveHighlight } from '../../src/database/highlights';
@@ -16,6 +15,8 @@ import type { Services } from '../../src/types/services';
 import type { SqlConnection } from '../../src/types/services/storage';
 import type { LocalDate } from '../../src/types/time';
 import { createJournalStorage } from '../../src/usecases/journalStorage';
+
+import { SAMPLE_ENTRIES, SAMPLE_HIGHLIGHTS } from './sampleWriting';
 
 const SOUNDS = ['none', 'rain', 'stream', 'none', 'birds', 'wind'] as const;
 

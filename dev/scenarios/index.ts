@@ -1,8 +1,9 @@
 import type { PreviewDevice } from '../previewDevice';
-import { seedHistory } from './history';
-import { PRIVACY_SCENARIOS } from './privacy';
 import { FILE_CACHE_NAME } from '../standIns/files';
 import { callSqliteWorker } from '../standIns/sqlite';
+
+import { seedHistory } from './history';
+import { PRIVACY_SCENARIOS } from './privacy';
 
 const SCENARIOS: Record<string, (device: PreviewDevice) => Promise<void>> = {
   'first-launch': async () => undefined,

@@ -1,7 +1,8 @@
-import { seedHistory } from './history';
 import { createJournalStorage } from '../../src/usecases/journalStorage';
 import { createFakeKeyValueStorage } from '../../test/fakes/keyValueStorage';
 import type { PreviewDevice } from '../previewDevice';
+
+import { seedHistory } from './history';
 
 /** Seeds a journal whose key is stored nowhere. Its recovery code is 52 zeros. */
 function seedJournalWithoutKey(device: PreviewDevice): Promise<void> {

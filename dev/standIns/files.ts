@@ -1,6 +1,7 @@
+import type { FileService, PickedFile } from '../../src/types/services/storage';
+
 import { printHtml } from './printDialog';
 import { callSqliteWorker } from './sqlite';
-import type { FileService, PickedFile } from '../../src/types/services/storage';
 
 /** Databases are in the SQLite worker's pool; all other files are in this cache. */
 export const FILE_CACHE_NAME = 'files';

@@ -1,6 +1,7 @@
-import type { PreviewSystem } from './system';
 import { locale as browserLocale } from '../../src/services/locale';
 import type { LocaleService } from '../../src/types/services/system';
+
+import type { PreviewSystem } from './system';
 
 export interface PreviewLocale extends LocaleService {
   /** Changes the simulated phone's language, which is the browser's until then. */

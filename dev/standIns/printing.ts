@@ -1,10 +1,11 @@
 import { base64 } from '@scure/base';
 import { Asset } from 'expo-asset';
 
-import { files } from './files';
-import { printHtml } from './printDialog';
 import { PRINT_ASSETS } from '../../src/services/printAssets';
 import type { PrintJob, PrintService } from '../../src/types/services/printing';
+
+import { files } from './files';
+import { printHtml } from './printDialog';
 
 interface PreviewPrinting extends PrintService {
   /** For the end-to-end tests, which render it with Chromium. */

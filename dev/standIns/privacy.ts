@@ -1,5 +1,6 @@
-import { createBrowserStorage, type PreviewSystem } from './system';
 import type { PrivacyServices } from '../../src/types/services/privacy';
+
+import { createBrowserStorage, type PreviewSystem } from './system';
 
 export function createPreviewPrivacyServices(system: PreviewSystem): PrivacyServices {
   return {

@@ -1,6 +1,7 @@
-import type { PreviewSystem } from './system';
 import type { PermissionStatus } from '../../src/types/services/reminderScheduler';
 import { createFakeReminderScheduler } from '../../test/fakes/reminderScheduler';
+
+import type { PreviewSystem } from './system';
 
 const PERMISSION_ITEM_NAME = 'notificationPermission';
 

@@ -1,5 +1,6 @@
-import { simulateCipher } from './cipher';
 import type { SqliteService } from '../../src/types/services/storage';
+
+import { simulateCipher } from './cipher';
 
 let worker: Worker | undefined;
 

@@ -1,8 +1,9 @@
-import { createPreviewClock, type PreviewClock } from './clock';
-import { rejectAfterShutdown } from './shutdown';
 import type { KeyValueStorage } from '../../src/types/services/storage';
 import type { AppLifecycle, AppStatus } from '../../src/types/services/system';
 import { createFakeLifecycle } from '../../test/fakes/lifecycle';
+
+import { createPreviewClock, type PreviewClock } from './clock';
+import { rejectAfterShutdown } from './shutdown';
 
 /** A system prompt that waits for its answer from the control panel. */
 export interface SystemPrompt {

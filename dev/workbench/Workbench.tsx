@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import { SCENARIO_NAMES } from '../scenarios';
+
 import { AudioControls } from './AudioControls';
 import { NotificationControls } from './NotificationControls';
 import { SystemBars } from './SystemBars';

@@ -1,4 +1,3 @@
-import { createState, type ScreenState } from './screenState';
 import {
   chainActions,
   fillField,
@@ -9,6 +8,8 @@ import {
   type Action,
 } from '../support/actions';
 import { SKY_TIMES } from '../support/phone';
+
+import { createState, type ScreenState } from './screenState';
 
 function enterStartingStep(numberText: string): Action {
   return chainActions(

@@ -1,4 +1,3 @@
-import { createState, type ScreenState } from './screenState';
 import {
   chainActions,
   fillField,
@@ -13,6 +12,8 @@ import {
 } from '../support/actions';
 import { getEditor, pasteInEditor, typeInEditor } from '../support/editor';
 import { press, pressRow } from '../support/phone';
+
+import { createState, type ScreenState } from './screenState';
 
 const MAX_LENGTH_TAG_NAME = 'things I keep meaning to say to my uncle';
 const LONG_TEXT = `صباح الخير، كان الهدوء جميلاً اليوم.\n${'The path was longer than I remembered. '.repeat(30)}`;

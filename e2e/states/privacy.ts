@@ -3,7 +3,6 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { createState, type ScreenState } from './screenState';
 import {
   chainActions,
   fillField,
@@ -17,6 +16,8 @@ import {
   type Action,
 } from '../support/actions';
 import { setAppStatus } from '../support/phone';
+
+import { createState, type ScreenState } from './screenState';
 
 const PASSPHRASE = 'seven quiet stones';
 const WRONG_RECOVERY_CODE = `${'K7QM-4XD9-TB2W-'.repeat(4)}2EQG`;

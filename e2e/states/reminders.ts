@@ -1,4 +1,3 @@
-import { createState, type ScreenState } from './screenState';
 import { MS_PER_DAY } from '../../src/constants/time';
 import {
   acceptPrompt,
@@ -10,6 +9,8 @@ import {
   type Action,
 } from '../support/actions';
 import { advanceClock, setAppStatus, SKY_TIMES } from '../support/phone';
+
+import { createState, type ScreenState } from './screenState';
 
 const openReminders = openSettingsRow('reminders.title');
 const openWidgets = openSettingsRow('widgets.title');

@@ -1,4 +1,3 @@
-import { createState, type ScreenState } from './screenState';
 import {
   chainActions,
   interceptSql,
@@ -7,6 +6,8 @@ import {
   waitForText,
   type Action,
 } from '../support/actions';
+
+import { createState, type ScreenState } from './screenState';
 
 const SEARCH_SQL = 'AS cursor';
 

@@ -1,6 +1,7 @@
-import { createState, type ScreenState } from './screenState';
 import { chainActions, openRow, pressControl, waitForText, type Action } from '../support/actions';
 import { advanceClock, press, SKY_TIMES } from '../support/phone';
+
+import { createState, type ScreenState } from './screenState';
 
 const openSetup = chainActions(pressControl('today.startPractice'), (page, t) =>
   press(page, t('units.minutes', { count: 10 }), 'radio'),

@@ -1,4 +1,3 @@
-import { createState, type ScreenState } from './screenState';
 import {
   chainActions,
   findStep,
@@ -7,6 +6,8 @@ import {
   openTab,
   pressControl,
 } from '../support/actions';
+
+import { createState, type ScreenState } from './screenState';
 
 const ACTIVITY_SQL = 'AS isWritten';
 

@@ -1,4 +1,3 @@
-import { createState, type ScreenState } from './screenState';
 import { buildDayOneEntry, buildDayOneJson } from '../../test/fixtures/dayOne';
 import {
   chainActions,
@@ -11,6 +10,8 @@ import {
   type Action,
 } from '../support/actions';
 import { importEntries, openExportWithEntries, pickImportFile } from '../support/transfer';
+
+import { createState, type ScreenState } from './screenState';
 
 const SUMMARY_SQL = 'AS monthCount';
 const LONG_TAG_NAME = 'letters that I meant to send and never did, year';

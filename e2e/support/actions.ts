@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import type { ParseKeys, TFunction } from 'i18next';
 
-import { answerPrompt, press, pressRow } from './phone';
 import type { TabParamList } from '../../src/types/navigation';
+
+import { answerPrompt, press, pressRow } from './phone';
 
 /** A user's step, which finds its controls in the language of `t`. */
 export type Action = (page: Page, t: TFunction) => Promise<unknown>;

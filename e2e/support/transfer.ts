@@ -1,3 +1,5 @@
+import { buildDayOneJson } from '../../test/fixtures/dayOne';
+
 import {
   chainActions,
   goBack,
@@ -8,7 +10,6 @@ import {
   type Action,
 } from './actions';
 import { press } from './phone';
-import { buildDayOneJson } from '../../test/fixtures/dayOne';
 
 export function pickImportFile(content: string): Action {
   return pickFile(pressControl('import.chooseFile'), 'Journal.json', Buffer.from(content));

@@ -3,8 +3,9 @@ import { join } from 'node:path';
 
 import { DomUtils, parseDocument } from 'htmlparser2';
 
-import { readTextFile } from './project';
 import { UI_LANGUAGES } from '../../src/constants/languages';
+
+import { readTextFile } from './project';
 
 type XmlElement = ReturnType<typeof DomUtils.getElementsByTagName>[number];
 

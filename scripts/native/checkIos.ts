@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { join } from 'node:path';
 
-import { listFilePaths, readTextFile } from './project';
 import { APP_NAME } from '../../src/constants/app';
 import { UI_LANGUAGES } from '../../src/constants/languages';
+
+import { listFilePaths, readTextFile } from './project';
 
 /** Expo writes the values unescaped, so a straight quote in a translation breaks the file. */
 const PURPOSE_STRINGS_PATTERN =

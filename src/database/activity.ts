@@ -1,10 +1,11 @@
-import { listNotesOnDate } from './highlights';
-import { listSessionsOnDate } from './practiceSessions';
-import { findRow } from './rows';
 import { getFirstDateOf, type DayActivity, type Month } from '../domain/calendar';
 import type { Highlight, PracticeSession, StepDone } from '../types/records';
 import type { SqlConnection } from '../types/services/storage';
 import type { LocalDate } from '../types/time';
+
+import { listNotesOnDate } from './highlights';
+import { listSessionsOnDate } from './practiceSessions';
+import { findRow } from './rows';
 
 export interface DayRecords {
   marks: StepDone[];

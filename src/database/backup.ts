@@ -1,9 +1,10 @@
 /** A backup file is a copy of the journal database with one more table, `backupPreferences`. */
+import type { SqlConnection } from '../types/services/storage';
+import { AppError } from '../utils/errors';
+
 import { assertPagesIntact, exportEncryptedCopy } from './cipher';
 import { getSchemaVersion } from './migrate';
 import { findRow, getRow } from './rows';
-import type { SqlConnection } from '../types/services/storage';
-import { AppError } from '../utils/errors';
 
 export function exportBackup(
   sql: SqlConnection,

@@ -1,6 +1,7 @@
-import { eraseDeletedEntries, eraseEntry, getTaggedEntry, hasWriting } from './entries';
 import { seedEntry } from '../../test/fixtures/records';
 import { createTestDevice, runInJournal } from '../../test/testDevice';
+
+import { eraseDeletedEntries, eraseEntry, getTaggedEntry, hasWriting } from './entries';
 
 test('getTaggedEntry sorts the tag names', () =>
   runInJournal(createTestDevice(), async (sql) => {

@@ -1,9 +1,10 @@
-import { findRow, getRow, upsertRow } from './rows';
-import { listEntryTags } from './tags';
 import type { TaggedEntry } from '../types/journal';
 import type { JournalEntry } from '../types/records';
 import type { SqlConnection } from '../types/services/storage';
 import { AppError } from '../utils/errors';
+
+import { findRow, getRow, upsertRow } from './rows';
+import { listEntryTags } from './tags';
 
 /** `entry.bodyHtml` must come from `sanitizeEntryHtml`. */
 export function saveEntry(sql: SqlConnection, entry: JournalEntry): Promise<void> {

@@ -1,6 +1,7 @@
-import { selectEntrySummaries } from './entrySummaries';
 import type { EntrySummary } from '../types/records';
 import type { SqlConnection } from '../types/services/storage';
+
+import { selectEntrySummaries } from './entrySummaries';
 
 /** In the order of `entryIds`. */
 export function listEntriesById(sql: SqlConnection, entryIds: string[]): Promise<EntrySummary[]> {

@@ -1,3 +1,8 @@
+import { seedEntry } from '../../test/fixtures/records';
+import { createTestDevice, runInJournal } from '../../test/testDevice';
+import type { EntryCursor, EntryPage } from '../types/journal';
+import type { SqlConnection } from '../types/services/storage';
+
 import { saveEntry } from './entries';
 import {
   getDeletedEntryPage,
@@ -6,10 +11,6 @@ import {
   listEntriesOnThisDay,
 } from './entrySummaries';
 import { findOrCreateTag } from './tags';
-import { seedEntry } from '../../test/fixtures/records';
-import { createTestDevice, runInJournal } from '../../test/testDevice';
-import type { EntryCursor, EntryPage } from '../types/journal';
-import type { SqlConnection } from '../types/services/storage';
 
 type GetPage = (sql: SqlConnection, cursor: EntryCursor | null) => Promise<EntryPage>;
 

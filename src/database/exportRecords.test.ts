@@ -1,8 +1,9 @@
-import { listExportRecords } from './exportRecords';
-import { saveHighlight } from './highlights';
 import { buildHighlight, seedEntry } from '../../test/fixtures/records';
 import { createTestDevice, runInJournal } from '../../test/testDevice';
 import type { ExportScope, ExportSelection } from '../types/export';
+
+import { listExportRecords } from './exportRecords';
+import { saveHighlight } from './highlights';
 
 test('pages hold every record once when all share a date and time', () =>
   runInJournal(createTestDevice(), async (sql) => {

@@ -1,7 +1,8 @@
-import { getRow } from './rows';
 import type { ExportRecord, ExportSelection, ExportSummary } from '../types/export';
 import type { SqlConnection, SqlValue } from '../types/services/storage';
 import type { LocalDate } from '../types/time';
+
+import { getRow } from './rows';
 
 const PAGE_SIZE = 200;
 

@@ -1,9 +1,10 @@
-import { findRow, upsertRow } from './rows';
 import type { StepLanguage } from '../constants/languages';
 import type { StepRef } from '../types/course';
 import type { Highlight } from '../types/records';
 import type { SqlConnection } from '../types/services/storage';
 import type { LocalDate } from '../types/time';
+
+import { findRow, upsertRow } from './rows';
 
 export interface StepTextRef extends StepRef {
   language: StepLanguage;

@@ -1,7 +1,8 @@
-import { insertImportedEntries } from './importedEntries';
-import { findOrCreateTag } from './tags';
 import { buildEntry, seedEntry } from '../../test/fixtures/records';
 import { createTestDevice, runInJournal } from '../../test/testDevice';
+
+import { insertImportedEntries } from './importedEntries';
+import { findOrCreateTag } from './tags';
 
 test('an entry whose importSourceId is taken is skipped with its tag links', () =>
   runInJournal(createTestDevice(), async (sql) => {

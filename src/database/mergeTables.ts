@@ -1,7 +1,8 @@
 /** Reads and writes the tables of a merge a page at a time, with one statement for each page. */
-import { getRow } from './rows';
 import type { Highlight, JournalEntry, PracticeSession, StepDone, Tag } from '../types/records';
 import type { SqlConnection, SqlValue } from '../types/services/storage';
+
+import { getRow } from './rows';
 
 export interface MergedRows {
   stepDone: StepDone;

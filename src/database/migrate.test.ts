@@ -1,6 +1,7 @@
+import { openTestDatabase } from '../../test/testDevice';
+
 import { getSchemaVersion, migrateDatabase } from './migrate';
 import { MIGRATIONS } from './migrations';
-import { openTestDatabase } from '../../test/testDevice';
 
 const FAILING_MIGRATION = 'CREATE TABLE sample (value); SELECT * FROM missingTable';
 

@@ -1,8 +1,9 @@
+import type { SqlConnection } from '../types/services/storage';
+import { AppError } from '../utils/errors';
+
 import type { Database } from './database';
 import { MIGRATIONS } from './migrations';
 import { getRow } from './rows';
-import type { SqlConnection } from '../types/services/storage';
-import { AppError } from '../utils/errors';
 
 export async function getSchemaVersion(sql: SqlConnection): Promise<number> {
   const row = await getRow<{ user_version: number }>(sql, 'PRAGMA user_version');

@@ -1,7 +1,8 @@
+import type { SqliteService } from '../types/services/storage';
+
 import { isWrongKeyError, openEncryptedConnection } from './cipher';
 import { createDatabase, type Database } from './database';
 import { migrateDatabase } from './migrate';
-import type { SqliteService } from '../types/services/storage';
 
 /** Opens or creates the encrypted journal at `path`, and brings its schema up to date. */
 export async function openJournalDatabase(

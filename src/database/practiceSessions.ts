@@ -1,7 +1,8 @@
-import { getRow, upsertRow } from './rows';
 import type { PracticeSession } from '../types/records';
 import type { SqlConnection } from '../types/services/storage';
 import type { LocalDate } from '../types/time';
+
+import { getRow, upsertRow } from './rows';
 
 export interface PracticeTotal {
   practisedSec: number;

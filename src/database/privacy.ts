@@ -1,5 +1,6 @@
-import { getRow } from './rows';
 import type { SqlConnection } from '../types/services/storage';
+
+import { getRow } from './rows';
 
 const RECOVERY_OFFER_ENTRY_COUNT = 3;
 

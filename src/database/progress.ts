@@ -1,6 +1,7 @@
-import { findRow, getRow, upsertRow } from './rows';
 import type { Progress } from '../types/records';
 import type { SqlConnection } from '../types/services/storage';
+
+import { findRow, getRow, upsertRow } from './rows';
 
 interface ProgressRow extends Omit<
   Progress,

@@ -3,7 +3,6 @@ import { copyFileSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 
 import fc from 'fast-check';
 
-import { saveHighlight } from './highlights';
 import { exitProcess } from '../../test/fakes/device';
 import { buildHighlight, seedEntry } from '../../test/fixtures/records';
 import searchCases from '../../test/fixtures/searchCases.json';
@@ -12,6 +11,8 @@ import { sanitizeEntryHtml } from '../domain/entryHtml';
 import { createJournalStorage } from '../usecases/journalStorage';
 import { createSearchIndex } from '../usecases/searchIndex';
 import { searchJournal } from '../usecases/searchJournal';
+
+import { saveHighlight } from './highlights';
 
 async function openSearch(device = createTestDevice()) {
   const journal = createJournalStorage(device);

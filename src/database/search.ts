@@ -1,10 +1,11 @@
 /** The search index: a second encrypted database with one FTS5 trigram table for each kind. */
-import { findRow, getRow, upsertRow } from './rows';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../constants/time';
 import { normalizeSearchText } from '../domain/searchText';
 import type { SearchKind, SearchRevision, SearchSource } from '../types/search';
 import type { SqlConnection } from '../types/services/storage';
 import { clamp } from '../utils/numbers';
+
+import { findRow, getRow, upsertRow } from './rows';
 
 /** An index with another version is rebuilt. */
 const SEARCH_INDEX_VERSION = 1;

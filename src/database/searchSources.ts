@@ -1,8 +1,9 @@
 /** What the search index reads from the journal database. */
-import { getRow } from './rows';
 import { getPlainText } from '../domain/entryHtml';
 import type { SearchKind, SearchRevision, SearchSource } from '../types/search';
 import type { SqlConnection } from '../types/services/storage';
+
+import { getRow } from './rows';
 
 export interface SearchChange extends SearchRevision {
   kind: SearchKind;

@@ -1,9 +1,10 @@
-import { insertRowIfAbsent } from './rows';
 import { getStepIndex } from '../domain/course';
 import type { StepRef } from '../types/course';
 import type { StepDone } from '../types/records';
 import type { SqlConnection } from '../types/services/storage';
 import type { LocalDate } from '../types/time';
+
+import { insertRowIfAbsent } from './rows';
 
 /** Does nothing when the step already has a mark on that date in that cycle. */
 export async function insertStepDone(sql: SqlConnection, stepDone: StepDone): Promise<void> {

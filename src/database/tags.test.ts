@@ -1,8 +1,9 @@
-import { restoreEntry } from './entries';
-import { findOrCreateTag, listTags, mergeTags, renameTag } from './tags';
 import { seedEntry } from '../../test/fixtures/records';
 import { createTestDevice, runInJournal } from '../../test/testDevice';
 import type { SqlConnection } from '../types/services/storage';
+
+import { restoreEntry } from './entries';
+import { findOrCreateTag, listTags, mergeTags, renameTag } from './tags';
 
 /** Runs `task` on a journal with the tags `job` and `work`, whose ids are their names. */
 function runWithTags(task: (sql: SqlConnection) => Promise<void>) {

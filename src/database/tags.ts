@@ -1,8 +1,9 @@
-import { findRow, insertRowIfAbsent } from './rows';
 import { normalizeTagName, validateTagName } from '../domain/tagName';
 import type { TagSummary } from '../types/journal';
 import type { Tag } from '../types/records';
 import type { SqlConnection } from '../types/services/storage';
+
+import { findRow, insertRowIfAbsent } from './rows';
 
 export function findTagByName(sql: SqlConnection, name: string): Promise<Tag | null> {
   return findRow(sql, 'SELECT * FROM tag WHERE normalizedName = ?', [normalizeTagName(name)]);

@@ -1,5 +1,6 @@
-import { parseBackupPreferences } from './backupPreferences';
 import { DEFAULT_SETTINGS } from '../store/slices/settings';
+
+import { parseBackupPreferences } from './backupPreferences';
 
 test('an invalid setting falls back without discarding the valid ones', () => {
   const settings = { targetMinutes: 9000, uiLanguage: 'xx', themeMode: 'dark' };

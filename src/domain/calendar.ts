@@ -1,9 +1,10 @@
 import { addMonths } from 'date-fns/addMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
-import { addLocalDays, parseLocalDate, toLocalDate } from './localDate';
 import type { LocalDate } from '../types/time';
 import { splitIntoBatches } from '../utils/batches';
+
+import { addLocalDays, parseLocalDate, toLocalDate } from './localDate';
 
 export const DAYS_PER_WEEK = 7;
 

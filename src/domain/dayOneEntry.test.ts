@@ -1,6 +1,7 @@
+import { buildDayOneEntry } from '../../test/fixtures/dayOne';
+
 import { convertDayOneEntry } from './dayOneEntry';
 import { planImport } from './importPlan';
-import { buildDayOneEntry } from '../../test/fixtures/dayOne';
 
 const convertFields = (fields: Record<string, unknown>) =>
   convertDayOneEntry(buildDayOneEntry(fields));

@@ -1,13 +1,14 @@
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
+import { MAX_ENTRY_LENGTH, MAX_TAG_LENGTH } from '../constants/limits';
+import type { ImportedEntry, SkipReason } from '../types/import';
+
 import { convertMarkdownToHtml } from './dayOneMarkdown';
 import { getPlainText } from './entryHtml';
 import { cleanTagName } from './tagName';
 import { convertTextToHtml } from './textToHtml';
 import { getDateInTimeZone } from './zonedDate';
-import { MAX_ENTRY_LENGTH, MAX_TAG_LENGTH } from '../constants/limits';
-import type { ImportedEntry, SkipReason } from '../types/import';
 
 /** Control characters other than tab and line feed, and the placeholder of an attachment. */
 const UNPRINTABLE_PATTERN = /[\0-\x08\x0B-\x1F\x7F\uFFFC]/g;

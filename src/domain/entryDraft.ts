@@ -1,9 +1,10 @@
 import { addDays } from 'date-fns/addDays';
 
-import { countDaysBetween } from './localDate';
 import type { StepRef } from '../types/course';
 import type { EntryDraft, TaggedEntry } from '../types/journal';
 import type { LocalDate } from '../types/time';
+
+import { countDaysBetween } from './localDate';
 
 type EntryTime = Pick<EntryDraft, 'localDate' | 'createdAt'>;
 

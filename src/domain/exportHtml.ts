@@ -1,10 +1,11 @@
 import { escapeText } from 'entities/escape';
 
-import { sanitizeEntryHtml } from './entryHtml';
-import { getTextDirection } from './language';
 import { APP_NAME } from '../constants/app';
 import type { UiLanguage } from '../constants/languages';
 import type { ChapterHeading, ExportHeading, ExportItem } from '../types/export';
+
+import { sanitizeEntryHtml } from './entryHtml';
+import { getTextDirection } from './language';
 
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; style-src 'unsafe-inline'; font-src data:; img-src data:";

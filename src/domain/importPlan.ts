@@ -1,6 +1,7 @@
+import type { ImportedEntry, ImportSummary } from '../types/import';
+
 import type { EntryConversion } from './dayOneEntry';
 import { normalizeTagName } from './tagName';
-import type { ImportedEntry, ImportSummary } from '../types/import';
 
 export interface ImportPlan {
   entries: ImportedEntry[];

@@ -1,5 +1,6 @@
-import { detectTextDirection, findLanguages, matchLanguage } from './language';
 import { STEP_LANGUAGES, UI_LANGUAGES } from '../constants/languages';
+
+import { detectTextDirection, findLanguages, matchLanguage } from './language';
 
 test.each([
   ['pt-PT', 'pt'],

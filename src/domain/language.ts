@@ -1,4 +1,3 @@
-import { normalizeSearchText } from './searchText';
 import { ENGLISH_LANGUAGE_NAMES } from '../constants/englishLanguageNames';
 import {
   LANGUAGE_NAMES,
@@ -7,6 +6,8 @@ import {
   type TextDirection,
   type UiLanguage,
 } from '../constants/languages';
+
+import { normalizeSearchText } from './searchText';
 
 /** Legacy and macrolanguage codes that devices still report. */
 const LANGUAGE_ALIASES: Record<string, UiLanguage> = {

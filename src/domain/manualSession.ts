@@ -1,8 +1,9 @@
-import { addLocalDays, getDayStartMs } from './localDate';
-import { toDisplayMinutes } from './practiceRing';
 import { MS_PER_MINUTE, SECONDS_PER_MINUTE } from '../constants/time';
 import type { PracticeSession } from '../types/records';
 import type { LocalDate } from '../types/time';
+
+import { addLocalDays, getDayStartMs } from './localDate';
+import { toDisplayMinutes } from './practiceRing';
 
 /** The instant with the time of day of `time` that counts for `localDate`. */
 export function getTimeOnDate(localDate: LocalDate, time: Date, dayStartHour: number): number {

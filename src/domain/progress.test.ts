@@ -1,3 +1,5 @@
+import { buildProgress } from '../../test/fixtures/records';
+
 import {
   advanceProgress,
   createProgress,
@@ -6,7 +8,6 @@ import {
   setPosition,
   startCycle,
 } from './progress';
-import { buildProgress } from '../../test/fixtures/records';
 
 const step40Done = advanceProgress(buildProgress(), '2027-03-08');
 

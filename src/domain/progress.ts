@@ -1,8 +1,9 @@
-import { getAdjacentStep, getLinkedStep } from './course';
-import { countDaysBetween } from './localDate';
 import type { Series, StepRef } from '../types/course';
 import type { Progress } from '../types/records';
 import type { LocalDate } from '../types/time';
+
+import { getAdjacentStep, getLinkedStep } from './course';
+import { countDaysBetween } from './localDate';
 
 /** Time zones span 26 hours, so travel can put `lastDoneDate` up to two dates ahead. */
 const MAX_TRAVEL_DAY_COUNT = 2;

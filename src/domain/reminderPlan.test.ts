@@ -1,14 +1,15 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import fc from 'fast-check';
 
-import { addLocalDays, getLocalDate } from './localDate';
-import { advanceProgress, getDisplayedStep } from './progress';
-import { planReminders, type ReminderPlanInput } from './reminderPlan';
 import { createFakeReminderScheduler } from '../../test/fakes/reminderScheduler';
 import { buildProgress } from '../../test/fixtures/records';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../constants/time';
 import { DEFAULT_REMINDER_SETTINGS } from '../store/slices/reminders';
 import type { ReminderSettings } from '../types/reminders';
+
+import { addLocalDays, getLocalDate } from './localDate';
+import { advanceProgress, getDisplayedStep } from './progress';
+import { planReminders, type ReminderPlanInput } from './reminderPlan';
 
 function buildInput(time: string, settings: Partial<ReminderSettings>): ReminderPlanInput {
   return {

@@ -2,16 +2,17 @@ import { addDays } from 'date-fns/addDays';
 import { set } from 'date-fns/set';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import { isSameStep } from './course';
-import { listHourStartsMs } from './hourStarts';
-import { getLocalDate } from './localDate';
-import { getCurrentStep, getDisplayedStep } from './progress';
-import { parseReminderTime, REMINDER_KINDS, toReminderTime } from './reminderSettings';
 import { MAX_INTERVAL_NOTIFICATION_COUNT } from '../constants/notifications';
 import type { StepRef } from '../types/course';
 import type { Progress } from '../types/records';
 import type { DailyReminderKind, ReminderKind, ReminderSettings } from '../types/reminders';
 import type { NotificationTrigger } from '../types/services/reminderScheduler';
+
+import { isSameStep } from './course';
+import { listHourStartsMs } from './hourStarts';
+import { getLocalDate } from './localDate';
+import { getCurrentStep, getDisplayedStep } from './progress';
+import { parseReminderTime, REMINDER_KINDS, toReminderTime } from './reminderSettings';
 
 /** iOS silently drops the requests above this count. */
 const MAX_PENDING_COUNT = 64;

@@ -1,7 +1,8 @@
-import { COURSE_OUTLINE } from './course';
 import type { StepOutline, StepRef } from '../types/course';
 import type { LocalDate } from '../types/time';
 import { splitIntoBatches } from '../utils/batches';
+
+import { COURSE_OUTLINE } from './course';
 
 const WEEK_STEP_COUNT = 7;
 

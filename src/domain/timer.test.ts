@@ -1,3 +1,5 @@
+import type { TimerPlan } from '../types/timer';
+
 import {
   advanceTimer,
   createTimer,
@@ -12,7 +14,6 @@ import {
 import { findDueBell, getBellSchedule } from './timerBells';
 import { formatDuration } from './timerDisplay';
 import { DEFAULT_TIMER_PREFERENCES, parseTimerPreferences } from './timerPreferences';
-import type { TimerPlan } from '../types/timer';
 
 /** A 10-minute timer whose start delay ends at time 0. */
 function buildTimer(plan: Partial<TimerPlan> = {}) {

@@ -1,10 +1,11 @@
 /** The timer's state machine. A transition that does not apply returns its `timer` argument. */
-import { getBellSchedule, getLimitMs } from './timerBells';
 import { MAX_PRACTICE_MINUTES } from '../constants/limits';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../constants/time';
 import { MIN_PRACTICE_SEC } from '../constants/timer';
 import type { PracticeSession } from '../types/records';
 import type { BackgroundSound, PauseReason, Timer, TimerPlan, TimerStatus } from '../types/timer';
+
+import { getBellSchedule, getLimitMs } from './timerBells';
 
 /** Overtime has no planned end, so a kill keeps only the overtime that was recorded. */
 const OVERTIME_CHECKPOINT_INTERVAL_MS = MS_PER_MINUTE;

@@ -1,7 +1,8 @@
-import { COURSE_OUTLINE, getStepIndex } from './course';
 import markersJson from '../../assets/trail/markers.json';
 import type { Series, StepOutline, StepRef } from '../types/course';
 import { clamp } from '../utils/numbers';
+
+import { COURSE_OUTLINE, getStepIndex } from './course';
 
 /** Sizes and positions are in pixels of the whole painting, whose top is the end of the trail. */
 export const PAINTING_WIDTH = 1170;

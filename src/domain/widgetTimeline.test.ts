@@ -1,8 +1,9 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
+import { buildProgress } from '../../test/fixtures/records';
+
 import { advanceProgress } from './progress';
 import { planWidgetStates } from './widgetTimeline';
-import { buildProgress } from '../../test/fixtures/records';
 
 function planStates(time: string, doneDate: string) {
   const progress = advanceProgress(buildProgress(), doneDate);

@@ -1,12 +1,13 @@
+import { MS_PER_HOUR } from '../constants/time';
+import type { StepRef } from '../types/course';
+import type { Progress } from '../types/records';
+import type { SkyPhase } from '../types/time';
+
 import { isSameStep } from './course';
 import { listHourStartsMs } from './hourStarts';
 import { getLocalDate } from './localDate';
 import { getDisplayedStep } from './progress';
 import { getSkyPhase } from './sky';
-import { MS_PER_HOUR } from '../constants/time';
-import type { StepRef } from '../types/course';
-import type { Progress } from '../types/records';
-import type { SkyPhase } from '../types/time';
 
 /** After travel west, a done step can stay displayed for three dates. */
 const TIMELINE_HORIZON_HOURS = 96;

@@ -1,6 +1,7 @@
-import { toLocalDate } from './localDate';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../constants/time';
 import type { LocalDate } from '../types/time';
+
+import { toLocalDate } from './localDate';
 
 /** Apple's names for fixed offsets, such as `GMT+0530`, which `Intl` rejects. */
 const FIXED_OFFSET_PATTERN = /^(?:GMT|UTC)([+-])(\d{1,2}):?(\d{2})?$/;

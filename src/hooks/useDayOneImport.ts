@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
-import { useCancellableTask } from './useCancellableTask';
 import { useImportEntriesMutation, usePrepareImportMutation } from '../store/api/imports';
 import type { ErrorCode } from '../types/errors';
 import type { ImportedEntry, ImportSummary } from '../types/import';
+
+import { useCancellableTask } from './useCancellableTask';
 
 type ImportState =
   | { phase: 'start' }

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
-import { useProgress } from './useProgress';
 import { isSameStep } from '../domain/course';
 import { useAppSelector } from '../store/hooks';
 import type { StepRef } from '../types/course';
+
+import { useProgress } from './useProgress';
 
 /** The displayed step, unchanged while a modal is open, so that a new day closes no margin note. */
 export function useHeldStep(): StepRef | null {

@@ -2,7 +2,6 @@ import type { SerializedError } from '@reduxjs/toolkit';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 
-import { useProgress } from './useProgress';
 import { useServices } from '../contexts/ServicesContext';
 import { createEntryDraft, toEntryDraft } from '../domain/entryDraft';
 import { useGetEntryQuery } from '../store/api/entries';
@@ -11,6 +10,8 @@ import { selectIsLocked } from '../store/slices/lock';
 import type { ErrorDetails } from '../types/errors';
 import type { EntryDraft } from '../types/journal';
 import type { RootStackParamList } from '../types/navigation';
+
+import { useProgress } from './useProgress';
 
 interface InitialDraft {
   /** `null` until an existing entry is loaded. It never changes after that, even on locking. */

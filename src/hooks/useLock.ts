@@ -1,9 +1,10 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAuthentication } from './useAuthentication';
 import { useAppSelector } from '../store/hooks';
 import { selectIsLocked } from '../store/slices/lock';
+
+import { useAuthentication } from './useAuthentication';
 
 interface Lock {
   isLocked: boolean;

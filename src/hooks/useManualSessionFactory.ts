@@ -1,4 +1,3 @@
-import { useProgress } from './useProgress';
 import { SECONDS_PER_MINUTE } from '../constants/time';
 import { useServices } from '../contexts/ServicesContext';
 import { getStepOutline } from '../domain/course';
@@ -8,6 +7,8 @@ import { useAppSelector } from '../store/hooks';
 import { selectSettings } from '../store/selectors';
 import type { PracticeSession, StepDone } from '../types/records';
 import type { LocalDate } from '../types/time';
+
+import { useProgress } from './useProgress';
 
 type ManualSessionFactory = (localDate: LocalDate, nextMark: StepDone | null) => PracticeSession;
 

@@ -1,6 +1,5 @@
 import { useForm, useWatch } from 'react-hook-form';
 
-import { useReminderSettings } from './useReminderSettings';
 import { useToast } from '../contexts/ToastContext';
 import {
   useGetNotificationPermissionQuery,
@@ -8,6 +7,8 @@ import {
 } from '../store/api/reminders';
 import type { ErrorDetails } from '../types/errors';
 import type { ReminderSettings } from '../types/reminders';
+
+import { useReminderSettings } from './useReminderSettings';
 
 export interface ReminderForm {
   values: ReminderSettings;

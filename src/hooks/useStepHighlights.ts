@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { useLock } from './useLock';
 import { useServices } from '../contexts/ServicesContext';
 import { useToast } from '../contexts/ToastContext';
 import type { HighlightRange, StepTextRef } from '../database/highlights';
@@ -9,6 +8,8 @@ import { useListHighlightRangesQuery, useSaveHighlightMutation } from '../store/
 import { useAppSelector } from '../store/hooks';
 import { selectToday } from '../store/selectors';
 import type { Step } from '../types/course';
+
+import { useLock } from './useLock';
 
 interface StepHighlights {
   stepTextRef: StepTextRef;

@@ -3,7 +3,6 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 
-import { useFormatters } from './useFormatters';
 import { MS_PER_SECOND, SECONDS_PER_MINUTE } from '../constants/time';
 import { useServices } from '../contexts/ServicesContext';
 import { getElapsedMs, isCounting } from '../domain/timer';
@@ -11,6 +10,8 @@ import { formatDuration, getDisplayedSec, getRemainingRatio } from '../domain/ti
 import { useAppSelector } from '../store/hooks';
 import { selectTimer, selectTimerStatus } from '../store/slices/timer';
 import type { RootState } from '../store/types';
+
+import { useFormatters } from './useFormatters';
 
 interface TimerDisplay {
   /** Such as `6:42`. */

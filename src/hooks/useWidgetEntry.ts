@@ -1,10 +1,11 @@
-import { useProgress } from './useProgress';
 import { useGetPracticeTotalQuery } from '../store/api/practice';
 import { selectWidgetOptions } from '../store/api/widgets';
 import { useAppSelector } from '../store/hooks';
 import { selectSkyPhase } from '../store/selectors';
 import type { WidgetEntry } from '../types/services/widgets';
 import { buildWidgetEntry } from '../usecases/widgetEntries';
+
+import { useProgress } from './useProgress';
 
 /** What the widgets show now. */
 export function useWidgetEntry(): WidgetEntry {

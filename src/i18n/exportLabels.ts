@@ -1,7 +1,5 @@
 import type { TFunction } from 'i18next';
 
-import type { Formatters } from './formatters';
-import { formatStepHeading, formatStepLabel, getStep } from './steps';
 import type { StepLanguage, UiLanguage } from '../constants/languages';
 import { getLinkedStep } from '../domain/course';
 import { convertTextToHtml } from '../domain/textToHtml';
@@ -15,6 +13,9 @@ import type {
   ExportSummary,
 } from '../types/export';
 import type { LocalDate } from '../types/time';
+
+import type { Formatters } from './formatters';
+import { formatStepHeading, formatStepLabel, getStep } from './steps';
 
 export interface ExportLocale {
   t: TFunction;

@@ -1,8 +1,9 @@
 import { createInstance, type BackendModule, type TFunction } from 'i18next';
 
+import { UI_LANGUAGES, type UiLanguage } from '../constants/languages';
+
 import { LOCALE_LOADERS } from './localeLoaders';
 import { installPluralRules } from './pluralRules';
-import { UI_LANGUAGES, type UiLanguage } from '../constants/languages';
 
 const bundledLocaleBackend: BackendModule = {
   type: 'backend',

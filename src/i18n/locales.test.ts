@@ -1,6 +1,7 @@
+import { UI_LANGUAGES } from '../constants/languages';
+
 import { getTranslator } from './index';
 import { LOCALE_LOADERS } from './localeLoaders';
-import { UI_LANGUAGES } from '../constants/languages';
 
 const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/;
 

@@ -1,9 +1,10 @@
 import type { TFunction } from 'i18next';
 
-import { formatStepHeading, formatStepLabel } from './steps';
 import { APP_NAME } from '../constants/app';
 import type { Step } from '../types/course';
 import type { ReminderKind } from '../types/reminders';
+
+import { formatStepHeading, formatStepLabel } from './steps';
 
 /** The text of a notification. `step` is `null` when the course is complete. */
 export function formatReminderText(

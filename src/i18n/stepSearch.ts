@@ -1,9 +1,10 @@
-import { getStep } from './steps';
 import type { StepLanguage } from '../constants/languages';
 import { COURSE_OUTLINE } from '../domain/course';
 import { joinStepText } from '../domain/highlights';
 import { normalizeSearchText } from '../domain/searchText';
 import type { Step } from '../types/course';
+
+import { getStep } from './steps';
 
 export interface SearchableStep {
   step: Step;

@@ -1,6 +1,7 @@
-import { getStep } from './steps';
 import { STAGE_LOADERS } from '../../content';
 import { COURSE_OUTLINE } from '../domain/course';
+
+import { getStep } from './steps';
 
 const FIRST_STEP = { series: 'main', number: 1 };
 

@@ -3,7 +3,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RootNavigator } from './RootNavigator';
 import { ErrorBoundary } from '../components/common/ErrorBoundary';
 import { ErrorState } from '../components/common/ErrorState';
 import { ToastHost } from '../components/common/ToastHost';
@@ -18,6 +17,8 @@ import { useGetProgressQuery } from '../store/api/progress';
 import { useAppSelector } from '../store/hooks';
 import { selectSettings, selectUiLanguage } from '../store/selectors';
 import { FONT_ASSETS } from '../theme/fontAssets';
+
+import { RootNavigator } from './RootNavigator';
 
 /** Keeps the splash screen up until the fonts and the journal are ready, or have failed. */
 export function AppRoot(): ReactNode {

@@ -2,7 +2,6 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
-import { TabNavigator } from './TabNavigator';
 import { useTextLanguage } from '../contexts/TextLanguageContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { AboutScreen } from '../screens/AboutScreen';
@@ -29,6 +28,8 @@ import { TrailOverviewScreen } from '../screens/TrailOverviewScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { WidgetsScreen } from '../screens/WidgetsScreen';
 import type { RootStackParamList } from '../types/navigation';
+
+import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 

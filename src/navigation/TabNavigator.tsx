@@ -2,8 +2,6 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 
-import { TabBar } from './TabBar';
-import { useExternalNavigation } from './useExternalNavigation';
 import { JournalScreen } from '../screens/JournalScreen';
 import { TodayScreen } from '../screens/TodayScreen';
 import { TrailScreen } from '../screens/TrailScreen';
@@ -11,6 +9,9 @@ import { YearScreen } from '../screens/YearScreen';
 import { useAppDispatch } from '../store/hooks';
 import { tabsFocusChanged } from '../store/slices/device';
 import type { TabParamList } from '../types/navigation';
+
+import { TabBar } from './TabBar';
+import { useExternalNavigation } from './useExternalNavigation';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 

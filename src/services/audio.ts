@@ -1,7 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioStatus } from 'expo-audio';
 import { Platform } from 'react-native';
 
-import { SOUND_ASSETS } from './soundAssets';
 import { APP_NAME } from '../constants/app';
 import { STATUS_INTERVAL_MS } from '../constants/timer';
 import type {
@@ -10,6 +9,8 @@ import type {
   AudioService,
   PlaybackStatus,
 } from '../types/services/audio';
+
+import { SOUND_ASSETS } from './soundAssets';
 
 /** `playing` is also false while iOS buffers, so only `timeControlStatus` identifies a pause. */
 function toPlaybackStatus(status: AudioStatus): PlaybackStatus {

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Switch } from 'react-native';
 
+import type { Services } from '../types/services';
+
 import { createAudio } from './audio';
 import { clock } from './clock';
 import { DateTimePicker } from './DateTimePicker';
@@ -17,7 +19,6 @@ import { createReminderScheduler } from './reminderScheduler';
 import { RootView } from './RootView';
 import { sqlite } from './sqlite';
 import { createWidgets } from './widgets';
-import type { Services } from '../types/services';
 
 export function createDeviceServices(): Services {
   return {

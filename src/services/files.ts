@@ -2,8 +2,9 @@ import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-sys
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { toFilePath, toFileUri } from './fileUri';
 import type { FileService, PickedFile } from '../types/services/storage';
+
+import { toFilePath, toFileUri } from './fileUri';
 
 const CLOSED_DESCRIPTOR_PATTERN = /bad file descriptor|EBADF/i;
 

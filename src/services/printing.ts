@@ -3,10 +3,11 @@ import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { Platform } from 'react-native';
 
-import { toFilePath } from './fileUri';
-import { PRINT_ASSETS } from './printAssets';
 import type { PrintAssetName, PrintJob, PrintService } from '../types/services/printing';
 import { AppError } from '../utils/errors';
+
+import { toFilePath } from './fileUri';
+import { PRINT_ASSETS } from './printAssets';
 
 /** Android's WebView loads HTML as a base64 URL, and silently drops a URL of more than 20 MiB. */
 const MAX_ANDROID_HTML_BYTE_COUNT = 15_000_000;

@@ -1,9 +1,10 @@
 import { setStringAsync } from 'expo-clipboard';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 
+import type { Authenticator, PrivacyServices } from '../types/services/privacy';
+
 import { createKeyBackup } from './keyBackup';
 import { createScreenProtection } from './screenProtection';
-import type { Authenticator, PrivacyServices } from '../types/services/privacy';
 
 const authenticator: Authenticator = {
   async getEnrolledLevel() {

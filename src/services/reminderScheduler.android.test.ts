@@ -1,8 +1,9 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
-import { createReminderScheduler } from './reminderScheduler';
 import { buildNotificationItem } from '../../test/fixtures/notifications';
+
+import { createReminderScheduler } from './reminderScheduler';
 
 jest.mock('expo-notifications', () =>
   require('../../test/fakes/expoNotifications').createNotificationsMock(),

@@ -1,7 +1,8 @@
 import * as Notifications from 'expo-notifications';
 
-import { createReminderScheduler } from './reminderScheduler';
 import { buildNotificationItem } from '../../test/fixtures/notifications';
+
+import { createReminderScheduler } from './reminderScheduler';
 
 jest.mock('expo-notifications', () =>
   require('../../test/fakes/expoNotifications').createNotificationsMock(),

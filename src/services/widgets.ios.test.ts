@@ -1,9 +1,10 @@
 import { Linking } from 'react-native';
 
-import { createWidgets } from './widgets';
 import { buildWidgetEntry } from '../../test/fixtures/widgets';
 import { loadWidgetLayout } from '../../test/widgetRuntime';
 import { StepWidget } from '../widgets/StepWidget.ios';
+
+import { createWidgets } from './widgets';
 
 const mockUpdateTimeline = jest.fn();
 const mockCopyFile = jest.fn();

@@ -2,6 +2,8 @@ import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/t
 import { persistStore } from 'redux-persist';
 
 import type { Services } from '../types/services';
+import { getErrorDetails } from '../utils/errors';
+
 import { api, privateApi } from './api/baseApis';
 import { createStoreDependencies } from './dependencies';
 import { registerListeners } from './listeners';
@@ -10,7 +12,6 @@ import { settingsWriteFailed } from './slices/device';
 import { openJournal } from './slices/startup';
 import { createSliceStorage } from './sliceStorage';
 import type { AppDispatch, RootState } from './types';
-import { getErrorDetails } from '../utils/errors';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 

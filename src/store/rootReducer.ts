@@ -1,6 +1,9 @@
 import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 import { FLUSH, persistReducer } from 'redux-persist';
 
+import type { KeyValueStorage } from '../types/services/storage';
+import type { Settings } from '../types/settings';
+
 import { api, privateApi } from './api/baseApis';
 import { deviceSlice, type DeviceState } from './slices/device';
 import { lockSlice, type LockState } from './slices/lock';
@@ -8,8 +11,6 @@ import { remindersSlice, type RemindersState } from './slices/reminders';
 import { settingsSlice } from './slices/settings';
 import { startupSlice, type StartupState } from './slices/startup';
 import { timerSlice, type TimerState } from './slices/timer';
-import type { KeyValueStorage } from '../types/services/storage';
-import type { Settings } from '../types/settings';
 
 const PERSISTED_SLICE_VERSION = 1;
 

@@ -1,6 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { RootState, StoreContext } from './types';
 import {
   STEP_LANGUAGES,
   UI_LANGUAGES,
@@ -14,6 +13,8 @@ import { createFormatters } from '../i18n/formatters';
 import type { DeviceLocale } from '../types/services/system';
 import type { Settings } from '../types/settings';
 import type { LocalDate } from '../types/time';
+
+import type { RootState, StoreContext } from './types';
 
 export const selectSettings = (state: RootState): Settings => state.settings;
 

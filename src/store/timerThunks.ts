@@ -1,3 +1,7 @@
+import { MS_PER_SECOND } from '../constants/time';
+import { advanceTimer } from '../domain/timer';
+import type { PauseReason, TimerPlan } from '../types/timer';
+
 import { getToday } from './selectors';
 import {
   audioSessionConfigured,
@@ -12,9 +16,6 @@ import {
   timerStopped,
 } from './slices/timer';
 import type { AppThunk } from './types';
-import { MS_PER_SECOND } from '../constants/time';
-import { advanceTimer } from '../domain/timer';
-import type { PauseReason, TimerPlan } from '../types/timer';
 
 /** On success, the timer engine starts any player or notification that is missing. */
 export function configureAudioSession(): AppThunk<Promise<void>> {

@@ -1,5 +1,6 @@
-import { DARK_COLORS, LIGHT_COLORS } from './colors';
 import { getContrastRatio, parseHexColor } from '../../test/contrast';
+
+import { DARK_COLORS, LIGHT_COLORS } from './colors';
 
 const SURFACES = ['background', 'surface'];
 const HIGHLIGHTS = ['highlightYellow', 'highlightGreen', 'highlightBlue', 'highlightPink'];

@@ -1,9 +1,10 @@
-import { applyOpacity, ZENITH_COLORS } from './colors';
 import dawn from '../../assets/paintings/widget-dawn.jpg';
 import day from '../../assets/paintings/widget-day.jpg';
 import dusk from '../../assets/paintings/widget-dusk.jpg';
 import night from '../../assets/paintings/widget-night.jpg';
 import type { SkyPhase } from '../types/time';
+
+import { applyOpacity, ZENITH_COLORS } from './colors';
 
 export const WIDGET_PAINTINGS: Record<SkyPhase, number> = { dawn, day, dusk, night };
 

@@ -2,8 +2,9 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { StepRef } from './course';
 import type { StepLanguage } from '../constants/languages';
+
+import type { StepRef } from './course';
 
 export type TabParamList = {
   Today: undefined;

@@ -1,8 +1,9 @@
 /** The rows of the journal database. Fields that end in `At` are epoch milliseconds. */
+import type { StepLanguage } from '../constants/languages';
+
 import type { Series } from './course';
 import type { LocalDate } from './time';
 import type { BackgroundSound } from './timer';
-import type { StepLanguage } from '../constants/languages';
 
 export interface Progress {
   series: Series;

@@ -1,5 +1,6 @@
-import type { JournalEntry } from './records';
 import type { StepLanguage } from '../constants/languages';
+
+import type { JournalEntry } from './records';
 
 export type SearchKind = 'entry' | 'note' | 'tag';
 

@@ -1,6 +1,7 @@
+import type { BACKGROUND_SOUNDS, BELLS } from '../constants/timer';
+
 import type { StepRef } from './course';
 import type { LocalDate } from './time';
-import type { BACKGROUND_SOUNDS, BELLS } from '../constants/timer';
 
 export type Bell = (typeof BELLS)[number];
 

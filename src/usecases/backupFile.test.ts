@@ -1,4 +1,3 @@
-import { readBackupFile } from './backupFile';
 import {
   createBackupContent,
   createSeededDevice,
@@ -8,6 +7,8 @@ import {
 } from '../../test/fixtures/privateJournal';
 import { createTestDevice } from '../../test/testDevice';
 import { findProgress } from '../database/progress';
+
+import { readBackupFile } from './backupFile';
 
 async function readStepNumber(content: Buffer, passphrase: string, device = createTestDevice()) {
   prepareFileToPick(device, content);

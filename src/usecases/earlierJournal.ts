@@ -1,11 +1,12 @@
 /** An earlier journal is one that could not be opened, and was archived by a fresh start. */
-import { findKeyId, getDatabasePath, listEarlierDirectories } from './journalFiles';
-import { getKeyName } from './journalKey';
 import { assertPagesIntact } from '../database/cipher';
 import type { Database } from '../database/database';
 import { openIfKeyMatches } from '../database/openJournalDatabase';
 import type { Services } from '../types/services';
 import { AppError } from '../utils/errors';
+
+import { findKeyId, getDatabasePath, listEarlierDirectories } from './journalFiles';
+import { getKeyName } from './journalKey';
 
 /** Finds the key of an earlier journal that was synchronized after the fresh start. */
 export async function findEarlierKey({ files, keyBackup }: Services): Promise<string | null> {

@@ -1,12 +1,13 @@
 import { Mutex } from 'async-mutex';
 
-import { buildBookJob, buildPdfJob, buildText, type ExportContext } from './exportDocuments';
 import { APP_NAME } from '../constants/app';
 import { MS_PER_MINUTE } from '../constants/time';
 import type { ExportFormat } from '../types/export';
 import type { PrintJob, PrintService } from '../types/services/printing';
 import type { LocalDate } from '../types/time';
 import { AppError } from '../utils/errors';
+
+import { buildBookJob, buildPdfJob, buildText, type ExportContext } from './exportDocuments';
 
 type ExportServices = ExportContext['services'];
 

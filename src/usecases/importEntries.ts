@@ -1,4 +1,3 @@
-import { readDayOneExport } from './readDayOneExport';
 import type { Database } from '../database/database';
 import { insertImportedEntries, listImportSourceIds } from '../database/importedEntries';
 import { getProgress } from '../database/progress';
@@ -8,6 +7,8 @@ import type { ImportedEntry } from '../types/import';
 import type { ProgressReporter } from '../types/progressReporter';
 import type { Services } from '../types/services';
 import { splitIntoBatches } from '../utils/batches';
+
+import { readDayOneExport } from './readDayOneExport';
 
 const BATCH_SIZE = 200;
 

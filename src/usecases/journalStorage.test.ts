@@ -1,13 +1,14 @@
 import fs from 'node:fs';
 
-import { saveKeyCopies } from './journalKey';
-import { createJournalStorage } from './journalStorage';
 import {
   createRestoredDevice,
   createSeededDevice,
   readDeviceFiles,
 } from '../../test/fixtures/privateJournal';
 import { createTestDevice, runInJournal } from '../../test/testDevice';
+
+import { saveKeyCopies } from './journalKey';
+import { createJournalStorage } from './journalStorage';
 
 const DATABASE_PATH = 'documents/journal/journal.db';
 const KEY_ID_PATH = 'documents/journal/key-id';

@@ -1,5 +1,10 @@
 import { Mutex } from 'async-mutex';
 
+import type { Database } from '../database/database';
+import { openIfKeyMatches, openJournalDatabase } from '../database/openJournalDatabase';
+import type { Services } from '../types/services';
+import { AppError } from '../utils/errors';
+
 import {
   archiveJournal,
   findKeyId,
@@ -10,10 +15,6 @@ import {
   saveKeyId,
 } from './journalFiles';
 import { createKey, createKeyStorageError, deleteKeyCopies, getKeyName } from './journalKey';
-import type { Database } from '../database/database';
-import { openIfKeyMatches, openJournalDatabase } from '../database/openJournalDatabase';
-import type { Services } from '../types/services';
-import { AppError } from '../utils/errors';
 
 export interface OpenJournal {
   database: Database;

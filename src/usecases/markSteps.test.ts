@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import fc from 'fast-check';
 
-import { markStepDone, markStepDoneYesterday, undoMarkDone } from './markSteps';
 import { openTestDatabase } from '../../test/testDevice';
 import { getProgress, saveProgress } from '../database/progress';
 import { COURSE_OUTLINE, getStepIndex } from '../domain/course';
 import { getLocalDate } from '../domain/localDate';
 import { createProgress, getDisplayedStep, isDoneOn } from '../domain/progress';
+
+import { markStepDone, markStepDoneYesterday, undoMarkDone } from './markSteps';
 
 const TIME_ZONES = ['Etc/GMT+12', 'America/Santiago', 'Europe/London', 'Pacific/Kiritimati'];
 

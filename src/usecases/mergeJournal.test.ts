@@ -1,4 +1,3 @@
-import { mergeJournal } from './mergeJournal';
 import { readAllRecords, seedPrivateJournal } from '../../test/fixtures/privateJournal';
 import { buildHighlight, seedEntry } from '../../test/fixtures/records';
 import { createTestDevice, openTestDatabase, readTable, runInJournal } from '../../test/testDevice';
@@ -6,6 +5,8 @@ import { saveHighlight } from '../database/highlights';
 import { insertStepDone } from '../database/stepsDone';
 import { findOrCreateTag } from '../database/tags';
 import type { SqlConnection } from '../types/services/storage';
+
+import { mergeJournal } from './mergeJournal';
 
 type Seed = (sql: SqlConnection) => Promise<unknown>;
 

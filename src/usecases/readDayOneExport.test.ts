@@ -3,13 +3,14 @@ import { join } from 'node:path';
 
 import fc from 'fast-check';
 
-import { readDayOneExport } from './readDayOneExport';
 import { createPickedFile } from '../../test/fakes/files';
 import { buildDayOneEntry, buildDayOneJson, buildZip } from '../../test/fixtures/dayOne';
 import { writeSparseZip } from '../../test/fixtures/sparseZip';
 import { createTemporaryDirectory } from '../../test/testDevice';
 import { sanitizeEntryHtml } from '../domain/entryHtml';
 import { validateTagName } from '../domain/tagName';
+
+import { readDayOneExport } from './readDayOneExport';
 
 const FUZZ_OPTIONS = { seed: 20240229, numRuns: 500 };
 const JOURNAL_JSON = buildDayOneJson([buildDayOneEntry({ uuid: 'A1', text: 'Rain' })]);

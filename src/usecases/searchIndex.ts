@@ -1,11 +1,12 @@
 import { Mutex } from 'async-mutex';
 
-import type { JournalStorage } from './journalStorage';
-import { applyChanges, buildIndex } from './searchIndexing';
 import { openEncryptedConnection } from '../database/cipher';
 import { createDatabase, type Database } from '../database/database';
 import { enableWriteAheadLog, runPurgeStep } from '../database/search';
 import type { Services } from '../types/services';
+
+import type { JournalStorage } from './journalStorage';
+import { applyChanges, buildIndex } from './searchIndexing';
 
 /**
  * Owns the index file, which has the journal's key and lies in the cache directory, outside any

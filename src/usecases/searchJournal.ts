@@ -1,10 +1,11 @@
-import type { SearchIndex } from './searchIndex';
 import type { Database } from '../database/database';
 import { findHits } from '../database/search';
 import { listSources } from '../database/searchSources';
 import { buildSnippet, containsAnyTerm, type SnippetPart } from '../domain/searchSnippet';
 import { parseSearchQuery } from '../domain/searchText';
 import type { SearchKind, SearchSource } from '../types/search';
+
+import type { SearchIndex } from './searchIndex';
 
 const PAGE_SIZE = 15;
 

@@ -4,8 +4,9 @@
  */
 import { Inflate, strFromU8, ZipPassThrough } from 'fflate';
 
-import { readFileChunks, splitIntoChunks } from './fileChunks';
 import type { PickedFile } from '../types/services/storage';
+
+import { readFileChunks, splitIntoChunks } from './fileChunks';
 
 const LOCAL_HEADER = { signature: 0x04034b50, length: 30 };
 const DIRECTORY_HEADER = { signature: 0x02014b50, length: 46 };

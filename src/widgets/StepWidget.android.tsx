@@ -10,7 +10,6 @@ import {
   type HexColor,
 } from 'react-native-android-widget';
 
-import { PracticeRing } from './PracticeRing.android';
 import { WIDGET_URL } from '../constants/widgets';
 import { ZENITH_COLORS } from '../theme';
 import {
@@ -21,6 +20,8 @@ import {
   WIDGET_TEXT_COLOR,
 } from '../theme/widgets';
 import type { WidgetEntry, WidgetSize } from '../types/services/widgets';
+
+import { PracticeRing } from './PracticeRing.android';
 
 const FILL_PARENT = { width: 'match_parent', height: 'match_parent' } as const;
 

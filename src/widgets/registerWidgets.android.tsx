@@ -7,11 +7,12 @@ import {
   type WidgetTaskHandlerProps,
 } from 'react-native-android-widget';
 
-import { StepWidget } from './StepWidget.android';
-import widgetNames from './widgetNames.json';
 import { APP_NAME } from '../constants/app';
 import type { WidgetEntry, WidgetService } from '../types/services/widgets';
 import { findCurrentEntry } from '../utils/widgetEntries';
+
+import { StepWidget } from './StepWidget.android';
+import widgetNames from './widgetNames.json';
 
 /** A change to the shape of `WidgetEntry` needs a new version: the task can run before the app. */
 const TIMELINE_STORAGE_KEY = 'widget-timeline-v1';

@@ -3,12 +3,13 @@ import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import { createWidget, widgetsDirectory } from 'expo-widgets';
 
-import { StepWidget, type StepWidgetProps } from './StepWidget.ios';
-import widgetNames from './widgetNames.json';
 import { WIDGET_URL } from '../constants/widgets';
 import { ZENITH_COLORS } from '../theme';
 import { getWidgetShadeColors, WIDGET_METRICS, WIDGET_PAINTINGS } from '../theme/widgets';
 import type { WidgetEntry, WidgetService } from '../types/services/widgets';
+
+import { StepWidget, type StepWidgetProps } from './StepWidget.ios';
+import widgetNames from './widgetNames.json';
 
 function getPaintingFile(skyPhase: string): File {
   return new File(widgetsDirectory, `${skyPhase}.jpg`);

@@ -1,6 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
 
-import type { FakeSystem } from './system';
 import { STATUS_INTERVAL_MS } from '../../src/constants/timer';
 import type {
   AudioPlayer,
@@ -8,6 +7,8 @@ import type {
   PlaybackStatus,
   SoundName,
 } from '../../src/types/services/audio';
+
+import type { FakeSystem } from './system';
 
 /** The length of the longest bell file. */
 const BELL_DURATION_MS = 24_000;

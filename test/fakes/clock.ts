@@ -1,5 +1,6 @@
-import { createEmitter } from './emitter';
 import type { Clock } from '../../src/types/services/system';
+
+import { createEmitter } from './emitter';
 
 export type FakeClock = ReturnType<typeof createFakeClock>;
 

@@ -1,5 +1,8 @@
 import { createElement } from 'react';
 
+import type { Services } from '../../src/types/services';
+import type { NativeViews } from '../../src/types/services/views';
+
 import { createFakeAudio } from './audio';
 import { createFakeEditor } from './editor';
 import { createFakePrinting } from './printing';
@@ -7,8 +10,6 @@ import { createFakePrivacyServices } from './privacy';
 import { createFakeReminderScheduler } from './reminderScheduler';
 import { createFakeSystem } from './system';
 import { createFakeWidgets } from './widgets';
-import type { Services } from '../../src/types/services';
-import type { NativeViews } from '../../src/types/services/views';
 
 export type FakeDevice = ReturnType<typeof createFakeDevice>;
 

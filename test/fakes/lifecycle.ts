@@ -1,5 +1,6 @@
-import { createEmitter } from './emitter';
 import type { AppStatus } from '../../src/types/services/system';
+
+import { createEmitter } from './emitter';
 
 export function createFakeLifecycle() {
   let status: AppStatus = 'active';

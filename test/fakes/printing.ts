@@ -1,7 +1,8 @@
 import { join } from 'node:path';
 
-import type { FakeSystem } from './system';
 import type { PrintAssetName, PrintJob } from '../../src/types/services/printing';
+
+import type { FakeSystem } from './system';
 
 /** Has no renderer, so the content of a PDF file is its HTML. */
 export function createFakePrinting({ files, random }: FakeSystem) {

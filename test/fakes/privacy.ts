@@ -1,7 +1,8 @@
-import { createFakeKeyValueStorage } from './keyValueStorage';
-import type { FakeSystem } from './system';
 import type { EnrolledLevel } from '../../src/types/services/privacy';
 import type { AppStatus } from '../../src/types/services/system';
+
+import { createFakeKeyValueStorage } from './keyValueStorage';
+import type { FakeSystem } from './system';
 
 export function createFakePrivacyServices({ lifecycle }: FakeSystem) {
   const authenticator = {

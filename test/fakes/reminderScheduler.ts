@@ -1,4 +1,3 @@
-import { createEmitter } from './emitter';
 import { TIMER_BELL_ID_PREFIX } from '../../src/constants/notifications';
 import type {
   NotificationItem,
@@ -6,6 +5,8 @@ import type {
   PermissionStatus,
 } from '../../src/types/services/reminderScheduler';
 import type { Clock } from '../../src/types/services/system';
+
+import { createEmitter } from './emitter';
 
 export interface TimedNotification extends NotificationItem {
   timeMs: number;

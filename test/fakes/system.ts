@@ -1,11 +1,12 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
+import type { DeviceLocale, HapticEffect } from '../../src/types/services/system';
+
 import { createFakeClock } from './clock';
 import { createFakeFiles } from './files';
 import { createFakeKeyValueStorage } from './keyValueStorage';
 import { createFakeLifecycle } from './lifecycle';
 import { createFakeSqlite } from './sqlite';
-import type { DeviceLocale, HapticEffect } from '../../src/types/services/system';
 
 export type FakeSystem = ReturnType<typeof createFakeSystem>;
 

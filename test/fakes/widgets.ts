@@ -1,7 +1,8 @@
-import { createEmitter } from './emitter';
 import type { Clock } from '../../src/types/services/system';
 import type { WidgetEntry } from '../../src/types/services/widgets';
 import { findCurrentEntry } from '../../src/utils/widgetEntries';
+
+import { createEmitter } from './emitter';
 
 /** A home screen that keeps the published timeline and follows `clock`, also without the app. */
 export function createFakeWidgets({ clock }: { clock: Pick<Clock, 'getNowMs'> }) {

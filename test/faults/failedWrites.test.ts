@@ -1,11 +1,12 @@
-import { listInconsistencies } from './consistency';
-import { attemptWrite, createTemplateDirectory, launchOnCopy, readTables } from './templateJournal';
-import { WRITES, type Write } from './writes';
 import type { Database } from '../../src/database/database';
 import { getRow } from '../../src/database/rows';
 import { searchApi } from '../../src/store/api/search';
 import { exitProcess } from '../fakes/device';
 import { UNCACHED, type HeadlessApp } from '../headlessApp';
+
+import { listInconsistencies } from './consistency';
+import { attemptWrite, createTemplateDirectory, launchOnCopy, readTables } from './templateJournal';
+import { WRITES, type Write } from './writes';
 
 let templateDirectory: string;
 const apps: HeadlessApp[] = [];

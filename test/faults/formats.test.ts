@@ -1,7 +1,6 @@
 /** Files that earlier versions wrote must keep opening. The fixtures are never regenerated. */
 import { cpSync } from 'node:fs';
 
-import { listInconsistencies } from './consistency';
 import { MIGRATIONS } from '../../src/database/migrations';
 import { backupApi } from '../../src/store/api/backup';
 import { entryQueries } from '../../src/store/api/entries';
@@ -19,6 +18,8 @@ import {
 } from '../fixtures/formats/paths';
 import { launchHeadlessApp, type EndpointRequest, type HeadlessApp } from '../headlessApp';
 import { createTemporaryDirectory, createTestDevice, runInJournal } from '../testDevice';
+
+import { listInconsistencies } from './consistency';
 
 const SCHEMA_VERSIONS = [2];
 

@@ -1,14 +1,15 @@
 import fc from 'fast-check';
 
-import { listInconsistencies } from './consistency';
-import { createJournalModel } from './journalModel';
-import { listTags, operationArbitrary, WORDS } from './journalOperations';
 import { entryQueries } from '../../src/store/api/entries';
 import { highlightQueries } from '../../src/store/api/highlights';
 import { searchApi } from '../../src/store/api/search';
 import type { SearchKind } from '../../src/types/search';
 import { launchHeadlessApp, UNCACHED, type HeadlessApp } from '../headlessApp';
 import { createTestDevice } from '../testDevice';
+
+import { listInconsistencies } from './consistency';
+import { createJournalModel } from './journalModel';
+import { listTags, operationArbitrary, WORDS } from './journalOperations';
 
 const { listEntries, listDeletedEntries } = entryQueries.endpoints;
 const { listAllHighlights } = highlightQueries.endpoints;

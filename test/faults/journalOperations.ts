@@ -1,7 +1,6 @@
 /** Random operations, each of which is applied to the app and to the model. */
 import fc from 'fast-check';
 
-import { toTagKey, type JournalModel } from './journalModel';
 import { MS_PER_MINUTE } from '../../src/constants/time';
 import { toEntryDraft } from '../../src/domain/entryDraft';
 import { entryMutations } from '../../src/store/api/entries';
@@ -9,6 +8,8 @@ import { highlightApi } from '../../src/store/api/highlights';
 import { tagMutations, tagQueries } from '../../src/store/api/tags';
 import { buildEntry, buildHighlight } from '../fixtures/records';
 import { UNCACHED, type HeadlessApp } from '../headlessApp';
+
+import { toTagKey, type JournalModel } from './journalModel';
 
 export const WORDS = ['rain', 'rainbow', 'тишина', 'मौन', 'سكون', '安静'];
 

@@ -6,8 +6,6 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { build } from 'esbuild';
 
-import { listInconsistencies } from './consistency';
-import { listSurvivingDrafts } from './numberedDrafts';
 import { createRandom } from '../../scripts/sounds/dsp/random';
 import { getTaggedEntry } from '../../src/database/entries';
 import { createStoreDependencies } from '../../src/store/dependencies';
@@ -15,6 +13,9 @@ import type { TaggedEntry } from '../../src/types/journal';
 import type { SqlConnection } from '../../src/types/services/storage';
 import { exitProcess } from '../fakes/device';
 import { createFixedKeyDevice, createFixedKeyJournal } from '../fixedKeyDevice';
+
+import { listInconsistencies } from './consistency';
+import { listSurvivingDrafts } from './numberedDrafts';
 
 const MAX_KILL_DELAY_MS = 40;
 

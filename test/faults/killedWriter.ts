@@ -4,11 +4,12 @@
  */
 import { writeSync } from 'node:fs';
 
-import { createNumberedDraft } from './numberedDrafts';
 import { createJournalStorage } from '../../src/usecases/journalStorage';
 import { saveEntryDraft } from '../../src/usecases/saveEntryDraft';
 import { createSearchIndex } from '../../src/usecases/searchIndex';
 import { createFixedKeyDevice } from '../fixedKeyDevice';
+
+import { createNumberedDraft } from './numberedDrafts';
 
 const SAVES_PER_INDEX_UPDATE = 2;
 const SAVES_PER_INDEX_REBUILD = 25;

@@ -1,5 +1,6 @@
-import { runKillRounds } from './killRounds';
 import { createTemporaryDirectory } from '../testDevice';
+
+import { runKillRounds } from './killRounds';
 
 test('a killed writer loses no acknowledged save, and leaves both databases consistent', async () => {
   const parentDirectory = createTemporaryDirectory();

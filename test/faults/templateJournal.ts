@@ -8,10 +8,11 @@ import { createStoreDependencies } from '../../src/store/dependencies';
 import { deleteTemporaryBackups } from '../../src/usecases/backupFile';
 import { exitProcess } from '../fakes/device';
 import { createFixedKeyDevice, createFixedKeyJournal, TODAY } from '../fixedKeyDevice';
-import { createTemporaryDirectory } from '../testDevice';
-import type { Write } from './writes';
 import { buildHighlight, buildProgress, buildSession, seedEntry } from '../fixtures/records';
 import { launchHeadlessApp, type HeadlessApp } from '../headlessApp';
+import { createTemporaryDirectory } from '../testDevice';
+
+import type { Write } from './writes';
 
 /** Each tag's id is its name. */
 const TAG_NAMES = ['calm', 'work'];

@@ -1,5 +1,8 @@
 import type { Sharp } from 'sharp';
 
+import { toSharp, writeAsset } from '../core/output';
+import type { Context } from '../core/raster';
+
 import {
   createIconContext,
   cropToCircle,
@@ -7,8 +10,6 @@ import {
   paintIconCairn,
   paintIconSilhouette,
 } from './motif';
-import { toSharp, writeAsset } from '../core/output';
-import type { Context } from '../core/raster';
 
 /** Android shows the central 72 dp of a 108 dp adaptive layer. */
 const ADAPTIVE_SCALE = 72 / 108;

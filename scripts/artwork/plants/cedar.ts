@@ -1,10 +1,11 @@
-import { paintConifer } from './conifer';
 import { mixColors, sampleRamp, withAlpha } from '../core/color';
 import { clamp, lerp, smoothstep } from '../core/math';
 import { createNoise } from '../core/noise';
 import type { Palette } from '../core/palette';
 import { shadeRegion, type Context } from '../core/raster';
 import type { Placement, SceneObject } from '../core/sceneObject';
+
+import { paintConifer } from './conifer';
 
 /** Fractions of the height of the tree. */
 const TRUNK_TOP = 0.62;

@@ -1,10 +1,11 @@
-import { paintGrassTuft } from './grass';
 import { sampleRamp, withAlpha } from '../core/color';
 import type { Ellipse } from '../core/geometry';
 import { createRandom, lerp } from '../core/math';
 import type { Palette } from '../core/palette';
 import { fillEllipse, strokePolyline, type Context } from '../core/raster';
 import { getSeed, type Placement, type SceneObject } from '../core/sceneObject';
+
+import { paintGrassTuft } from './grass';
 
 const FERN = {
   frondCount: 9,

@@ -1,6 +1,3 @@
-import { sampleShingles, sampleWeathering } from './materials';
-import { movePoint, paintPanel, type Panel } from './panel';
-import { paintWall, type WallStyle } from './wall';
 import { mixColors, sampleRamp, type Ramp } from '../core/color';
 import type { Point } from '../core/geometry';
 import { centerOnZero, smoothstep, type Sampler } from '../core/math';
@@ -8,6 +5,10 @@ import type { Palette } from '../core/palette';
 import { strokePolyline, type Context } from '../core/raster';
 import { getSeed, type SceneObject } from '../core/sceneObject';
 import { paintSmoke } from '../sky/atmosphere';
+
+import { sampleShingles, sampleWeathering } from './materials';
+import { movePoint, paintPanel, type Panel } from './panel';
+import { paintWall, type WallStyle } from './wall';
 
 const UP: Point = { x: 0, y: -1 };
 const FORESHORTENING = 0.25;

@@ -1,6 +1,7 @@
+import { parseRamp } from '../core/color';
+
 import type { BuildingStyle } from './building';
 import { sampleBoards, sampleMasonry, samplePlaster } from './materials';
-import { parseRamp } from '../core/color';
 
 const SLATE = parseRamp('#252f42 #465269 #7f8490 #cbbfae');
 const TERRACOTTA = parseRamp('#342c3e #684a4e #aa7860 #e4b88c');

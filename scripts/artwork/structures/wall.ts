@@ -1,10 +1,11 @@
-import { sampleBoards, sampleWeathering } from './materials';
-import { paintPanel, type Panel } from './panel';
 import { mixColors, parseRamp, sampleRamp, type Color, type Ramp } from '../core/color';
 import { centerOnZero, hashCell, smoothstep, type Sampler } from '../core/math';
 import { createNoise, sampleGrain } from '../core/noise';
 import type { Palette } from '../core/palette';
 import type { Context } from '../core/raster';
+
+import { sampleBoards, sampleWeathering } from './materials';
+import { paintPanel, type Panel } from './panel';
 
 export const LAMPLIGHT = parseRamp('#e8863c #ffc468 #fff0bc');
 const TONE = { lit: 0.9, shaded: 0.33 };

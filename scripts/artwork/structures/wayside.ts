@@ -1,5 +1,3 @@
-import { paintPost } from './timber';
-import { LAMPLIGHT } from './wall';
 import { parseHex, sampleRamp } from '../core/color';
 import { parsePoints, resamplePoints, sampleSpline, type Point } from '../core/geometry';
 import { createRandom, generateSeed } from '../core/math';
@@ -8,6 +6,9 @@ import { fillPolygon, type Context } from '../core/raster';
 import { getSeed, type Placement, type SceneObject } from '../core/sceneObject';
 import { paintGlow } from '../sky/atmosphere';
 import { paintStone } from '../terrain/stone';
+
+import { paintPost } from './timber';
+import { LAMPLIGHT } from './wall';
 
 const FIELD_WALL = { stoneSpacing: 17, courseCount: 4, courseHeight: 9, samplesPerSegment: 120 };
 const PENNANT = { color: parseHex('#c8553d'), outline: parsePoints('0,0 14,5 32,7 16,14 0,19') };

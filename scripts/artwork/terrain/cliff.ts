@@ -1,9 +1,10 @@
-import { FLAT_TOP_LEVEL, paintStone, type StoneMaterial, type StoneOptions } from './stone';
 import { resamplePoints, sampleSpline, type Point3 } from '../core/geometry';
 import { createRandom, generateSeed, lerp } from '../core/math';
 import type { Palette } from '../core/palette';
 import type { Context } from '../core/raster';
 import { getSeed, type Placement, type SceneObject } from '../core/sceneObject';
+
+import { FLAT_TOP_LEVEL, paintStone, type StoneMaterial, type StoneOptions } from './stone';
 
 const COLUMN = {
   spacing: 52,

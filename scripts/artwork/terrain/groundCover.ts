@@ -1,11 +1,12 @@
-import type { Hill, Landscape } from './hillTypes';
-import { paintPebble } from './pebble';
 import { getEllipseDistance, type Point } from '../core/geometry';
 import { createRandom, getClampedItem, smoothstep, type Random, type Sampler } from '../core/math';
 import { createNoise, sampleNoise } from '../core/noise';
 import type { Painter, SceneObject } from '../core/sceneObject';
 import { FLOWER_SPECIES, paintFlower } from '../plants/flower';
 import { paintGrassTuft } from '../plants/grass';
+
+import type { Hill, Landscape } from './hillTypes';
+import { paintPebble } from './pebble';
 
 const AREA_PER_SITE = 70;
 /** Plants rooted this far below a hill still reach into it. */

@@ -1,5 +1,3 @@
-import { scatterGroundCover } from './groundCover';
-import type { Hill, Landscape } from './hillTypes';
 import { applyBrushStrokes } from '../core/brush';
 import { ALPHA_CHANNEL, BLACK, mixColors, sampleRamp, withAlpha } from '../core/color';
 import { clamp, createRandom, lerp, smoothstep, type Sampler } from '../core/math';
@@ -7,6 +5,9 @@ import { createNoise, sampleGrain } from '../core/noise';
 import { applyHaze, type Palette } from '../core/palette';
 import { createMask, fillEllipse, shadeRegion, type Context } from '../core/raster';
 import { getSeed } from '../core/sceneObject';
+
+import { scatterGroundCover } from './groundCover';
+import type { Hill, Landscape } from './hillTypes';
 
 const SHADOW = {
   dabCount: 25,

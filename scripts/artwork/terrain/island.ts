@@ -1,5 +1,3 @@
-import { WATER_RAMP } from './river';
-import { createBoulder } from './stone';
 import { ALPHA_CHANNEL, mixColors, sampleRamp, withAlpha } from '../core/color';
 import type { Ellipse } from '../core/geometry';
 import { createNoise } from '../core/noise';
@@ -7,6 +5,9 @@ import type { Palette } from '../core/palette';
 import { createContext, PixelBuffer, shadeRegion, type Context } from '../core/raster';
 import { scatterObjects } from '../core/sceneObject';
 import { scatterConifers } from '../plants/conifer';
+
+import { WATER_RAMP } from './river';
+import { createBoulder } from './stone';
 
 const TREE_HEIGHT = 230;
 const REFLECTION = { rippleAmplitude: 8, tint: 0.45, opacity: 0.7, waterTone: 0.1 };

@@ -1,5 +1,3 @@
-import { CELLS_PER_PIXEL, MARGIN, TILT, type Mountain } from './mountainGeometry';
-import { computeShadowAltitudes } from './shadow';
 import { mixColors, sampleRamp, withAlpha, type Color } from '../core/color';
 import type { Field } from '../core/field';
 import type { Point3 } from '../core/geometry';
@@ -7,6 +5,9 @@ import { clamp, lerp, smoothstep } from '../core/math';
 import { createNoise } from '../core/noise';
 import type { Palette } from '../core/palette';
 import { createContext, PixelBuffer, type Context } from '../core/raster';
+
+import { CELLS_PER_PIXEL, MARGIN, TILT, type Mountain } from './mountainGeometry';
+import { computeShadowAltitudes } from './shadow';
 
 /** Rows reserved above the highest authored point, for jitter and for ridges with z > 0. */
 const HEADROOM = 50;

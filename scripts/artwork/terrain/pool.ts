@@ -1,11 +1,12 @@
-import { paintCliff } from './cliff';
-import { paintWaterfall, WATER_RAMP } from './river';
 import { sampleRamp, withAlpha } from '../core/color';
 import { getEllipseDistance, type Ellipse } from '../core/geometry';
 import { sampleGaussian, smoothstep } from '../core/math';
 import { createNoise, sampleVoronoi } from '../core/noise';
 import type { Palette } from '../core/palette';
 import { getEllipseRegion, shadeRegion, type Context } from '../core/raster';
+
+import { paintCliff } from './cliff';
+import { paintWaterfall, WATER_RAMP } from './river';
 
 const SHORE = { roughness: 0.14, maxDistance: 1.2, alphaEdges: [1, 0.98] } as const;
 const FOAM = {

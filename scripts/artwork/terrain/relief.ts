@@ -1,7 +1,8 @@
-import { computeShadowAltitudes } from './shadow';
 import { Field } from '../core/field';
 import type { Point3, RowRange } from '../core/geometry';
 import { smoothstep, type Sampler } from '../core/math';
+
+import { computeShadowAltitudes } from './shadow';
 
 /** Rows of the painting per unit of distance on level ground. */
 const FORESHORTENING = 0.7;

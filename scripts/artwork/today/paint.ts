@@ -1,13 +1,3 @@
-import {
-  FAR_HILLS,
-  HEIGHT,
-  MOON,
-  NEAR_HILLS,
-  SHORE_HILL,
-  SUMMIT,
-  WIDTH,
-  type TodayScene,
-} from './layout';
 import { applyBrushStrokes, applyPaperTexture } from '../core/brush';
 import { createProfile } from '../core/geometry';
 import { createNoise } from '../core/noise';
@@ -28,6 +18,17 @@ import {
 import { paintHill } from '../terrain/hill';
 import { paintLake, paintMoonReflection } from '../terrain/lake';
 import { paintMountain } from '../terrain/mountain';
+
+import {
+  FAR_HILLS,
+  HEIGHT,
+  MOON,
+  NEAR_HILLS,
+  SHORE_HILL,
+  SUMMIT,
+  WIDTH,
+  type TodayScene,
+} from './layout';
 
 const STARS: Record<Lighting, { count: number; bottom: number }> = {
   dawn: { count: 70, bottom: 560 },

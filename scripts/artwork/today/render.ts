@@ -1,7 +1,8 @@
-import { buildTodayScene, WIDTH } from './layout';
-import { paintToday } from './paint';
 import { toSharp, writeAsset } from '../core/output';
 import { LIGHTINGS } from '../core/palette';
+
+import { buildTodayScene, WIDTH } from './layout';
+import { paintToday } from './paint';
 
 const PAINTING_FORMAT = { quality: 88, smartSubsample: true };
 const JPEG_FORMAT = { quality: 84, mozjpeg: true };

@@ -1,6 +1,3 @@
-import { getStageTop, sampleRoute, SAMPLES_PER_SEGMENT } from './route';
-import { LAYER_ROWS, STAGE_HEIGHT, WIDTH, type Stage } from './stage';
-import { STAGES } from './stages';
 import { applyBrushStrokes, applyPaperTexture } from '../core/brush';
 import { parsePoints, sampleSpline } from '../core/geometry';
 import { smoothstep } from '../core/math';
@@ -8,6 +5,10 @@ import { mixPalettes, type Palette } from '../core/palette';
 import { createContext, type Context } from '../core/raster';
 import { applyCloudShadows } from '../sky/cloudShadows';
 import { createPathMask } from '../terrain/path';
+
+import { getStageTop, sampleRoute, SAMPLES_PER_SEGMENT } from './route';
+import { LAYER_ROWS, STAGE_HEIGHT, WIDTH, type Stage } from './stage';
+import { STAGES } from './stages';
 
 const DETAIL_SCALE = 0.66;
 const PATH = { foreshortening: 0.7, roughness: 0.45 };

@@ -1,7 +1,8 @@
+import { getDistance, resamplePoints, type Point } from '../core/geometry';
+
 import { getStageTop, PAINTING_HEIGHT, sampleRoute } from './route';
 import { STAGE_HEIGHT, WIDTH, type Series } from './stage';
 import { STAGES } from './stages';
-import { getDistance, resamplePoints, type Point } from '../core/geometry';
 
 /** 44 pt on a phone that is 320 pt wide. */
 const MIN_DISTANCE = 162;

@@ -2,12 +2,13 @@ import path from 'node:path';
 
 import sharp, { type Sharp } from 'sharp';
 
+import { ASSET_DIRECTORY, CACHE_DIRECTORY, toSharp, writeAsset, writeOutput } from '../core/output';
+
 import { paintStageLayer } from './layer';
 import { computeMarkers } from './markers';
 import { getStageTop, PAINTING_HEIGHT } from './route';
 import { LAYER_ROWS, WIDTH, type Stage } from './stage';
 import { STAGES } from './stages';
-import { ASSET_DIRECTORY, CACHE_DIRECTORY, toSharp, writeAsset, writeOutput } from '../core/output';
 
 const TILE_HEIGHT = 1600;
 const THUMBNAIL_SIZE = 240;

@@ -1,7 +1,8 @@
-import { STAGE_HEIGHT, type Series, type Stage } from './stage';
-import { STAGES } from './stages';
 import { parsePoints, sampleSpline, type Point3 } from '../core/geometry';
 import { createNoise } from '../core/noise';
+
+import { STAGE_HEIGHT, type Series, type Stage } from './stage';
+import { STAGES } from './stages';
 
 export const PAINTING_HEIGHT = STAGES.length * STAGE_HEIGHT;
 export const SAMPLES_PER_SEGMENT = 200;

@@ -1,4 +1,3 @@
-import { LAYER_ROWS, WIDTH, type StageScene } from './stage';
 import {
   createProfile,
   resamplePoints,
@@ -13,6 +12,8 @@ import { paintMist } from '../sky/atmosphere';
 import { paintHill } from '../terrain/hill';
 import type { Hill } from '../terrain/hillTypes';
 import { buildRelief, type Relief } from '../terrain/relief';
+
+import { LAYER_ROWS, WIDTH, type StageScene } from './stage';
 
 const DEFAULT_HILL = { crestTone: 0.92, hollowTone: 0.38, falloff: 520, haze: 0.04 };
 const DEFAULT_ROUGHNESS = 7;

@@ -1,5 +1,3 @@
-import type { Slope } from './slopes';
-import type { StageScene } from './stage';
 import { parseRamp, sampleRamp, withAlpha } from '../core/color';
 import { parsePoints, resamplePoints, type RowRange } from '../core/geometry';
 import { getFraction, smoothstep } from '../core/math';
@@ -8,6 +6,9 @@ import type { Painter, SceneObject } from '../core/sceneObject';
 import { createRoutePole } from '../structures/wayside';
 import { createPinnacle } from '../terrain/cliff';
 import { paintFootprints } from '../terrain/path';
+
+import type { Slope } from './slopes';
+import type { StageScene } from './stage';
 
 /** Takes the place of `palette.grass` in the stages that lie under snow. */
 export const SNOW_RAMP = parseRamp('#5666a0 #7886bc #a4acd6 #dcd6e6 #fbeae2 #fffaf0');

@@ -1,9 +1,10 @@
-import { renderStrike } from './strike';
-import type { BellModel } from './types';
 import { getRampValue } from '../dsp/modulation';
 import { applyReverb, type Reverb } from '../dsp/reverb';
 import { convertDbToGain, mixSignal } from '../dsp/signal';
 import type { RenderContext, Signal } from '../dsp/types';
+
+import { renderStrike } from './strike';
+import type { BellModel } from './types';
 
 const SMALL_ROOM: Reverb = { decaySec: 0.7, reflectionCount: 700, lowpassHz: 4500, wetDb: -13 };
 const FADE_OUT_FRACTION = 0.35;

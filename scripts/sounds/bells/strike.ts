@@ -1,9 +1,10 @@
-import type { BellModel, Cascade, Mallet, Mode } from './types';
 import { filterSignal } from '../dsp/filter';
 import { getRampValue, interpolatePoints } from '../dsp/modulation';
 import type { Range } from '../dsp/random';
 import { convertDbToGain, generateSignal, mixSignal } from '../dsp/signal';
 import type { RenderContext, Signal } from '../dsp/types';
+
+import type { BellModel, Cascade, Mallet, Mode } from './types';
 
 interface ExcitedMode extends Mode {
   attackSec: number;

@@ -1,6 +1,7 @@
-import type { Syllable } from './birdPhrase';
 import { interpolatePoints } from '../dsp/modulation';
 import type { Random } from '../dsp/random';
+
+import type { Syllable } from './birdPhrase';
 
 function scaleContour(pitchHz: number, ratios: readonly number[]): number[] {
   return ratios.map((ratio) => pitchHz * ratio);

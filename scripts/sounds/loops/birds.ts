@@ -1,12 +1,3 @@
-import { renderPhrase, type Syllable } from './birdPhrase';
-import {
-  composeBlackbirdPhrase,
-  composeChaffinchPhrase,
-  composeDovePhrase,
-  composeGreatTitPhrase,
-  composeWillowWarblerPhrase,
-} from './birdSpecies';
-import { renderNoise } from './noise';
 import { filterLoop } from '../dsp/filter';
 import { createPeriodicCurve } from '../dsp/modulation';
 import type { Random, Range } from '../dsp/random';
@@ -19,6 +10,16 @@ import {
   type Layer,
 } from '../dsp/stereo';
 import type { RenderContext, StereoSignal } from '../dsp/types';
+
+import { renderPhrase, type Syllable } from './birdPhrase';
+import {
+  composeBlackbirdPhrase,
+  composeChaffinchPhrase,
+  composeDovePhrase,
+  composeGreatTitPhrase,
+  composeWillowWarblerPhrase,
+} from './birdSpecies';
+import { renderNoise } from './noise';
 
 /** Distance lowers the level and the cutoff frequency, and raises the share of reverb. */
 const DISTANCES = {

@@ -1,6 +1,3 @@
-import { renderBubble } from './bubble';
-import { renderEvents } from './events';
-import { renderImpact, type Surface } from './impact';
 import { filterLoop } from '../dsp/filter';
 import { createPeriodicCurve } from '../dsp/modulation';
 import type { Range } from '../dsp/random';
@@ -8,6 +5,10 @@ import { applyReverb, type Reverb } from '../dsp/reverb';
 import { applyGain, mixSignal } from '../dsp/signal';
 import { mapChannels, mixLayers, type Layer } from '../dsp/stereo';
 import type { RenderContext, Signal, StereoSignal } from '../dsp/types';
+
+import { renderBubble } from './bubble';
+import { renderEvents } from './events';
+import { renderImpact, type Surface } from './impact';
 
 interface DropZone {
   surface: Surface;

@@ -1,12 +1,13 @@
-import { renderBubble } from './bubble';
-import { renderEvents } from './events';
-import { renderNoise } from './noise';
 import { createPeriodicCurve } from '../dsp/modulation';
 import type { Range } from '../dsp/random';
 import { applyReverb, type Reverb } from '../dsp/reverb';
 import { applyEnvelope } from '../dsp/signal';
 import { mapChannels, mixLayers, type Layer } from '../dsp/stereo';
 import type { RenderContext, StereoSignal } from '../dsp/types';
+
+import { renderBubble } from './bubble';
+import { renderEvents } from './events';
+import { renderNoise } from './noise';
 
 /** An obstacle at which the water entrains air in bursts. */
 interface BubbleSource {

@@ -1,10 +1,11 @@
-import { renderEvents } from './events';
-import { renderImpact, type Surface } from './impact';
-import { renderNoise } from './noise';
 import { createPeriodicCurve, interpolatePoints } from '../dsp/modulation';
 import { applyGain, mixSignal } from '../dsp/signal';
 import { mixLayers, type Layer } from '../dsp/stereo';
 import type { RenderContext, Signal, StereoSignal } from '../dsp/types';
+
+import { renderEvents } from './events';
+import { renderImpact, type Surface } from './impact';
+import { renderNoise } from './noise';
 
 const MEAN_SPEED_M_PER_SEC = 7;
 const STROUHAL_NUMBER = 0.2;

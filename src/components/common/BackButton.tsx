@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from './IconButton';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+
+import { IconButton } from './IconButton';
 
 export function BackButton(): ReactNode {
   const { t } = useTranslation();

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useTheme } from '../../contexts/ThemeContext';
+import { radii, sizes, spacing, type ColorName } from '../../theme';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useTheme } from '../../contexts/ThemeContext';
-import { radii, sizes, spacing, type ColorName } from '../../theme';
 
 type ButtonVariant = 'filled' | 'tonal' | 'text' | 'destructive' | 'destructiveText';
 

@@ -2,14 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { Button } from './Button';
-import { Sheet } from './Sheet';
 import { useServices } from '../../contexts/ServicesContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSheet } from '../../hooks/useSheet';
 import { useAppSelector } from '../../store/hooks';
 import { selectDeviceLocale } from '../../store/selectors';
+
+import { Button } from './Button';
+import { Sheet } from './Sheet';
 
 export interface DateTimePromptProps {
   title: string;

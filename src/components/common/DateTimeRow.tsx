@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
 
+import { toLocalDate } from '../../domain/localDate';
+import { useFormatters } from '../../hooks/useFormatters';
+
 import { DateTimePrompt, type DateTimePromptProps } from './DateTimePrompt';
 import { RowContent } from './RowContent';
 import { Touchable } from './Touchable';
 import { ValueBadge } from './ValueBadge';
-import { toLocalDate } from '../../domain/localDate';
-import { useFormatters } from '../../hooks/useFormatters';
 
 type DateTimeRowProps = Omit<DateTimePromptProps, 'onClose'>;
 

@@ -4,15 +4,16 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { useServices } from '../../contexts/ServicesContext';
+import { useTheme } from '../../contexts/ThemeContext';
+import { durationsMs, radii, spacing } from '../../theme';
+
 import { Button } from './Button';
 import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
-import { useServices } from '../../contexts/ServicesContext';
-import { useTheme } from '../../contexts/ThemeContext';
-import { durationsMs, radii, spacing } from '../../theme';
 
 interface DialogProps {
   icon: IconName;

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { spacing } from '../../theme';
+
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { Introduction, type IntroductionProps } from './Introduction';
-import { spacing } from '../../theme';
 
 interface EmptyStateProps extends IntroductionProps {
   action?: { label: string; icon?: IconName; onPress: () => void };

@@ -2,9 +2,10 @@ import type { SerializedError } from '@reduxjs/toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ErrorCode, ErrorDetails } from '../../types/errors';
+
 import { EmptyState } from './EmptyState';
 import { IconDisc } from './IconDisc';
-import type { ErrorCode, ErrorDetails } from '../../types/errors';
 
 interface ErrorStateProps {
   /** The `error` of a query. */

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
 import { useTheme } from '../../contexts/ThemeContext';
 import { radii, sizes, type ColorName } from '../../theme';
+
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 export type IconButtonVariant = 'plain' | 'tonal' | 'overPainting';
 

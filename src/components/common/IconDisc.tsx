@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { radii } from '../../theme';
+
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
-import { radii } from '../../theme';
 
 interface IconDiscProps {
   icon: IconName;

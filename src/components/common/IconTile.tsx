@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
 import { useTheme } from '../../contexts/ThemeContext';
 import { radii, sizes } from '../../theme';
+
+import { Icon, type IconName } from './Icon';
 
 interface IconTileProps {
   icon: IconName;

@@ -1,9 +1,10 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 
-import { Card, type CardProps } from './Card';
-import { Divider } from './Divider';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { sizes, spacing } from '../../theme';
+
+import { Card, type CardProps } from './Card';
+import { Divider } from './Divider';
 
 interface ListGroupProps extends CardProps {
   /** Set to `false` when the rows have no icon tiles, so that dividers start at their text. */

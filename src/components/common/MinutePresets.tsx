@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from './Chip';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
+
+import { Chip } from './Chip';
 
 const PRESET_MINUTES = [5, 10, 15, 20, 30, 60];
 

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFormatters } from '../../hooks/useFormatters';
+
 import { MinutePresets } from './MinutePresets';
 import { Stepper } from './Stepper';
 import { Text } from './Text';
-import { useFormatters } from '../../hooks/useFormatters';
 
 interface MinutesFieldProps {
   minutes: number;

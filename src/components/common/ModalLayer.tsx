@@ -3,13 +3,14 @@ import { use, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { LanguageScope } from './LanguageScope';
-import { ModalWindow, type ModalWindowProps } from './ModalWindow';
-import { ToastHost } from './ToastHost';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUiLanguage } from '../../store/selectors';
 import { modalMounted, modalUnmounted } from '../../store/slices/device';
 import { PrivacyCover } from '../privacy/PrivacyCover';
+
+import { LanguageScope } from './LanguageScope';
+import { ModalWindow, type ModalWindowProps } from './ModalWindow';
+import { ToastHost } from './ToastHost';
 
 /** A modal would cover a screen that opens above its own, as after a tap on a reminder. */
 function FocusGate({ children }: PropsWithChildren): ReactNode {

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
+import type { UiLanguage } from '../../constants/languages';
+import { useSheet } from '../../hooks/useSheet';
+
 import { ListGroup } from './ListGroup';
 import { RadioRow } from './RadioRow';
 import { Sheet } from './Sheet';
-import type { UiLanguage } from '../../constants/languages';
-import { useSheet } from '../../hooks/useSheet';
 
 export interface OptionSheetProps<Value> {
   title: string;

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
+import { SkyHeightContext } from '../../contexts/SkyHeightContext';
+
 import { Painting } from './Painting';
 import { Screen } from './Screen';
-import { SkyHeightContext } from '../../contexts/SkyHeightContext';
 
 interface PaintedScreenProps {
   paintingOffsetY?: number;

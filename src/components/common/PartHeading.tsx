@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { spacing } from '../../theme';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { spacing } from '../../theme';
 
 interface PartHeadingProps {
   icon: IconName;

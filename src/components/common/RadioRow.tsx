@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RowContent, type RowContentProps } from './RowContent';
-import { Touchable } from './Touchable';
 import { useTheme } from '../../contexts/ThemeContext';
 import { radii } from '../../theme';
+
+import { RowContent, type RowContentProps } from './RowContent';
+import { Touchable } from './Touchable';
 
 interface RadioRowProps extends Omit<RowContentProps, 'accessory'> {
   isSelected: boolean;

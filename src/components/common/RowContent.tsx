@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { IconName } from './Icon';
-import { IconTile } from './IconTile';
-import { Text } from './Text';
 import type { UiLanguage } from '../../constants/languages';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { spacing } from '../../theme';
+
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
 
 export interface RowContentProps {
   title: string;

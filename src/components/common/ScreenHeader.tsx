@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '../../theme';
+
 import { BackButton } from './BackButton';
 import { Text } from './Text';
-import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '../../theme';
 
 interface ScreenHeaderProps {
   title?: string;

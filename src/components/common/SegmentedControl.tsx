@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from './Card';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 import { useServices } from '../../contexts/ServicesContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { radii, spacing } from '../../theme';
+
+import { Card } from './Card';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, type IconButtonVariant } from './IconButton';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+
+import { IconButton, type IconButtonVariant } from './IconButton';
 
 interface SettingsButtonProps {
   variant?: IconButtonVariant;

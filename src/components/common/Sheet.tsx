@@ -12,14 +12,15 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useTheme } from '../../contexts/ThemeContext';
+import type { SheetController } from '../../hooks/useSheet';
+import { radii, sizes, spacing } from '../../theme';
+
 import { Footer } from './Footer';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
 import { SheetHandle } from './SheetHandle';
 import { Text } from './Text';
-import { useTheme } from '../../contexts/ThemeContext';
-import type { SheetController } from '../../hooks/useSheet';
-import { radii, sizes, spacing } from '../../theme';
 
 const DISMISS_DRAG_DISTANCE = 80;
 

@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 
-import { Text } from './Text';
 import type { UiLanguage } from '../../constants/languages';
 import { useTextLanguage } from '../../contexts/TextLanguageContext';
 import { getTextStyle, MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
+
+import { Text } from './Text';
 
 const MAX_DISPLAY_LINE_COUNT = 2;
 const MAX_TITLE_FONT_SCALE = 1.2;

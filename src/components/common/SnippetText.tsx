@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { Text } from './Text';
-import { UserText } from './UserText';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { SnippetPart } from '../../domain/searchSnippet';
+
+import { Text } from './Text';
+import { UserText } from './UserText';
 
 interface SnippetTextProps {
   snippet: SnippetPart[];

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from './Card';
-import { Text } from './Text';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { radii, spacing, type ColorName } from '../../theme';
+
+import { Card } from './Card';
+import { Text } from './Text';
 
 const NO_BREAK_SPACE = '\u00A0';
 

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { IconButton, type IconButtonVariant } from './IconButton';
 import { useServices } from '../../contexts/ServicesContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import { sizes, spacing } from '../../theme';
 import { clamp } from '../../utils/numbers';
+
+import { IconButton, type IconButtonVariant } from './IconButton';
 
 interface StepperProps {
   value: number;

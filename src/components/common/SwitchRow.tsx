@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RowContent, type RowContentProps } from './RowContent';
-import { Touchable } from './Touchable';
 import { useServices } from '../../contexts/ServicesContext';
 import { useTheme } from '../../contexts/ThemeContext';
+
+import { RowContent, type RowContentProps } from './RowContent';
+import { Touchable } from './Touchable';
 
 interface SwitchRowProps extends Omit<RowContentProps, 'accessory' | 'value'> {
   isOn: boolean;

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../theme';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { spacing } from '../../theme';
 
 interface TagNamesProps {
   names: string[];

@@ -8,12 +8,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
 import { useTextLanguage } from '../../contexts/TextLanguageContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getTextStyle, radii, sizes, spacing, type TextVariant } from '../../theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   /** What a screen reader announces. */

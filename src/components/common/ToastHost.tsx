@@ -4,11 +4,12 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from './Icon';
-import { Text } from './Text';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useHostedToast } from '../../contexts/ToastContext';
 import { radii, shadows, spacing } from '../../theme';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
 
 /** Clears the tab bar with Today's action bar, and any footer. */
 const BOTTOM_OFFSET = 140;

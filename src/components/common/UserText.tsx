@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text, type TextProps } from './Text';
 import { detectTextDirection } from '../../domain/language';
+
+import { Text, type TextProps } from './Text';
 
 interface UserTextProps extends TextProps {
   /** Decides the direction, and is the content unless `children` is given. */

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from './Text';
 import { useTheme } from '../../contexts/ThemeContext';
 import { radii, spacing } from '../../theme';
+
+import { Text } from './Text';
 
 interface ValueBadgeProps {
   text: string;

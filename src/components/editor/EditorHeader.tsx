@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EntryDateButton } from './EntryDateButton';
 import { moveEntryToDate } from '../../domain/entryDraft';
 import { parseLocalDate, toLocalDate } from '../../domain/localDate';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -13,6 +12,8 @@ import { DateTimePrompt } from '../common/DateTimePrompt';
 import { Dialog } from '../common/Dialog';
 import { IconButton } from '../common/IconButton';
 import { ScreenHeader } from '../common/ScreenHeader';
+
+import { EntryDateButton } from './EntryDateButton';
 
 type ModalName = 'date' | 'delete';
 

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FormatButton } from './FormatButton';
 import { useTheme } from '../../contexts/ThemeContext';
 import { spacing } from '../../theme';
 import type { EditorState, TextFormat } from '../../types/services/editor';
 import { IconButton } from '../common/IconButton';
+
+import { FormatButton } from './FormatButton';
 
 const TEXT_FORMATS: TextFormat[] = ['bold', 'italic', 'bulletList', 'orderedList'];
 

@@ -4,9 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EditorHeader } from './EditorHeader';
-import { EntryFields } from './EntryFields';
-import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 import { useEntryForm } from '../../hooks/useEntryForm';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsLocked } from '../../store/slices/lock';
@@ -17,6 +14,10 @@ import { Banner } from '../common/Banner';
 import { ErrorBoundary } from '../common/ErrorBoundary';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { LockGate } from '../privacy/LockGate';
+
+import { EditorHeader } from './EditorHeader';
+import { EntryFields } from './EntryFields';
+import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 
 interface EntryEditorProps {
   initialDraft: EntryDraft;

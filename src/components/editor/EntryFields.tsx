@@ -4,14 +4,15 @@ import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { shallowEqual } from 'react-redux';
 
-import { EditorToolbar } from './EditorToolbar';
-import { EntryBodyField } from './EntryBodyField';
-import { EntryTagChips } from './EntryTagChips';
-import { StepLinkField } from './StepLinkField';
 import { getLinkedStep } from '../../domain/course';
 import type { EntryForm } from '../../hooks/useEntryForm';
 import type { EditorState, RichTextEditorHandle } from '../../types/services/editor';
 import { TagPickerSheet } from '../tags/TagPickerSheet';
+
+import { EditorToolbar } from './EditorToolbar';
+import { EntryBodyField } from './EntryBodyField';
+import { EntryTagChips } from './EntryTagChips';
+import { StepLinkField } from './StepLinkField';
 
 /** With less height above the keyboard, the step link and the tag chips are hidden while typing. */
 const MIN_FULL_LAYOUT_HEIGHT = 440;

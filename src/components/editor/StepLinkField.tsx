@@ -2,8 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LinkedStepSheet } from './LinkedStepSheet';
-import { StepPickerSheet } from './StepPickerSheet';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useStepLookup } from '../../hooks/useStepLookup';
 import { formatStepHeading, formatStepLabel } from '../../i18n/steps';
@@ -13,6 +11,9 @@ import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+
+import { LinkedStepSheet } from './LinkedStepSheet';
+import { StepPickerSheet } from './StepPickerSheet';
 
 interface StepLinkFieldProps {
   step: StepRef | null;

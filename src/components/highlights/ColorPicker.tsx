@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { HIGHLIGHT_COLOR_NAMES } from './highlightColors';
 import { useTheme } from '../../contexts/ThemeContext';
 import { radii } from '../../theme';
 import type { HighlightColor } from '../../types/records';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
+
+import { HIGHLIGHT_COLOR_NAMES } from './highlightColors';
 
 const HIGHLIGHT_COLORS = Object.keys(HIGHLIGHT_COLOR_NAMES) as HighlightColor[];
 

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HighlightCard } from './HighlightCard';
 import type { StepTextRef } from '../../database/highlights';
 import { useListStepHighlightsQuery } from '../../store/api/highlights';
 import { WritingPart } from '../reader/WritingPart';
+
+import { HighlightCard } from './HighlightCard';
 
 interface DetachedNotesProps {
   stepTextRef: StepTextRef;

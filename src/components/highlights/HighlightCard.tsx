@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { QuotedPassage } from './QuotedPassage';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatStepLabel } from '../../i18n/steps';
@@ -12,6 +11,8 @@ import { Card } from '../common/Card';
 import { CardHeading } from '../common/CardHeading';
 import { Touchable } from '../common/Touchable';
 import { UserText } from '../common/UserText';
+
+import { QuotedPassage } from './QuotedPassage';
 
 interface HighlightCardProps {
   highlight: Highlight;

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 
-import { NoteSheet } from './NoteSheet';
 import type { StepTextRef } from '../../database/highlights';
 import {
   containsRange,
@@ -11,6 +10,8 @@ import {
 import { useListStepHighlightsQuery } from '../../store/api/highlights';
 import type { Step } from '../../types/course';
 import { ErrorBanner } from '../common/ErrorBanner';
+
+import { NoteSheet } from './NoteSheet';
 
 interface HighlightEditorProps {
   step: Step;

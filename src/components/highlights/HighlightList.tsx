@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { HighlightCard } from './HighlightCard';
 import { useListAllHighlightsQuery } from '../../store/api/highlights';
 import { spacing } from '../../theme';
 import { EmptyState } from '../common/EmptyState';
 import { ErrorState } from '../common/ErrorState';
 import { IconDisc } from '../common/IconDisc';
 import { LoadingPlaceholder } from '../common/LoadingPlaceholder';
+
+import { HighlightCard } from './HighlightCard';
 
 export function HighlightList(): ReactNode {
   const { t } = useTranslation();

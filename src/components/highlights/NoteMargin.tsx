@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { HIGHLIGHT_COLOR_NAMES } from './highlightColors';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { HighlightRange } from '../../database/highlights';
 import type { Passage } from '../../domain/highlights';
 import { radii, sizes, spacing } from '../../theme';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
+
+import { HIGHLIGHT_COLOR_NAMES } from './highlightColors';
 
 interface NoteMarginProps {
   paragraph: Passage;

@@ -2,9 +2,6 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ColorPicker } from './ColorPicker';
-import { PassagePicker } from './PassagePicker';
-import { QuotedPassage } from './QuotedPassage';
 import { MAX_NOTE_LENGTH } from '../../constants/limits';
 import { sliceParagraph, type Passage } from '../../domain/highlights';
 import { useHighlightDraft } from '../../hooks/useHighlightDraft';
@@ -16,6 +13,10 @@ import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
 import { Sheet } from '../common/Sheet';
 import { TextField } from '../common/TextField';
+
+import { ColorPicker } from './ColorPicker';
+import { PassagePicker } from './PassagePicker';
+import { QuotedPassage } from './QuotedPassage';
 
 interface NoteSheetProps {
   highlight: Highlight;

@@ -2,12 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { HIGHLIGHT_COLOR_NAMES } from './highlightColors';
-import { NoteMargin } from './NoteMargin';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { HighlightRange } from '../../database/highlights';
 import { splitParagraph, type Passage } from '../../domain/highlights';
 import { Text } from '../common/Text';
+
+import { HIGHLIGHT_COLOR_NAMES } from './highlightColors';
+import { NoteMargin } from './NoteMargin';
 
 const HIGHLIGHT_ACTION_NAME = 'highlight';
 

@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { HIGHLIGHT_COLOR_NAMES } from './highlightColors';
-import { QuotedPassage } from './QuotedPassage';
 import { useTheme } from '../../contexts/ThemeContext';
 import {
   containsRange,
@@ -18,6 +16,9 @@ import { spacing } from '../../theme';
 import type { Highlight } from '../../types/records';
 import { LanguageScope } from '../common/LanguageScope';
 import { Text } from '../common/Text';
+
+import { HIGHLIGHT_COLOR_NAMES } from './highlightColors';
+import { QuotedPassage } from './QuotedPassage';
 
 interface PassagePickerProps {
   paragraph: Passage;

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { HIGHLIGHT_COLOR_NAMES } from './highlightColors';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { Highlight } from '../../types/records';
 import { LanguageScope } from '../common/LanguageScope';
 import { Text } from '../common/Text';
+
+import { HIGHLIGHT_COLOR_NAMES } from './highlightColors';
 
 interface QuotedPassageProps {
   highlight: Highlight;

@@ -3,9 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DeletedEntrySheet } from './DeletedEntrySheet';
-import { EntryCard } from './EntryCard';
-import { EraseButton } from './EraseButton';
 import { useToast } from '../../contexts/ToastContext';
 import { countRetentionDaysLeft } from '../../domain/entryRetention';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -23,6 +20,10 @@ import { Footer } from '../common/Footer';
 import { IconDisc } from '../common/IconDisc';
 import { LoadingPlaceholder } from '../common/LoadingPlaceholder';
 import { Text } from '../common/Text';
+
+import { DeletedEntrySheet } from './DeletedEntrySheet';
+import { EntryCard } from './EntryCard';
+import { EraseButton } from './EraseButton';
 
 interface DeletedEntryRowProps {
   entry: EntrySummary;

@@ -2,7 +2,6 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EraseButton } from './EraseButton';
 import { useToast } from '../../contexts/ToastContext';
 import { convertHtmlToText } from '../../domain/exportText';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -18,6 +17,8 @@ import { Button } from '../common/Button';
 import { ErrorBanner } from '../common/ErrorBanner';
 import { Sheet } from '../common/Sheet';
 import { UserText } from '../common/UserText';
+
+import { EraseButton } from './EraseButton';
 
 interface DeletedEntrySheetProps {
   entry: EntrySummary;

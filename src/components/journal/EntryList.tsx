@@ -4,9 +4,6 @@ import { useCallback, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyJournal } from './EmptyJournal';
-import { EntryCard } from './EntryCard';
-import { OnThisDay } from './OnThisDay';
 import { buildEntryListItems, type EntryListItem } from '../../domain/entryListItems';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -21,6 +18,10 @@ import { IconDisc } from '../common/IconDisc';
 import { LoadingPlaceholder } from '../common/LoadingPlaceholder';
 import { Section } from '../common/Section';
 import { RecoveryCodeOffer } from '../privacy/RecoveryCodeOffer';
+
+import { EmptyJournal } from './EmptyJournal';
+import { EntryCard } from './EntryCard';
+import { OnThisDay } from './OnThisDay';
 
 interface EntryListProps {
   tagId?: string;

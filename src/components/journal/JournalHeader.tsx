@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { JournalMenuButton } from './JournalMenuButton';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useGetHasWritingQuery } from '../../store/api/entries';
 import { sizes } from '../../theme';
 import { IconButton } from '../common/IconButton';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { SettingsButton } from '../common/SettingsButton';
+
+import { JournalMenuButton } from './JournalMenuButton';
 
 interface JournalHeaderProps {
   isLocked: boolean;

@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EntryCard } from './EntryCard';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useListEntriesOnThisDayQuery } from '../../store/api/entries';
@@ -13,6 +12,8 @@ import type { EntrySummary } from '../../types/records';
 import { Button } from '../common/Button';
 import { ErrorBanner } from '../common/ErrorBanner';
 import { Text } from '../common/Text';
+
+import { EntryCard } from './EntryCard';
 
 const REVEALED_ENTRY_COUNT = 5;
 

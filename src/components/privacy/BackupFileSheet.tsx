@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RestoreSheet } from './RestoreSheet';
-import { PassphraseField } from './SecretField';
 import type { RestoreOptions } from '../../store/thunks/restore';
 import type { PickedFile } from '../../types/services/storage';
 import type { EncryptedBackup } from '../../usecases/backupFile';
+
+import { RestoreSheet } from './RestoreSheet';
+import { PassphraseField } from './SecretField';
 
 interface BackupFileSheetProps {
   file: PickedFile;

@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormCard } from './FormCard';
-import { PassphraseField } from './SecretField';
 import { useToast } from '../../contexts/ToastContext';
 import { useShareBackupMutation } from '../../store/api/backup';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
+
+import { FormCard } from './FormCard';
+import { PassphraseField } from './SecretField';
 
 const MIN_PASSPHRASE_LENGTH = 8;
 

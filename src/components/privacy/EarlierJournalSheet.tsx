@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RestoreSheet } from './RestoreSheet';
-import { RecoveryCodeField } from './SecretField';
 import { useRecoverEarlierJournalMutation } from '../../store/api/backup';
 import { useFindEarlierRecoveryCodeQuery } from '../../store/api/privacy';
+
+import { RestoreSheet } from './RestoreSheet';
+import { RecoveryCodeField } from './SecretField';
 
 interface EarlierJournalSheetProps {
   onClose: () => void;

@@ -1,13 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TypedConfirmationDialog } from './TypedConfirmationDialog';
 import { useToast } from '../../contexts/ToastContext';
 import { useAuthentication } from '../../hooks/useAuthentication';
 import { useAppDispatch } from '../../store/hooks';
 import { eraseEverything } from '../../store/thunks/eraseEverything';
 import { getErrorDetails } from '../../utils/errors';
 import { ListRow } from '../common/ListRow';
+
+import { TypedConfirmationDialog } from './TypedConfirmationDialog';
 
 export function EraseEverythingRow(): ReactNode {
   const { t } = useTranslation();

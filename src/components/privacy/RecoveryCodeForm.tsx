@@ -1,13 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormCard } from './FormCard';
-import { RecoveryCodeField } from './SecretField';
 import { useAppDispatch } from '../../store/hooks';
 import { openWithRecoveryCode } from '../../store/thunks/startupRecovery';
 import type { ErrorDetails } from '../../types/errors';
 import { getErrorDetails } from '../../utils/errors';
 import { Button } from '../common/Button';
+
+import { FormCard } from './FormCard';
+import { RecoveryCodeField } from './SecretField';
 
 export function RecoveryCodeForm(): ReactNode {
   const { t } = useTranslation();

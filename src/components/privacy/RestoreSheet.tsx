@@ -2,7 +2,6 @@ import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { SecretFieldProps } from './SecretField';
 import { useToast } from '../../contexts/ToastContext';
 import { useSheet } from '../../hooks/useSheet';
 import type { RestoreOptions } from '../../store/thunks/restore';
@@ -14,6 +13,8 @@ import { ProgressBar } from '../common/ProgressBar';
 import { Sheet } from '../common/Sheet';
 import { SwitchRow } from '../common/SwitchRow';
 import { Text } from '../common/Text';
+
+import type { SecretFieldProps } from './SecretField';
 
 interface RestoreSheetProps {
   title: string;

@@ -1,8 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackupFileSheet } from './BackupFileSheet';
-import { TypedConfirmationDialog } from './TypedConfirmationDialog';
 import { useToast } from '../../contexts/ToastContext';
 import { useBackupPicker } from '../../hooks/useBackupPicker';
 import { useAppDispatch } from '../../store/hooks';
@@ -10,6 +8,9 @@ import { startFresh, startFromBackup } from '../../store/thunks/startupRecovery'
 import { getErrorDetails } from '../../utils/errors';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
+
+import { BackupFileSheet } from './BackupFileSheet';
+import { TypedConfirmationDialog } from './TypedConfirmationDialog';
 
 interface StartupOptionsProps {
   onRetry: () => void;

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EntryCards } from './EntryCards';
-import { WritingPart } from './WritingPart';
 import { useListEarlierCycleEntryIdsQuery } from '../../store/api/reviews';
 import type { StepRef } from '../../types/course';
+
+import { EntryCards } from './EntryCards';
+import { WritingPart } from './WritingPart';
 
 interface EarlierCycleEntriesProps {
   step: StepRef;

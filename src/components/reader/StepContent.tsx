@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EarlierCycleEntries } from './EarlierCycleEntries';
 import { useTheme } from '../../contexts/ThemeContext';
 import { toStepRef } from '../../domain/course';
 import { containsRange, listParagraphs } from '../../domain/highlights';
@@ -15,6 +14,8 @@ import { DetachedNotes } from '../highlights/DetachedNotes';
 import { HighlightEditor } from '../highlights/HighlightEditor';
 import { Paragraph } from '../highlights/Paragraph';
 import { ReviewSummary } from '../review/ReviewSummary';
+
+import { EarlierCycleEntries } from './EarlierCycleEntries';
 
 interface StepContentProps {
   step: Step;

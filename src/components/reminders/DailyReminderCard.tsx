@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ReminderCard } from './ReminderCard';
 import { toReminderTime, toTimeOfDayDate } from '../../domain/reminderSettings';
 import type { ReminderForm } from '../../hooks/useReminderForm';
 import type { DailyReminderKind } from '../../types/reminders';
 import { DateTimeRow } from '../common/DateTimeRow';
+
+import { ReminderCard } from './ReminderCard';
 
 interface DailyReminderCardProps {
   kind: DailyReminderKind;

@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
-import { HourSheet, type HourSheetProps } from './HourSheet';
 import { useFormatters } from '../../hooks/useFormatters';
 import { RowContent } from '../common/RowContent';
 import { Touchable } from '../common/Touchable';
 import { ValueBadge } from '../common/ValueBadge';
+
+import { HourSheet, type HourSheetProps } from './HourSheet';
 
 type HourRowProps = Omit<HourSheetProps, 'onClose'>;
 

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HourRow } from './HourRow';
-import { ReminderCard } from './ReminderCard';
 import type { ReminderForm } from '../../hooks/useReminderForm';
 import { SwitchRow } from '../common/SwitchRow';
+
+import { HourRow } from './HourRow';
+import { ReminderCard } from './ReminderCard';
 
 interface HourlyReminderCardProps {
   form: ReminderForm;

@@ -2,12 +2,13 @@ import { Children, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ReminderSwitchRow } from './ReminderSwitchRow';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { ReminderForm } from '../../hooks/useReminderForm';
 import { sizes, spacing } from '../../theme';
 import type { ReminderKind } from '../../types/reminders';
 import { ListGroup } from '../common/ListGroup';
+
+import { ReminderSwitchRow } from './ReminderSwitchRow';
 
 interface ReminderCardProps {
   kind: ReminderKind;

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PermissionBanner } from './PermissionBanner';
-import { ReminderSwitchRow } from './ReminderSwitchRow';
 import { parseReminderTime } from '../../domain/reminderSettings';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useReminderForm } from '../../hooks/useReminderForm';
 import type { DailyReminderKind } from '../../types/reminders';
 import { ListGroup } from '../common/ListGroup';
+
+import { PermissionBanner } from './PermissionBanner';
+import { ReminderSwitchRow } from './ReminderSwitchRow';
 
 /** The switches in onboarding. The chosen reminders are scheduled once the course starts. */
 export function ReminderOffer(): ReactNode {

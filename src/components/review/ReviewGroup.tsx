@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ReviewedSteps } from './ReviewedSteps';
 import { toDisplayMinutes } from '../../domain/practiceRing';
 import { sumReviewedSteps, type ReviewedStep } from '../../domain/review';
 import { useStepLookup } from '../../hooks/useStepLookup';
@@ -10,6 +9,8 @@ import { spacing } from '../../theme';
 import { Icon } from '../common/Icon';
 import { RowContent } from '../common/RowContent';
 import { Touchable } from '../common/Touchable';
+
+import { ReviewedSteps } from './ReviewedSteps';
 
 interface ReviewGroupProps {
   unit: 'week' | 'stage';

@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ReviewedSteps } from './ReviewedSteps';
-import { ReviewGroup } from './ReviewGroup';
 import { toDisplayMinutes } from '../../domain/practiceRing';
 import { groupReviewedSteps, sumReviewedSteps } from '../../domain/review';
 import { useGetReviewQuery } from '../../store/api/reviews';
@@ -12,6 +10,9 @@ import type { StepRef } from '../../types/course';
 import { ErrorBanner } from '../common/ErrorBanner';
 import { ListGroup } from '../common/ListGroup';
 import { Statistics } from '../common/Statistics';
+
+import { ReviewedSteps } from './ReviewedSteps';
+import { ReviewGroup } from './ReviewGroup';
 
 interface ReviewSummaryProps {
   reviewStep: StepRef;

@@ -3,10 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MatchedTags } from './MatchedTags';
-import { SearchLoading } from './SearchLoading';
-import { SearchResultRow } from './SearchResultRow';
-import { SearchSection } from './SearchSection';
 import { getLinkedStep } from '../../domain/course';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSearchResults } from '../../hooks/useSearchResults';
@@ -16,6 +12,11 @@ import { EmptyState } from '../common/EmptyState';
 import { ErrorState } from '../common/ErrorState';
 import { IconDisc } from '../common/IconDisc';
 import { ListGroup } from '../common/ListGroup';
+
+import { MatchedTags } from './MatchedTags';
+import { SearchLoading } from './SearchLoading';
+import { SearchResultRow } from './SearchResultRow';
+import { SearchSection } from './SearchSection';
 
 interface SearchResultsProps {
   query: string;

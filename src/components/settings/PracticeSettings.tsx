@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { TargetSheet } from './TargetSheet';
 import { MAX_DAY_START_HOUR } from '../../constants/limits';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -16,6 +15,8 @@ import { OptionRow } from '../common/OptionRow';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 import { RemindersRow } from '../reminders/RemindersRow';
+
+import { TargetSheet } from './TargetSheet';
 
 export function PracticeSettings(): ReactNode {
   const { t } = useTranslation();

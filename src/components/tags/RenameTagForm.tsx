@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TagNameField } from './TagNameField';
 import { isValidTagName } from '../../domain/tagName';
 import { Button } from '../common/Button';
 import { Section } from '../common/Section';
+
+import { TagNameField } from './TagNameField';
 
 interface RenameTagFormProps {
   initialName: string;

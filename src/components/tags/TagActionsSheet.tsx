@@ -1,8 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MergeTargetList } from './MergeTargetList';
-import { RenameTagForm } from './RenameTagForm';
 import { useToast } from '../../contexts/ToastContext';
 import { isSameTagName } from '../../domain/tagName';
 import { useSheet } from '../../hooks/useSheet';
@@ -16,6 +14,9 @@ import { Dialog } from '../common/Dialog';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
+
+import { MergeTargetList } from './MergeTargetList';
+import { RenameTagForm } from './RenameTagForm';
 
 interface TagActionsSheetProps {
   tag: TagSummary;

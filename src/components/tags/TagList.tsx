@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { TagActionsSheet } from './TagActionsSheet';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useListTagsQuery } from '../../store/api/tags';
 import { sizes, spacing } from '../../theme';
@@ -16,6 +15,8 @@ import { IconButton } from '../common/IconButton';
 import { IconDisc } from '../common/IconDisc';
 import { ListRow } from '../common/ListRow';
 import { LoadingPlaceholder } from '../common/LoadingPlaceholder';
+
+import { TagActionsSheet } from './TagActionsSheet';
 
 function TagDivider(): ReactNode {
   return <Divider inset={sizes.iconTile + spacing.md * 2} />;

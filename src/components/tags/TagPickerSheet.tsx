@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { TagNameField } from './TagNameField';
 import {
   cleanTagName,
   includesTagName,
@@ -20,6 +19,8 @@ import { Icon } from '../common/Icon';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
+
+import { TagNameField } from './TagNameField';
 
 interface TagPickerSheetProps {
   selectedNames: string[];

@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FinishedTimerBar } from './FinishedTimerBar';
-import { RunningTimerBar } from './RunningTimerBar';
-import { SaveErrorBanner } from './SaveErrorBanner';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectActivePlan,
@@ -11,6 +8,10 @@ import {
   selectHasUnsavedSessions,
 } from '../../store/slices/timer';
 import { spacing } from '../../theme';
+
+import { FinishedTimerBar } from './FinishedTimerBar';
+import { RunningTimerBar } from './RunningTimerBar';
+import { SaveErrorBanner } from './SaveErrorBanner';
 
 /** Above the tabs: the practice that runs, or has finished, while the timer screen is closed. */
 export function ActiveTimerBar(): ReactNode {

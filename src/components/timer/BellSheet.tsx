@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StepperCard } from './StepperCard';
 import { BELLS, MAX_INTERVAL_MINUTES, MAX_START_DELAY_SEC } from '../../constants/timer';
 import { useSheet } from '../../hooks/useSheet';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -12,6 +11,8 @@ import type { IconName } from '../common/Icon';
 import { ListGroup } from '../common/ListGroup';
 import { RadioRow } from '../common/RadioRow';
 import { Sheet } from '../common/Sheet';
+
+import { StepperCard } from './StepperCard';
 
 const START_DELAY_INCREMENT_SEC = 5;
 

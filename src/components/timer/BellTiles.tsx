@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BellSheet } from './BellSheet';
 import { useAppSelector } from '../../store/hooks';
 import { selectTimerPreferences } from '../../store/slices/timer';
 import { spacing } from '../../theme';
@@ -11,6 +10,8 @@ import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+
+import { BellSheet } from './BellSheet';
 
 const BELL_KINDS: BellKind[] = ['start', 'interval', 'end'];
 

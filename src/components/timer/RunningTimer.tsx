@@ -3,11 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Countdown } from './Countdown';
-import { InstructionsSheet } from './InstructionsSheet';
-import { SoundErrorBanner } from './SoundErrorBanner';
-import { TimerControls } from './TimerControls';
-import { TimerHeader } from './TimerHeader';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStepLookup } from '../../hooks/useStepLookup';
@@ -17,6 +12,12 @@ import type { TimerPlan } from '../../types/timer';
 import { Footer } from '../common/Footer';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
+
+import { Countdown } from './Countdown';
+import { InstructionsSheet } from './InstructionsSheet';
+import { SoundErrorBanner } from './SoundErrorBanner';
+import { TimerControls } from './TimerControls';
+import { TimerHeader } from './TimerHeader';
 
 interface RunningTimerProps {
   plan: TimerPlan;

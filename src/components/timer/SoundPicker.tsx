@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SOUND_ICONS } from './soundIcons';
 import { BACKGROUND_SOUNDS } from '../../constants/timer';
 import { useServices } from '../../contexts/ServicesContext';
 import { useTheme } from '../../contexts/ThemeContext';
@@ -16,6 +15,8 @@ import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+
+import { SOUND_ICONS } from './soundIcons';
 
 const MAX_VOLUME_PERCENT = 100;
 const VOLUME_STEP_PERCENT = 5;

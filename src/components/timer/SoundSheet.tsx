@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SoundPicker } from './SoundPicker';
 import { useSheet } from '../../hooks/useSheet';
 import { Sheet } from '../common/Sheet';
+
+import { SoundPicker } from './SoundPicker';
 
 interface SoundSheetProps {
   onClose: () => void;

@@ -2,14 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SOUND_ICONS } from './soundIcons';
-import { SoundSheet } from './SoundSheet';
-import { TimerControl } from './TimerControl';
 import { useServices } from '../../contexts/ServicesContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectTimerPreferences, selectTimerStatus } from '../../store/slices/timer';
 import { pausePractice, resumePractice, stopPractice } from '../../store/timerThunks';
+
+import { SOUND_ICONS } from './soundIcons';
+import { SoundSheet } from './SoundSheet';
+import { TimerControl } from './TimerControl';
 
 export function TimerControls(): ReactNode {
   const { t } = useTranslation();

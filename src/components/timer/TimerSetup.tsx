@@ -2,10 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BeginButton } from './BeginButton';
-import { BellTiles } from './BellTiles';
-import { SoundPicker } from './SoundPicker';
-import { TimerHeader } from './TimerHeader';
 import { MAX_PRACTICE_MINUTES } from '../../constants/limits';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -21,6 +17,11 @@ import { PaintingPanel } from '../common/PaintingPanel';
 import { Section } from '../common/Section';
 import { Stepper } from '../common/Stepper';
 import { Text } from '../common/Text';
+
+import { BeginButton } from './BeginButton';
+import { BellTiles } from './BellTiles';
+import { SoundPicker } from './SoundPicker';
+import { TimerHeader } from './TimerHeader';
 
 interface TimerSetupProps {
   step: StepRef;

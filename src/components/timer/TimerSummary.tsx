@@ -2,9 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PracticeTotalCard } from './PracticeTotalCard';
-import { SaveErrorBanner } from './SaveErrorBanner';
-import { SoundErrorBanner } from './SoundErrorBanner';
 import { MS_PER_SECOND } from '../../constants/time';
 import { toDisplayMinutes } from '../../domain/practiceRing';
 import { canExtendTimer } from '../../domain/timer';
@@ -21,6 +18,10 @@ import { Footer } from '../common/Footer';
 import { PaintingPanel } from '../common/PaintingPanel';
 import { SkyTitle } from '../common/SkyTitle';
 import { Text } from '../common/Text';
+
+import { PracticeTotalCard } from './PracticeTotalCard';
+import { SaveErrorBanner } from './SaveErrorBanner';
+import { SoundErrorBanner } from './SoundErrorBanner';
 
 interface TimerSummaryProps {
   timer: Timer;

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SideAction } from './SideAction';
 import { useTheme } from '../../contexts/ThemeContext';
 import { toStepRef } from '../../domain/course';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -12,6 +11,8 @@ import { useProgress } from '../../hooks/useProgress';
 import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
 import type { StepRef } from '../../types/course';
 import { Button } from '../common/Button';
+
+import { SideAction } from './SideAction';
 
 interface ActionBarProps {
   step: StepRef;

@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DoneNotice } from './DoneNotice';
-import { MarkYesterdayButton } from './MarkYesterdayButton';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useProgress } from '../../hooks/useProgress';
@@ -16,6 +14,9 @@ import { SheetHandle } from '../common/SheetHandle';
 import { LanguageNotice } from '../reader/LanguageNotice';
 import { ReviewHeading } from '../reader/ReviewHeading';
 import { StepContent } from '../reader/StepContent';
+
+import { DoneNotice } from './DoneNotice';
+import { MarkYesterdayButton } from './MarkYesterdayButton';
 
 interface ReadingCardProps {
   step: Step;

@@ -14,15 +14,16 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { ActionBar } from './ActionBar';
-import { ReadingCard } from './ReadingCard';
-import { TodayHeader } from './TodayHeader';
 import { SkyHeightContext } from '../../contexts/SkyHeightContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { formatStepLabel } from '../../i18n/steps';
 import { applyOpacity, radii, sizes, spacing } from '../../theme';
 import type { Step } from '../../types/course';
 import { SkyTitle } from '../common/SkyTitle';
+
+import { ActionBar } from './ActionBar';
+import { ReadingCard } from './ReadingCard';
+import { TodayHeader } from './TodayHeader';
 
 /** Where the reading card rests, as a share of the screen's height. */
 const CARD_REST_RATIO = 0.62;

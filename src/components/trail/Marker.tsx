@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { describeStepStatus } from './describeStepStatus';
 import { useTheme } from '../../contexts/ThemeContext';
 import { isReviewStep, toStepRef } from '../../domain/course';
 import type { StepStatus } from '../../domain/trail';
@@ -14,6 +13,8 @@ import type { StepRef } from '../../types/course';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+
+import { describeStepStatus } from './describeStepStatus';
 
 const STATUS_COLORS: Record<StepStatus, Record<'fill' | 'number' | 'outline', ColorName>> = {
   done: { fill: 'doneMarker', number: 'onPainting', outline: 'onPainting' },

@@ -3,8 +3,6 @@ import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { describeStepStatus } from './describeStepStatus';
-import { STAGE_IMAGES } from './trailImages';
 import { listStageSteps } from '../../domain/trail';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
@@ -18,6 +16,9 @@ import { ProgressBar } from '../common/ProgressBar';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { StepRow } from '../reader/StepRow';
+
+import { describeStepStatus } from './describeStepStatus';
+import { STAGE_IMAGES } from './trailImages';
 
 interface StageCardProps {
   stageNumber: number;

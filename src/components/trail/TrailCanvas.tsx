@@ -2,8 +2,6 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Marker } from './Marker';
-import { TILE_IMAGES } from './trailImages';
 import { useTheme } from '../../contexts/ThemeContext';
 import { getStepIndex } from '../../domain/course';
 import {
@@ -14,6 +12,9 @@ import {
   TRAIL_MARKERS,
 } from '../../domain/trail';
 import { useStepStatusLookup } from '../../hooks/useStepStatusLookup';
+
+import { Marker } from './Marker';
+import { TILE_IMAGES } from './trailImages';
 
 /** Hides the hairline that rounding to whole pixels can leave between tiles. */
 const TILE_OVERLAP = 0.5;

@@ -9,8 +9,6 @@ import {
 } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { StageChip } from './StageChip';
-import { TrailCanvas } from './TrailCanvas';
 import {
   getMarkerY,
   getStageCount,
@@ -21,6 +19,9 @@ import {
   TILE_HEIGHT,
 } from '../../domain/trail';
 import type { StepRef } from '../../types/course';
+
+import { StageChip } from './StageChip';
+import { TrailCanvas } from './TrailCanvas';
 
 export interface TrailMapHandle {
   scrollToPosition: () => void;

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { TaskProgress } from './TaskProgress';
 import { useToast } from '../../contexts/ToastContext';
 import { useCancellableTask } from '../../hooks/useCancellableTask';
 import { usePrintBookMutation, useShareExportMutation } from '../../store/api/exports';
@@ -11,6 +10,8 @@ import type { ExportFormat, ExportSelection } from '../../types/export';
 import { Button } from '../common/Button';
 import { Footer } from '../common/Footer';
 import { Text } from '../common/Text';
+
+import { TaskProgress } from './TaskProgress';
 
 interface ExportFooterProps {
   format: ExportFormat;

@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ExportFooter } from './ExportFooter';
-import { ExportFormatSection } from './ExportFormatSection';
-import { ExportScopeSection } from './ExportScopeSection';
 import { useExportSelection } from '../../hooks/useExportSelection';
 import { formatExportCount } from '../../i18n/exportLabels';
 import type { ExportChoices } from '../../types/export';
 import { ErrorState } from '../common/ErrorState';
 import { LoadingPlaceholder } from '../common/LoadingPlaceholder';
 import { ScrollContent } from '../common/ScrollContent';
+
+import { ExportFooter } from './ExportFooter';
+import { ExportFormatSection } from './ExportFormatSection';
+import { ExportScopeSection } from './ExportScopeSection';
 
 interface ExportFormProps {
   choices: ExportChoices;

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Footnote } from './Footnote';
 import type { ExportFormat } from '../../types/export';
 import type { IconName } from '../common/Icon';
 import { ListGroup } from '../common/ListGroup';
 import { RadioRow } from '../common/RadioRow';
 import { Section } from '../common/Section';
+
+import { Footnote } from './Footnote';
 
 const FORMAT_OPTIONS: { format: ExportFormat; icon: IconName }[] = [
   { format: 'pdf', icon: 'document-outline' },

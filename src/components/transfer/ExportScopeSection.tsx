@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ExportTagChips } from './ExportTagChips';
-import { Footnote } from './Footnote';
 import { moveEndDate, moveStartDate } from '../../domain/exportScope';
 import { parseLocalDate, toLocalDate } from '../../domain/localDate';
 import type { ExportChoices, ExportScope } from '../../types/export';
@@ -12,6 +10,9 @@ import { ListGroup } from '../common/ListGroup';
 import { Section } from '../common/Section';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { SwitchRow } from '../common/SwitchRow';
+
+import { ExportTagChips } from './ExportTagChips';
+import { Footnote } from './Footnote';
 
 const SCOPE_KINDS: ExportScope['kind'][] = ['all', 'dateRange', 'tag'];
 

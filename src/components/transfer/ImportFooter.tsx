@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TaskProgress } from './TaskProgress';
 import type { DayOneImport } from '../../hooks/useDayOneImport';
 import { Button } from '../common/Button';
 import { Footer } from '../common/Footer';
+
+import { TaskProgress } from './TaskProgress';
 
 interface ImportFooterProps {
   controller: DayOneImport;

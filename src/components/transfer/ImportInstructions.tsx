@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Footnote } from './Footnote';
 import { IconDisc } from '../common/IconDisc';
 import { Introduction } from '../common/Introduction';
 import { ListGroup } from '../common/ListGroup';
 import { RowContent } from '../common/RowContent';
 import { Section } from '../common/Section';
+
+import { Footnote } from './Footnote';
 
 export function ImportInstructions(): ReactNode {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Footnote } from './Footnote';
 import { MAX_ENTRY_LENGTH, MAX_TAG_LENGTH } from '../../constants/limits';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ImportSummary, SkipReason } from '../../types/import';
@@ -13,6 +12,8 @@ import { ListGroup } from '../common/ListGroup';
 import { RowContent } from '../common/RowContent';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
+
+import { Footnote } from './Footnote';
 
 const SKIPPED_ROWS: { reason: SkipReason; icon: IconName }[] = [
   { reason: 'duplicate', icon: 'copy-outline' },

@@ -2,8 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { DayPractice } from './DayPractice';
-import { SessionSheet } from './SessionSheet';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useManualSessionFactory } from '../../hooks/useManualSessionFactory';
 import { useSheet } from '../../hooks/useSheet';
@@ -20,6 +18,9 @@ import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { HighlightCard } from '../highlights/HighlightCard';
 import { EntryCards } from '../reader/EntryCards';
+
+import { DayPractice } from './DayPractice';
+import { SessionSheet } from './SessionSheet';
 
 interface DaySheetProps {
   date: LocalDate;

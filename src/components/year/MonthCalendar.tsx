@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { CalendarDay } from './CalendarDay';
 import {
   getAdjacentMonth,
   getFirstDateOf,
@@ -20,6 +19,8 @@ import type { LocalDate } from '../../types/time';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
+
+import { CalendarDay } from './CalendarDay';
 
 /** A language with longer weekday abbreviations gets their one-letter forms. */
 const MAX_WEEKDAY_LENGTH = 4;

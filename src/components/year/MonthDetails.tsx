@@ -2,9 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActivityStatistics } from './ActivityStatistics';
-import { DaySheet } from './DaySheet';
-import { MonthCalendar } from './MonthCalendar';
 import { getMonthOf, getYearOf, type Month } from '../../domain/calendar';
 import { useListMonthEntryIdsQuery, useListYearActivityQuery } from '../../store/api/year';
 import type { LocalDate } from '../../types/time';
@@ -12,6 +9,10 @@ import { ErrorState } from '../common/ErrorState';
 import { ScrollContent } from '../common/ScrollContent';
 import { Section } from '../common/Section';
 import { EntryCards } from '../reader/EntryCards';
+
+import { ActivityStatistics } from './ActivityStatistics';
+import { DaySheet } from './DaySheet';
+import { MonthCalendar } from './MonthCalendar';
 
 interface MonthDetailsProps {
   month: Month;

@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ActivityStatistics } from './ActivityStatistics';
-import { MonthTile } from './MonthTile';
 import { getMonthOf, listMonths } from '../../domain/calendar';
 import { useListYearActivityQuery } from '../../store/api/year';
 import { spacing } from '../../theme';
@@ -12,6 +10,9 @@ import { ErrorState } from '../common/ErrorState';
 import { LoadingPlaceholder } from '../common/LoadingPlaceholder';
 import { ScrollContent } from '../common/ScrollContent';
 import { Text } from '../common/Text';
+
+import { ActivityStatistics } from './ActivityStatistics';
+import { MonthTile } from './MonthTile';
 
 interface YearCalendarProps {
   year: number;

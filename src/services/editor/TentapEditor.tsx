@@ -8,9 +8,10 @@ import {
   type ReactNode,
 } from 'react';
 
+import type { EditorState, RichTextEditorProps } from '../../types/services/editor';
+
 import { BRIDGES, buildConnectScript, PAGE_HTML, type PageMessage } from './page';
 import { buildAppearanceCss } from './pageStyles';
-import type { EditorState, RichTextEditorProps } from '../../types/services/editor';
 
 const TOGGLE_METHODS = {
   bold: 'toggleBold',

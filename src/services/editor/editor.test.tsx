@@ -1,8 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 
-import { createEditor } from '.';
 import type { RichTextEditorHandle, RichTextEditorProps } from '../../types/services/editor';
+
+import { createEditor } from '.';
 
 const mockWebView = { injectJavaScript: jest.fn(), postMessage: jest.fn() };
 const mockReadBase64 = jest.fn();

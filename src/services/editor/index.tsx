@@ -1,10 +1,11 @@
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 
+import type { EditorService } from '../../types/services/editor';
+
 import { createFontCssLoader } from './pageStyles';
 import { TentapEditor } from './TentapEditor';
 import { WebViewHost } from './WebViewHost';
-import type { EditorService } from '../../types/services/editor';
 
 async function readAssetBase64(moduleId: number): Promise<string> {
   const { localUri, name } = await Asset.fromModule(moduleId).downloadAsync();

@@ -1,5 +1,3 @@
-import { api } from './baseApis';
-import { definePrivateMutation, defineQuery } from './defineEndpoint';
 import { getLastBackupAt } from '../../database/privacy';
 import { toLocalDate } from '../../domain/localDate';
 import { parseRecoveryCode } from '../../domain/recoveryCode';
@@ -14,6 +12,9 @@ import {
   type RestoreOptions,
 } from '../thunks/restore';
 import type { AppDispatch, AppThunk } from '../types';
+
+import { api } from './baseApis';
+import { definePrivateMutation, defineQuery } from './defineEndpoint';
 
 /** The lock, the records and the progress are committed in turn, so a failure may leave changes. */
 async function runRestore(dispatch: AppDispatch, restore: AppThunk<Promise<void>>): Promise<void> {

@@ -1,5 +1,3 @@
-import { api, privateApi } from './baseApis';
-import { defineMutation, definePrivateQuery } from './defineEndpoint';
 import {
   eraseDeletedEntries,
   eraseEntry,
@@ -18,6 +16,9 @@ import type { EntryCursor, EntryDraft, EntryPage } from '../../types/journal';
 import type { LocalDate } from '../../types/time';
 import { saveEntryDraft } from '../../usecases/saveEntryDraft';
 import { dataChanged } from '../events';
+
+import { api, privateApi } from './baseApis';
+import { defineMutation, definePrivateQuery } from './defineEndpoint';
 
 interface EntryFilter {
   tagId?: string;

@@ -1,11 +1,3 @@
-import { api, privateApi } from './baseApis';
-import {
-  defineMutation,
-  definePrivateMutation,
-  definePrivateQuery,
-  type EndpointContext,
-} from './defineEndpoint';
-import { createProgressReporter, type ProgressArgument } from './progressReporter';
 import { getExportSummary } from '../../database/exportRecords';
 import { getTranslator } from '../../i18n';
 import type { ExportFormat, ExportSelection } from '../../types/export';
@@ -20,6 +12,15 @@ import {
   selectUiLanguage,
 } from '../selectors';
 import { selectIsLocked } from '../slices/lock';
+
+import { api, privateApi } from './baseApis';
+import {
+  defineMutation,
+  definePrivateMutation,
+  definePrivateQuery,
+  type EndpointContext,
+} from './defineEndpoint';
+import { createProgressReporter, type ProgressArgument } from './progressReporter';
 
 interface ExportArgument extends ProgressArgument {
   selection: ExportSelection;

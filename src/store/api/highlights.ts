@@ -1,5 +1,3 @@
-import { api, privateApi } from './baseApis';
-import { defineMutation, definePrivateQuery, defineQuery } from './defineEndpoint';
 import { MAX_NOTE_LENGTH } from '../../constants/limits';
 import {
   deleteHighlight,
@@ -12,6 +10,9 @@ import {
 } from '../../database/highlights';
 import type { Highlight } from '../../types/records';
 import { AppError } from '../../utils/errors';
+
+import { api, privateApi } from './baseApis';
+import { defineMutation, definePrivateQuery, defineQuery } from './defineEndpoint';
 
 export const highlightApi = api.injectEndpoints({
   endpoints: (build) => ({

@@ -1,8 +1,9 @@
+import type { ImportedEntry } from '../../types/import';
+import { importEntries, prepareImport } from '../../usecases/importEntries';
+
 import { api } from './baseApis';
 import { definePrivateMutation } from './defineEndpoint';
 import { createProgressReporter, type ProgressArgument } from './progressReporter';
-import type { ImportedEntry } from '../../types/import';
-import { importEntries, prepareImport } from '../../usecases/importEntries';
 
 interface PrepareImportArgument extends ProgressArgument {
   /** Receives the entries to add. They are not part of the result, which the store caches. */

@@ -1,5 +1,3 @@
-import { api } from './baseApis';
-import { defineMutation, defineQuery } from './defineEndpoint';
 import {
   deletePracticeSession,
   getPracticeTotal,
@@ -7,6 +5,9 @@ import {
 } from '../../database/practiceSessions';
 import type { PracticeSession } from '../../types/records';
 import type { LocalDate } from '../../types/time';
+
+import { api } from './baseApis';
+import { defineMutation, defineQuery } from './defineEndpoint';
 
 export const practiceApi = api.injectEndpoints({
   endpoints: (build) => ({

@@ -1,10 +1,3 @@
-import { api, privateApi } from './baseApis';
-import {
-  defineMutation,
-  definePrivateMutation,
-  definePrivateQuery,
-  defineQuery,
-} from './defineEndpoint';
 import {
   markRecoveryCodeOffered,
   saveLockOn,
@@ -13,6 +6,14 @@ import {
 import { formatRecoveryCode } from '../../domain/recoveryCode';
 import { findEarlierKey } from '../../usecases/earlierJournal';
 import { lockSettingChanged } from '../slices/lock';
+
+import { api, privateApi } from './baseApis';
+import {
+  defineMutation,
+  definePrivateMutation,
+  definePrivateQuery,
+  defineQuery,
+} from './defineEndpoint';
 
 export const privacyApi = api.injectEndpoints({
   endpoints: (build) => ({

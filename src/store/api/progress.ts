@@ -16,6 +16,7 @@ import {
   undoMarkDone,
 } from '../../usecases/markSteps';
 import { getToday } from '../selectors';
+
 import { api } from './baseApis';
 import { defineMutation, defineQuery } from './defineEndpoint';
 

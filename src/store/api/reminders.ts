@@ -1,5 +1,3 @@
-import { api } from './baseApis';
-import { defineMutation, defineQuery, type EndpointContext } from './defineEndpoint';
 import { findProgress } from '../../database/progress';
 import { listEnabledKinds } from '../../domain/reminderSettings';
 import { getTranslator } from '../../i18n';
@@ -12,6 +10,9 @@ import {
 import { selectStepLanguage, selectUiLanguage } from '../selectors';
 import { remindersSaved, selectReminderSettings } from '../slices/reminders';
 import { selectPracticeEndMs } from '../slices/timer';
+
+import { api } from './baseApis';
+import { defineMutation, defineQuery, type EndpointContext } from './defineEndpoint';
 
 type SaveResult = 'saved' | 'permissionDenied';
 

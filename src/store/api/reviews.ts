@@ -1,8 +1,9 @@
-import { api, privateApi } from './baseApis';
-import { definePrivateQuery, defineQuery } from './defineEndpoint';
 import { listEntriesById } from '../../database/entriesById';
 import { getReview, listEarlierCycleEntryIds } from '../../database/reviews';
 import type { StepRef } from '../../types/course';
+
+import { api, privateApi } from './baseApis';
+import { definePrivateQuery, defineQuery } from './defineEndpoint';
 
 export const reviewApi = api.injectEndpoints({
   endpoints: (build) => ({

@@ -1,6 +1,7 @@
+import { searchJournal, type SearchPage, type SearchRequest } from '../../usecases/searchJournal';
+
 import { api, privateApi } from './baseApis';
 import { definePrivateQuery, defineQuery } from './defineEndpoint';
-import { searchJournal, type SearchPage, type SearchRequest } from '../../usecases/searchJournal';
 
 interface PageRequest {
   queryArg: SearchRequest;

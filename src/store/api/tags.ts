@@ -1,6 +1,7 @@
+import { deleteTag, listTags, mergeTags, renameTag } from '../../database/tags';
+
 import { api, privateApi } from './baseApis';
 import { defineMutation, definePrivateQuery } from './defineEndpoint';
-import { deleteTag, listTags, mergeTags, renameTag } from '../../database/tags';
 
 export const tagQueries = privateApi.injectEndpoints({
   endpoints: (build) => ({

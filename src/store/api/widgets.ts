@@ -1,7 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { api } from './baseApis';
-import { defineMutation, type EndpointContext } from './defineEndpoint';
 import { getPracticeTotal } from '../../database/practiceSessions';
 import { findProgress } from '../../database/progress';
 import { getLocalDate } from '../../domain/localDate';
@@ -14,6 +12,9 @@ import {
 } from '../../usecases/widgetEntries';
 import { selectFormatters, selectStepLanguage, selectUiLanguage } from '../selectors';
 import type { RootState } from '../types';
+
+import { api } from './baseApis';
+import { defineMutation, type EndpointContext } from './defineEndpoint';
 
 /** Shares the latest result of `updateWidgets` between the listener and the screen. */
 export const WIDGET_UPDATE_OPTIONS = { fixedCacheKey: 'updateWidgets' };

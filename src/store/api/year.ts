@@ -1,5 +1,3 @@
-import { privateApi } from './baseApis';
-import { definePrivateQuery } from './defineEndpoint';
 import {
   getDayRecords,
   listActiveYears,
@@ -8,6 +6,9 @@ import {
 } from '../../database/activity';
 import type { Month } from '../../domain/calendar';
 import type { LocalDate } from '../../types/time';
+
+import { privateApi } from './baseApis';
+import { definePrivateQuery } from './defineEndpoint';
 
 const ACTIVITY_TAGS = ['Progress', 'Practice', 'Entry', 'Highlight'] as const;
 

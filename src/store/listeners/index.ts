@@ -1,4 +1,5 @@
 import type { ListenerContext } from '../types';
+
 import { registerCacheListeners } from './cache';
 import { registerDeletedEntryListeners } from './deletedEntries';
 import { registerDeviceListeners } from './device';

@@ -1,8 +1,9 @@
-import { canChangeDisplayedStep } from './stepChange';
 import { remindersApi, RESCHEDULE_OPTIONS } from '../api/reminders';
 import { remindersRestored, remindersSaved } from '../slices/reminders';
 import { selectPracticeEndMs } from '../slices/timer';
 import type { ListenerContext } from '../types';
+
+import { canChangeDisplayedStep } from './stepChange';
 
 export function registerReminderListeners({ startListening, dispatch }: ListenerContext): void {
   const { rescheduleReminders } = remindersApi.endpoints;

@@ -1,7 +1,8 @@
-import { canChangeDisplayedStep } from './stepChange';
 import { WIDGET_UPDATE_OPTIONS, widgetsApi } from '../api/widgets';
 import { dataChanged } from '../events';
 import type { ListenerContext } from '../types';
+
+import { canChangeDisplayedStep } from './stepChange';
 
 export function registerWidgetListeners({ startListening, dispatch }: ListenerContext): void {
   const { updateWidgets } = widgetsApi.endpoints;

@@ -1,4 +1,3 @@
-import { adoptPreferences } from './restore';
 import { privateApi } from '../api/baseApis';
 import { DATA_TAGS, dataChanged } from '../events';
 import { DEFAULT_SETTINGS } from '../slices/settings';
@@ -10,6 +9,8 @@ import {
   timerStopped,
 } from '../slices/timer';
 import type { AppThunk } from '../types';
+
+import { adoptPreferences } from './restore';
 
 /** Keeps a running or unsaved practice session out of the new journal. */
 function discardPractice(): AppThunk {

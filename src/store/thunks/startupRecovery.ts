@@ -1,9 +1,10 @@
 /** The ways out of a journal that cannot be opened. Endpoints need an open one, so these are thunks. */
-import { restoreBackup, type RestoreOptions } from './restore';
 import { parseRecoveryCode } from '../../domain/recoveryCode';
 import { readBackupFile, type EncryptedBackup } from '../../usecases/backupFile';
 import { openJournal } from '../slices/startup';
 import type { AppThunk } from '../types';
+
+import { restoreBackup, type RestoreOptions } from './restore';
 
 export function openWithRecoveryCode(code: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { journal }) => {

@@ -1,5 +1,6 @@
 import type { TextDirection, UiLanguage } from '../../constants/languages';
 import type { SkyPhase } from '../time';
+
 import type { Unsubscribe } from './system';
 
 export type WidgetSize = 'small' | 'medium';

@@ -1,7 +1,8 @@
-import { createFadingPlayer, type FadingPlayer } from './fadingPlayer';
 import type { Services } from '../../types/services';
 import type { SoundName } from '../../types/services/audio';
 import type { Bell, SoundSettings } from '../../types/timer';
+
+import { createFadingPlayer, type FadingPlayer } from './fadingPlayer';
 
 const LOOP_PREVIEW_DURATION_MS = 8000;
 

@@ -1,14 +1,15 @@
 import type { TFunction } from 'i18next';
 
-import { createBellNotifications } from './bellNotifications';
-import { createKeepAlivePlayer } from './keepAlivePlayer';
-import { createTimerSounds } from './timerSounds';
 import { MS_PER_SECOND } from '../../constants/time';
 import { isActive, isCounting } from '../../domain/timer';
 import { findDueBell, listUpcomingBells, type ScheduledBell } from '../../domain/timerBells';
 import type { ErrorDetails } from '../../types/errors';
 import type { Services } from '../../types/services';
 import type { SoundSettings, Timer } from '../../types/timer';
+
+import { createBellNotifications } from './bellNotifications';
+import { createKeepAlivePlayer } from './keepAlivePlayer';
+import { createTimerSounds } from './timerSounds';
 
 const NO_BACKGROUND_SOUND: SoundSettings = { sound: 'none', volume: 0 };
 

@@ -1,6 +1,7 @@
-import { createFadingPlayer, type FadingPlayer } from './fadingPlayer';
 import type { AudioService, SoundName } from '../../types/services/audio';
 import type { Bell, SoundSettings } from '../../types/timer';
+
+import { createFadingPlayer, type FadingPlayer } from './fadingPlayer';
 
 interface TimerSoundsOptions {
   onError(error: unknown): void;

@@ -1,7 +1,8 @@
-import { exportText, listPlaintextFiles, openExport } from './exportActions';
 import { seedEntry } from '../../fixtures/records';
 import { relaunchApp } from '../../renderApp';
 import { press } from '../../userActions';
+
+import { exportText, listPlaintextFiles, openExport } from './exportActions';
 
 async function shareTextExport() {
   const { device } = await openExport({ seed: (sql) => seedEntry(sql) });

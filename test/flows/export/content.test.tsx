@@ -1,5 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { saveEntry } from '../../../src/database/entries';
+import { saveHighlight } from '../../../src/database/highlights';
+import type { SqlConnection } from '../../../src/types/services/storage';
+import { buildEntry, buildHighlight, seedEntry } from '../../fixtures/records';
+import { createTestDevice, runInJournal } from '../../testDevice';
+import { pickDateTime, press } from '../../userActions';
+
 import {
   exportText,
   getSharedText,
@@ -7,12 +14,6 @@ import {
   openExport,
   printBook,
 } from './exportActions';
-import { saveEntry } from '../../../src/database/entries';
-import { saveHighlight } from '../../../src/database/highlights';
-import type { SqlConnection } from '../../../src/types/services/storage';
-import { buildEntry, buildHighlight, seedEntry } from '../../fixtures/records';
-import { createTestDevice, runInJournal } from '../../testDevice';
-import { pickDateTime, press } from '../../userActions';
 
 async function seed(sql: SqlConnection) {
   await seedEntry(sql, { localDate: '2027-03-01', bodyHtml: '<p>Crocus</p>' }, ['garden']);

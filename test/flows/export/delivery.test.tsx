@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { exportText, listPlaintextFiles, openExport } from './exportActions';
 import type { SqlConnection } from '../../../src/types/services/storage';
 import type { FakeDevice } from '../../fakes/device';
 import { seedEntry } from '../../fixtures/records';
 import { createTestDevice } from '../../testDevice';
 import { advanceTime, backgroundAppFor, flushUpdates, press } from '../../userActions';
+
+import { exportText, listPlaintextFiles, openExport } from './exportActions';
 
 const seed = (sql: SqlConnection) => seedEntry(sql, {}, ['walks']);
 

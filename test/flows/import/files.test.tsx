@@ -2,11 +2,12 @@ import fs from 'node:fs';
 
 import { screen } from '@testing-library/react-native';
 
-import { chooseFile, importEntries, openImport, setFileToPick } from './importActions';
 import { buildDayOneEntry, buildDayOneJson, buildZip } from '../../fixtures/dayOne';
 import { seedEntry } from '../../fixtures/records';
 import { readTable } from '../../testDevice';
 import { press } from '../../userActions';
+
+import { chooseFile, importEntries, openImport, setFileToPick } from './importActions';
 
 test('an entry keeps its formatting and punctuation, and has a source id but no step', async () => {
   const { device } = await openImport();

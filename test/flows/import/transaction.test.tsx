@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { chooseFile, importEntries, openImport, setFileToPick } from './importActions';
 import type { FakeDevice } from '../../fakes/device';
 import { buildDayOneEntry, buildDayOneJson } from '../../fixtures/dayOne';
 import { createTestDevice, readTable } from '../../testDevice';
 import { advanceTime, backgroundAppFor, press } from '../../userActions';
+
+import { chooseFile, importEntries, openImport, setFileToPick } from './importActions';
 
 const buildEntries = (length: number) =>
   Array.from({ length }, () => buildDayOneEntry({ tags: ['garden'] }));

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { MINUTE_MS, readSessions, renderRunningTimer } from './timerSetup';
 import type { FakeDevice } from '../../fakes/device';
 import { relaunchApp, renderApp } from '../../renderApp';
 import { advancePlayback, lockPhoneFor, openTimer, startPractice } from '../../timerActions';
 import { advanceTime, backgroundAppFor, flushUpdates, press } from '../../userActions';
+
+import { MINUTE_MS, readSessions, renderRunningTimer } from './timerSetup';
 
 const AUDIO_ERROR_TEXT = 'The sound couldn’t be played.';
 const SAVE_ERROR_TEXT = 'Your practice isn’t saved yet';

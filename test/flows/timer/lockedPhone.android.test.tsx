@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { MINUTE_MS, readSessions, renderRunningTimer, SECOND_MS } from './timerSetup';
 import { selectPracticeEndMs } from '../../../src/store/slices/timer';
 import { relaunchApp } from '../../renderApp';
 import { advancePlayback, lockPhoneFor } from '../../timerActions';
 import { backgroundAppFor, flushUpdates, press, setAppStatus } from '../../userActions';
+
+import { MINUTE_MS, readSessions, renderRunningTimer, SECOND_MS } from './timerSetup';
 
 const EVERY_MINUTE = { intervalBell: 'small_chime', intervalMinutes: 1 } as const;
 

@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { MINUTE_MS, readSessions, renderRunningTimer, SECOND_MS } from './timerSetup';
 import { getStep } from '../../../src/i18n/steps';
 import { readEntries, typeEntryText } from '../../journalActions';
 import { relaunchApp, renderApp } from '../../renderApp';
 import { advancePlayback, lockPhoneFor, openTimer, setDuration } from '../../timerActions';
 import { flushUpdates, press, setAppStatus } from '../../userActions';
+
+import { MINUTE_MS, readSessions, renderRunningTimer, SECOND_MS } from './timerSetup';
 
 const STEP_40 = getStep({ series: 'main', number: 40 }, 'en');
 

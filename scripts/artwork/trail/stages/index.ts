@@ -1,3 +1,5 @@
+import type { Stage } from '../stage';
+
 import { FAR_RIDGE } from './farRidge';
 import { FOREST } from './forest';
 import { GLACIER } from './glacier';
@@ -13,7 +15,6 @@ import { SPRINGS } from './springs';
 import { SUMMIT } from './summit';
 import { TERRACES } from './terraces';
 import { VALLEY_MEADOW } from './valleyMeadow';
-import type { Stage } from '../stage';
 
 /** In course order, which is from the bottom of the painting to its top. */
 export const STAGES: readonly Stage[] = [
