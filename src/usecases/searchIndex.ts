@@ -33,12 +33,17 @@ export function createSearchIndex(
   let rebuildRatio: number | null = null;
   let isDeletionPending = false;
 
-  async function getOpenIndex(): Promise<Database> {
-    if (openIndex) return openIndex;
+  async function openIndexFile(): Promise<Database> {
     const { key } = journal.getOpenJournal();
     openIndex = createDatabase(await openEncryptedConnection(sqlite, `${directory}/index.db`, key));
-    await openIndex.read(enableWriteAheadLog);
     return openIndex;
+  }
+
+  async function getOpenIndex(): Promise<Database> {
+    if (openIndex) return openIndex;
+    const index = await openIndexFile();
+    await index.read(enableWriteAheadLog);
+    return index;
   }
 
   async function deleteFiles(): Promise<void> {
@@ -52,10 +57,13 @@ export function createSearchIndex(
     rebuildRatio = 0;
     try {
       await deleteFiles();
-      await buildIndex(journal.getOpenJournal().database, await getOpenIndex(), (ratio) => {
+      const index = await openIndexFile();
+      await buildIndex(journal.getOpenJournal().database, index, (ratio) => {
         if (isDeletionPending) throw new Error('The rebuild was cancelled by deleteIndex');
         rebuildRatio = ratio;
       });
+      // Only now: through the log, the build would write every page twice.
+      await index.read(enableWriteAheadLog);
     } finally {
       rebuildRatio = null;
     }
