@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { getTranslator } from '../../src/i18n';
 import widgetNames from '../../src/widgets/widgetNames.json';
+
+import { readTextFile } from './project';
 
 const APP_GROUP = 'group.app.daycairn';
 const SOUND_NAMES = ['hourly_chime', 'singing_bowl', 'temple_bell', 'small_chime', 'gong'];
@@ -13,7 +15,7 @@ function assertFileExists(path: string): void {
 }
 
 function assertFileIncludes(path: string, expectedTexts: string[]): void {
-  const content = readFileSync(path, 'utf8');
+  const content = readTextFile(path);
   for (const expectedText of expectedTexts) {
     assert.ok(content.includes(expectedText), `Expected ${path} to include ${expectedText}`);
   }

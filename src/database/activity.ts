@@ -5,7 +5,7 @@ import type { LocalDate } from '../types/time';
 
 import { listNotesOnDate } from './highlights';
 import { listSessionsOnDate } from './practiceSessions';
-import { findRow } from './rows';
+import { findRow, selectIds } from './rows';
 
 export interface DayRecords {
   marks: StepDone[];
@@ -63,17 +63,16 @@ export async function listActiveYears(sql: SqlConnection): Promise<number[]> {
 }
 
 /** Newest first. Both ends are included. */
-async function listEntryIdsBetween(
+function listEntryIdsBetween(
   sql: SqlConnection,
   startDate: LocalDate,
   endDate: LocalDate,
 ): Promise<string[]> {
-  const rows = await sql.getAll<{ id: string }>(
+  return selectIds(sql, 
     `SELECT id FROM journalEntry WHERE deletedAt IS NULL AND localDate BETWEEN ? AND ?
      ORDER BY localDate DESC, createdAt DESC`,
     [startDate, endDate],
   );
-  return rows.map(({ id }) => id);
 }
 
 export function listMonthEntryIds(sql: SqlConnection, month: Month): Promise<string[]> {

@@ -32,7 +32,7 @@ test('a read never sees half a transaction', async () => {
     listValues(),
   ]);
 
-  expect(rows).toHaveLength(2);
+  expect(rows).toEqual([{ value: 1 }, { value: 2 }]);
 });
 
 test('a full disk is reported in place of the failing rollback', async () => {

@@ -11,12 +11,8 @@ export function saveEntry(sql: SqlConnection, entry: JournalEntry): Promise<void
   return upsertRow(sql, 'journalEntry', entry);
 }
 
-export function findEntry(sql: SqlConnection, entryId: string): Promise<JournalEntry | null> {
-  return findRow(sql, 'SELECT * FROM journalEntry WHERE id = ?', [entryId]);
-}
-
 export async function getTaggedEntry(sql: SqlConnection, entryId: string): Promise<TaggedEntry> {
-  const entry = await findEntry(sql, entryId);
+  const entry = await findRow<JournalEntry>(sql, 'SELECT * FROM journalEntry WHERE id = ?', [entryId]);
   if (!entry) throw new AppError('entryNotFound', `No journalEntry has id ${entryId}`);
   const tags = await listEntryTags(sql, entryId);
   return { ...entry, tagNames: tags.map(({ name }) => name) };

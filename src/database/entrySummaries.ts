@@ -15,7 +15,7 @@ interface EntrySummaryRow extends Omit<EntrySummary, 'excerpt' | 'tagNames'> {
 }
 
 /** `clauses` is the SQL after `FROM journalEntry AS entry`; values go in `parameters`. */
-export async function selectEntrySummaries(
+async function selectEntrySummaries(
   sql: SqlConnection,
   clauses: string,
   parameters: SqlValue[],
@@ -99,5 +99,14 @@ export function listEntriesOnThisDay(
        AND substr(entry.localDate, 6) = substr(?, 6) AND entry.localDate < ?
      ORDER BY entry.localDate DESC, entry.createdAt DESC`,
     [today, today],
+  );
+}
+
+/** In the order of `entryIds`. */
+export function listEntriesById(sql: SqlConnection, entryIds: string[]): Promise<EntrySummary[]> {
+  return selectEntrySummaries(
+    sql,
+    'JOIN json_each(?) AS ids ON ids.value = entry.id WHERE +deletedAt IS NULL ORDER BY ids.key',
+    [JSON.stringify(entryIds)],
   );
 }

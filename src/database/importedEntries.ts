@@ -1,6 +1,8 @@
 import type { ImportedEntry } from '../types/import';
 import type { SqlConnection } from '../types/services/storage';
 
+import { insertRowsIfAbsent } from './rows';
+
 interface NewEntry extends Omit<ImportedEntry, 'tagNames'> {
   id: string;
   cycleNumber: number;
@@ -33,13 +35,8 @@ export async function insertImportedEntries(
   sql: SqlConnection,
   entries: readonly NewEntry[],
 ): Promise<number> {
-  const placeholders = `(${ENTRY_COLUMNS.map(() => '?').join()})`;
-  const insertedCount = await sql.run(
-    `INSERT INTO journalEntry (${ENTRY_COLUMNS.join()})
-     VALUES ${entries.map(() => placeholders).join()} ON CONFLICT DO NOTHING`,
-    entries.flatMap((entry) => ENTRY_COLUMNS.map((column) => entry[column])),
-  );
-  const links = entries.flatMap(({ id, tagIds }) => tagIds.map((tagId) => [id, tagId]));
+  const insertedCount = await insertRowsIfAbsent(sql, 'journalEntry', ENTRY_COLUMNS, entries);
+const links = entries.flatMap(({ id, tagIds }) => tagIds.map((tagId) => [id, tagId]));
   await sql.run(
     `INSERT INTO entryTag (entryId, tagId)
      SELECT link.value ->> 0, link.value ->> 1 FROM json_each(?) AS link

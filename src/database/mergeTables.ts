@@ -1,12 +1,14 @@
 /** Reads and writes the tables of a merge a page at a time, with one statement for each page. */
-import type { Highlight, JournalEntry, PracticeSession, StepDone, Tag } from '../types/records';
+import type { Highlight, JournalEntry, StepDone, Tag } from '../types/records';
 import type { SqlConnection, SqlValue } from '../types/services/storage';
+import { splitIntoBatches } from '../utils/batches';
 
-import { getRow } from './rows';
+import type { PracticeSessionRow } from './practiceSessions';
+import { formatColumns, getRow, insertRowsIfAbsent } from './rows';
 
 export interface MergedRows {
   stepDone: StepDone;
-  practiceSession: Omit<PracticeSession, 'completed'> & { completed: number };
+  practiceSession: PracticeSessionRow;
   tag: Tag;
   journalEntry: JournalEntry;
   entryTag: { entryId: string; tagId: string };
@@ -67,10 +69,6 @@ const COLUMNS: { [Table in MergedTable]: (keyof MergedRows[Table] & string)[] } 
 
 const PAGE_ROW_COUNT = 200;
 
-function formatColumns(table: MergedTable): string {
-  return COLUMNS[table].map((column) => `"${column}"`).join();
-}
-
 export async function countPagedRows(sql: SqlConnection): Promise<number> {
   const counts = Object.keys(COLUMNS)
     .filter((table) => table !== 'entryTag')
@@ -93,7 +91,7 @@ export async function findPage<Table extends PagedTable>(
   );
   if (lastRowId === null) return null;
   const rows = await sql.getAll<MergedRows[Table]>(
-    `SELECT ${formatColumns(table)} FROM ${table} WHERE rowid > ? AND rowid <= ?`,
+    `SELECT ${formatColumns(COLUMNS[table])} FROM ${table} WHERE rowid > ? AND rowid <= ?`,
     [afterRowId, lastRowId],
   );
   return { rows, lastRowId };
@@ -107,26 +105,20 @@ export function listRowsByColumn<Table extends MergedTable>(
   values: SqlValue[],
 ): Promise<MergedRows[Table][]> {
   return sql.getAll(
-    `SELECT ${formatColumns(table)} FROM ${table}
+    `SELECT ${formatColumns(COLUMNS[table])} FROM ${table}
      WHERE ${column} IS NOT NULL AND ${column} IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(values)],
   );
 }
 
 /** Skips each row whose primary key or other unique key is taken. */
-export async function insertAbsentRows<Table extends MergedTable>(
+export async function insertMergedRows<Table extends MergedTable>(
   sql: SqlConnection,
   table: Table,
   rows: MergedRows[Table][],
 ): Promise<void> {
-  const placeholders = `(${COLUMNS[table].map(() => '?').join()})`;
   // A page of entries can have more tags than one statement can bind.
-  for (let offset = 0; offset < rows.length; offset += PAGE_ROW_COUNT) {
-    const batch = rows.slice(offset, offset + PAGE_ROW_COUNT);
-    await sql.run(
-      `INSERT INTO ${table} (${formatColumns(table)})
-       VALUES ${batch.map(() => placeholders).join()} ON CONFLICT DO NOTHING`,
-      batch.flatMap((row) => COLUMNS[table].map((column) => row[column] as SqlValue)),
-    );
+  for (const batch of splitIntoBatches(rows, PAGE_ROW_COUNT)) {
+    await insertRowsIfAbsent(sql, table, COLUMNS[table], batch);
   }
 }

@@ -21,13 +21,19 @@ test('only pending migrations run', async () => {
   expect(await database.read(listSampleTables)).toEqual([{ name: 'sample' }]);
 });
 
-test('a failed migration is named and rolled back', async () => {
+test('the error of a failed migration names its version', async () => {
   const database = await openTestDatabase();
 
   await expect(migrateDatabase(database, [...MIGRATIONS, FAILING_MIGRATION])).rejects.toThrow(
     `Migration ${MIGRATIONS.length + 1} failed`,
   );
-  expect(await database.read(listSampleTables)).toEqual([]);
+  });
+
+test('a failed migration is rolled back', async () => {
+const database = await openTestDatabase();
+await Promise.allSettled([migrateDatabase(database, [...MIGRATIONS, FAILING_MIGRATION])]);
+
+expect(await database.read(listSampleTables)).toEqual([]);
 });
 
 test('a database from a newer version is refused', async () => {

@@ -4,6 +4,10 @@ import type { LocalDate } from '../types/time';
 
 import { getRow, upsertRow } from './rows';
 
+export interface PracticeSessionRow extends Omit<PracticeSession, 'completed'> {
+  completed: number;
+}
+
 export interface PracticeTotal {
   practisedSec: number;
   sessionCount: number;
@@ -27,7 +31,7 @@ export async function listSessionsOnDate(
   sql: SqlConnection,
   date: LocalDate,
 ): Promise<PracticeSession[]> {
-  const rows = await sql.getAll<Omit<PracticeSession, 'completed'> & { completed: number }>(
+  const rows = await sql.getAll<PracticeSessionRow>(
     'SELECT * FROM practiceSession WHERE localDate = ? ORDER BY startedAt',
     [date],
   );

@@ -8,6 +8,8 @@ import {
 import type { StepRef } from '../types/course';
 import type { SqlConnection } from '../types/services/storage';
 
+import { selectIds } from './rows';
+
 const IN_CYCLE_AND_SERIES = 'cycleNumber = (SELECT cycleNumber FROM progress) AND series = ?';
 
 /** The minutes and entry ids of each step that `reviewStep` covers, in the current cycle. */
@@ -41,16 +43,15 @@ export async function getReview(sql: SqlConnection, reviewStep: StepRef): Promis
 }
 
 /** Newest first. */
-export async function listEarlierCycleEntryIds(
+export function listEarlierCycleEntryIds(
   sql: SqlConnection,
   step: StepRef,
 ): Promise<string[]> {
-  const rows = await sql.getAll<{ id: string }>(
+  return selectIds(sql, 
     `SELECT id FROM journalEntry
      WHERE deletedAt IS NULL AND series = ? AND stepNumber = ?
        AND cycleNumber < (SELECT cycleNumber FROM progress)
      ORDER BY cycleNumber DESC, createdAt DESC`,
     [step.series, step.number],
   );
-  return rows.map(({ id }) => id);
 }

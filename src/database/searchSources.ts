@@ -3,7 +3,7 @@ import { getPlainText } from '../domain/entryHtml';
 import type { SearchKind, SearchRevision, SearchSource } from '../types/search';
 import type { SqlConnection } from '../types/services/storage';
 
-import { getRow } from './rows';
+import { getRow, selectIds } from './rows';
 
 export interface SearchChange extends SearchRevision {
   kind: SearchKind;
@@ -34,9 +34,8 @@ const SOURCE_QUERIES: Record<SearchKind, string> = {
     FROM json_each(?) AS ids CROSS JOIN tag ON tag.id = ids.value`,
 };
 
-export async function listSourceIds(sql: SqlConnection, kind: SearchKind): Promise<string[]> {
-  const rows = await sql.getAll<{ id: string }>(ID_QUERIES[kind]);
-  return rows.map(({ id }) => id);
+export function listSourceIds(sql: SqlConnection, kind: SearchKind): Promise<string[]> {
+  return selectIds(sql, ID_QUERIES[kind]);
 }
 
 /** In the order of `sourceIds`, without the sources that are deleted. */

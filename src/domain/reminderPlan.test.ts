@@ -4,12 +4,12 @@ import fc from 'fast-check';
 import { createFakeReminderScheduler } from '../../test/fakes/reminderScheduler';
 import { buildProgress } from '../../test/fixtures/records';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../constants/time';
-import { DEFAULT_REMINDER_SETTINGS } from '../store/slices/reminders';
 import type { ReminderSettings } from '../types/reminders';
 
 import { addLocalDays, getLocalDate } from './localDate';
 import { advanceProgress, getDisplayedStep } from './progress';
 import { planReminders, type ReminderPlanInput } from './reminderPlan';
+import { DEFAULT_REMINDER_SETTINGS } from './reminderSettings';
 
 function buildInput(time: string, settings: Partial<ReminderSettings>): ReminderPlanInput {
   return {

@@ -8,6 +8,7 @@ import type { Progress } from '../types/records';
 import type { DailyReminderKind, ReminderKind, ReminderSettings } from '../types/reminders';
 import type { NotificationTrigger } from '../types/services/reminderScheduler';
 
+import { DAYS_PER_WEEK } from './calendar';
 import { isSameStep } from './course';
 import { listHourStartsMs } from './hourStarts';
 import { getLocalDate } from './localDate';
@@ -21,7 +22,6 @@ const TIMER_BELL_COUNT = MAX_INTERVAL_NOTIFICATION_COUNT + 1;
 const HOURLY_HORIZON_HOURS = 48;
 /** iOS rejects a date trigger that has passed by the time it is scheduled. */
 const MIN_LEAD_TIME_MS = 5000;
-const DAYS_PER_WEEK = 7;
 
 const DAILY_KINDS: readonly DailyReminderKind[] = ['morning', 'evening'];
 

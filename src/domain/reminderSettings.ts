@@ -1,8 +1,31 @@
 import { lightFormat } from 'date-fns/lightFormat';
+import { z } from 'zod';
 
 import type { ReminderKind, ReminderSettings } from '../types/reminders';
 
 export const REMINDER_KINDS: readonly ReminderKind[] = ['morning', 'evening', 'hourly'];
+
+const switchSchema = z.boolean().catch(false);
+const timeSchema = z.iso.time({ precision: z.TimePrecision.Minute });
+const hourSchema = z.int().min(0).max(23);
+
+const settingsSchema = z.object({
+  morningOn: switchSchema,
+  morningTime: timeSchema.catch('07:00'),
+  eveningOn: switchSchema,
+  eveningTime: timeSchema.catch('21:00'),
+  hourlyOn: switchSchema,
+  hourlyStart: hourSchema.catch(9),
+  hourlyEnd: hourSchema.catch(20),
+  chime: switchSchema,
+});
+
+export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = settingsSchema.parse({});
+
+/** Never throws: each missing or invalid field of `value` gets its default. */
+export function parseReminderSettings(value: unknown): ReminderSettings {
+  return settingsSchema.catch(DEFAULT_REMINDER_SETTINGS).parse(value);
+}
 
 export function listEnabledKinds(settings: Partial<ReminderSettings>): ReminderKind[] {
   return REMINDER_KINDS.filter((kind) => settings[`${kind}On`]);

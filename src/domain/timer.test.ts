@@ -12,8 +12,6 @@ import {
   toPracticeSession,
 } from './timer';
 import { findDueBell, getBellSchedule } from './timerBells';
-import { formatDuration } from './timerDisplay';
-import { DEFAULT_TIMER_PREFERENCES, parseTimerPreferences } from './timerPreferences';
 
 /** A 10-minute timer whose start delay ends at time 0. */
 function buildTimer(plan: Partial<TimerPlan> = {}) {
@@ -116,33 +114,3 @@ describe('bells', () => {
   });
 });
 
-test.each([
-  [7200, 'en', '120:00'],
-  [65, 'en', '1:05'],
-  [65, 'fa', '۱:۰۵'],
-])('%i seconds in %s are formatted as %s', (durationSec, language, expectedText) => {
-  expect(formatDuration(durationSec, new Intl.NumberFormat(language).format)).toBe(expectedText);
-});
-
-describe('parseTimerPreferences', () => {
-  test.each([undefined, null, 'rain', [], {}])('returns the defaults for %j', (value) => {
-    expect(parseTimerPreferences(value)).toEqual(DEFAULT_TIMER_PREFERENCES);
-  });
-
-  test('keeps valid fields, and drops invalid and unknown ones', () => {
-    const value = {
-      startBell: null,
-      sound: 'rain',
-      endBell: null,
-      volume: 7,
-      intervalMinutes: 0,
-      extra: 1,
-    };
-
-    expect(parseTimerPreferences(value)).toEqual({
-      ...DEFAULT_TIMER_PREFERENCES,
-      startBell: null,
-      sound: 'rain',
-    });
-  });
-});

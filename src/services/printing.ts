@@ -1,11 +1,12 @@
 import { Asset } from 'expo-asset';
-import { File, Paths } from 'expo-file-system';
+import { Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { Platform } from 'react-native';
 
 import type { PrintAssetName, PrintJob, PrintService } from '../types/services/printing';
 import { AppError } from '../utils/errors';
 
+import { readAssetBase64 } from './assets';
 import { toFilePath } from './fileUri';
 import { PRINT_ASSETS } from './printAssets';
 
@@ -19,9 +20,8 @@ async function loadAsset(assetName: PrintAssetName): Promise<string> {
   // In an Android release build, `fromModule` marks an image as downloaded although its `localUri`
   // is a drawable resource name. Only a new `Asset` copies that resource to a file.
   const { name, type, hash, uri } = Asset.fromModule(moduleId);
-  const { localUri } = await new Asset({ name, type, hash, uri }).downloadAsync();
-  if (!localUri) throw new Error(`Asset ${assetName} has no localUri`);
-  return `data:${mimeType};base64,${await new File(localUri).base64()}`;
+  const base64 = await readAssetBase64(new Asset({ name, type, hash, uri }));
+  return `data:${mimeType};base64,${base64}`;
 }
 
 function toPrintOptions({ html, page }: PrintJob): FilePrintOptions {

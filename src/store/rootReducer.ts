@@ -1,13 +1,14 @@
 import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 import { FLUSH, persistReducer } from 'redux-persist';
 
+import type { ReminderSettings } from '../types/reminders';
 import type { KeyValueStorage } from '../types/services/storage';
 import type { Settings } from '../types/settings';
 
 import { api, privateApi } from './api/baseApis';
 import { deviceSlice, type DeviceState } from './slices/device';
 import { lockSlice, type LockState } from './slices/lock';
-import { remindersSlice, type RemindersState } from './slices/reminders';
+import { remindersSlice } from './slices/reminders';
 import { settingsSlice } from './slices/settings';
 import { startupSlice, type StartupState } from './slices/startup';
 import { timerSlice, type TimerState } from './slices/timer';
@@ -21,7 +22,7 @@ export interface RootState {
   lock: LockState;
   startup: StartupState;
   settings: Settings;
-  reminders: RemindersState;
+  reminders: ReminderSettings;
   timer: TimerState;
 }
 

@@ -1,5 +1,6 @@
 import type { Database } from '../database/database';
 import { getExportSummary, listExportRecords } from '../database/exportRecords';
+import { getMonthOf } from '../domain/calendar';
 import { getLinkedStep } from '../domain/course';
 import {
   renderChapter,
@@ -52,7 +53,7 @@ async function renderMonths(
   const monthsByKey = new Map<string, RenderedMonth>();
 
   function addRecord(record: ExportRecord): void {
-    const key = record.localDate.slice(0, 'yyyy-MM'.length);
+    const key = getMonthOf(record.localDate);
     const month = monthsByKey.get(key) ?? { firstDate: record.localDate, steps: [], items: [] };
     const step = record.kind === 'entry' && getLinkedStep(record);
     if (step) month.steps.push(step);

@@ -67,7 +67,7 @@ export function createJournalStorage(services: Services): JournalStorage {
     for (const storage of [keyStorage, keyBackup]) {
       const [read] = await Promise.allSettled([storage.getItem(getKeyName(keyId))]);
       if (read.status === 'rejected') {
-        // `keyBackup` can fail permanently, so its failure must leave every way out available.
+        // `keyBackup` can fail permanently, so its failure must not disable any recovery option.
         if (storage === keyStorage) failure = createKeyStorageError(read.reason);
       } else if (read.value !== null) {
         const database = await openIfKeyMatches(sqlite, databasePath, read.value);

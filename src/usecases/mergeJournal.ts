@@ -4,7 +4,7 @@ import { saveHighlight } from '../database/highlights';
 import {
   countPagedRows,
   findPage,
-  insertAbsentRows,
+  insertMergedRows,
   listRowsByColumn,
   type MergedRows,
   type PagedTable,
@@ -27,7 +27,7 @@ const listIds = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
 
 /** Matches by name. A tag that has been renamed locally still matches by its id. */
 async function mergeTags(sql: SqlConnection, tags: Tag[], localIds: LocalIds): Promise<void> {
-  await insertAbsentRows(sql, 'tag', tags);
+  await insertMergedRows(sql, 'tag', tags);
   const names = tags.map((tag) => tag.normalizedName);
   const localTags = await listRowsByColumn(sql, 'tag', 'normalizedName', names);
   const idsByName = new Map(localTags.map((tag) => [tag.normalizedName, tag.id]));
@@ -60,7 +60,7 @@ async function mergeEntries(
     if (current !== local) await saveEntry(sql, current);
     if (superseded) newEntries.push(superseded);
   }
-  await insertAbsentRows(sql, 'journalEntry', newEntries);
+  await insertMergedRows(sql, 'journalEntry', newEntries);
   return localIds;
 }
 
@@ -73,7 +73,7 @@ async function mergeHighlights(sql: SqlConnection, highlights: Highlight[]): Pro
     const merged = mergeHighlightVersions(local, restored);
     if (merged !== local) await saveHighlight(sql, merged);
   }
-  await insertAbsentRows(sql, 'highlight', highlights);
+  await insertMergedRows(sql, 'highlight', highlights);
 }
 
 async function mergeTables(
@@ -108,14 +108,14 @@ async function mergeTables(
       entryId: localEntryIds.get(entryId) ?? entryId,
       tagId: localTagIds.get(tagId) ?? tagId,
     }));
-    await insertAbsentRows(sql, 'entryTag', localEntryTags);
+    await insertMergedRows(sql, 'entryTag', localEntryTags);
   }
 
   await mergeTable('tag', (tags) => mergeTags(sql, tags, localTagIds));
   await mergeTable('journalEntry', mergeEntriesWithTags);
   await mergeTable('highlight', (highlights) => mergeHighlights(sql, highlights));
   for (const table of ['practiceSession', 'stepDone'] as const) {
-    await mergeTable(table, (rows) => insertAbsentRows(sql, table, rows));
+    await mergeTable(table, (rows) => insertMergedRows(sql, table, rows));
   }
 }
 

@@ -56,7 +56,7 @@ test.each([
 test('ignores JSON in a zip that is not a journal', async () => {
   const zip = buildZip({ 'settings.json': '{"theme":"dark"}', 'Journal.json': JOURNAL_JSON }, 0);
 
-  expect(await readContent(zip)).toHaveLength(1);
+  expect(await readContent(zip)).toMatchObject([{ entry: { importSourceId: 'dayone:A1' } }]);
 });
 
 test('keeps characters that span two chunks', async () => {

@@ -1,15 +1,8 @@
-import { escapeText } from 'entities/escape';
 import { createElement, useImperativeHandle, useState } from 'react';
 
 import { getPlainText } from '../../src/domain/entryHtml';
+import { convertTextToHtml } from '../../src/domain/textToHtml';
 import type { RichTextEditorProps } from '../../src/types/services/editor';
-
-function toParagraphs(text: string) {
-  return text
-    .split('\n')
-    .map((line) => `<p>${escapeText(line)}</p>`)
-    .join('');
-}
 
 /** A text input: `typeText(label, text)` replaces its content, with a paragraph for each line. */
 export function createFakeEditor() {
@@ -35,7 +28,7 @@ export function createFakeEditor() {
     function changeText(nextText: string) {
       if (nextText.length > Math.max(props.maxLength, text.length)) return props.onLengthExceeded();
       setText(nextText);
-      props.onChangeHtml(toParagraphs(nextText));
+      props.onChangeHtml(convertTextToHtml(nextText));
       props.onChangeState({
         bold: false,
         italic: false,

@@ -69,12 +69,18 @@ function postFromPage(type: string, payload?: unknown) {
   return act(async () => fireEvent(getWebView(), 'message', { nativeEvent }));
 }
 
-test('a ready page receives initialHtml, which is not reported as an edit', async () => {
-  const { props } = renderEditor();
-  await postFromPage('editor-ready');
-  await postFromPage('content-update');
+test('a ready page receives initialHtml', async () => {
+renderEditor();
+await postFromPage('editor-ready');
 
-  expect(getInjectedScripts()).toContain('"html":"<p>Initial</p>"');
+expect(getInjectedScripts()).toContain('"html":"<p>Initial</p>"');
+});
+
+test('loading initialHtml is not reported as an edit', async () => {
+const { props } = renderEditor();
+await postFromPage('editor-ready');
+await postFromPage('content-update');
+
   expect(props.onChangeHtml).not.toHaveBeenCalled();
 });
 

@@ -48,7 +48,7 @@ function createQueryFn<Result, Argument>(
   };
 }
 
-/** The one gate in front of the user's writing. */
+/** Throws `locked` instead of calling `handler` while the journal is locked. */
 function requireUnlock<Result, Argument>(
   handler: Handler<Result, Argument>,
 ): Handler<Result, Argument> {

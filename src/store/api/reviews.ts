@@ -1,4 +1,4 @@
-import { listEntriesById } from '../../database/entriesById';
+import { listEntriesById } from '../../database/entrySummaries';
 import { getReview, listEarlierCycleEntryIds } from '../../database/reviews';
 import type { StepRef } from '../../types/course';
 

@@ -1,5 +1,6 @@
 import type { ListenerContext } from '../types';
 
+import { registerBackupListeners } from './backup';
 import { registerCacheListeners } from './cache';
 import { registerDeletedEntryListeners } from './deletedEntries';
 import { registerDeviceListeners } from './device';
@@ -16,6 +17,7 @@ export function registerListeners(context: ListenerContext): void {
   registerCacheListeners(context);
   registerLanguageListeners(context);
   registerLockListeners(context);
+registerBackupListeners(context);
   registerTimerListeners(context);
   registerReminderListeners(context);
   registerWidgetListeners(context);

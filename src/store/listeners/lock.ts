@@ -1,11 +1,6 @@
 import { shouldRelock, type ClockReading } from '../../domain/relock';
-import { deleteTemporaryBackups } from '../../usecases/backupFile';
-import { saveKeyCopies } from '../../usecases/journalKey';
-import { getErrorDetails } from '../../utils/errors';
-import { journalOpened } from '../events';
 import { appStatusChanged, isAppActivation } from '../slices/device';
 import { journalLocked, journalUnlocked, selectNeedsScreenProtection } from '../slices/lock';
-import { keyBackupFailed } from '../slices/startup';
 import type { ListenerContext } from '../types';
 
 function registerRelockListeners({ startListening, dispatch, services }: ListenerContext): void {
@@ -47,29 +42,7 @@ function registerScreenProtectionListener({ startListening, services }: Listener
   });
 }
 
-function registerBackupListeners(context: ListenerContext): void {
-  const { startListening, dispatch, services, journal } = context;
-
-  startListening({
-    actionCreator: journalOpened,
-    effect: async () => {
-      const { keyId, key } = journal.getOpenJournal();
-      try {
-        await saveKeyCopies(services, keyId, key);
-      } catch (error) {
-        dispatch(keyBackupFailed(getErrorDetails(error)));
-      }
-    },
-  });
-
-  startListening({
-    actionCreator: journalOpened,
-    effect: () => deleteTemporaryBackups(services.files),
-  });
-}
-
 export function registerLockListeners(context: ListenerContext): void {
   registerRelockListeners(context);
   registerScreenProtectionListener(context);
-  registerBackupListeners(context);
 }

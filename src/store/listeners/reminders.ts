@@ -1,5 +1,6 @@
 import { remindersApi, RESCHEDULE_OPTIONS } from '../api/reminders';
 import { remindersRestored, remindersSaved } from '../slices/reminders';
+import { selectIsJournalOpen } from '../slices/startup';
 import { selectPracticeEndMs } from '../slices/timer';
 import type { ListenerContext } from '../types';
 
@@ -11,7 +12,7 @@ export function registerReminderListeners({ startListening, dispatch }: Listener
 
   startListening({
     predicate: (action, state, previousState) =>
-      state.startup.status === 'open' &&
+      selectIsJournalOpen(state) &&
       (canChangeDisplayedStep(action, state, previousState) ||
         remindersRestored.match(action) ||
         (remindersSaved.match(action) && hasLastRunFailed) ||

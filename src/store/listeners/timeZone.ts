@@ -1,4 +1,5 @@
 import { selectDeviceLocale } from '../selectors';
+import { selectIsJournalOpen } from '../slices/startup';
 import { selectIsPracticeActive } from '../slices/timer';
 import type { ListenerContext, RootState } from '../types';
 
@@ -17,7 +18,7 @@ export function registerTimeZoneListeners({
   const startupTimeZone = services.locale.getDeviceLocale().timeZone;
 
   const selectShouldReload = (state: RootState): boolean =>
-    state.startup.status === 'open' &&
+    selectIsJournalOpen(state) &&
     state.device.appStatus === 'active' &&
     state.device.isShowingTabs &&
     state.device.modalCount === 0 &&

@@ -8,6 +8,7 @@ import { practiceApi } from '../api/practice';
 import { journalOpened } from '../events';
 import { selectUiLanguage } from '../selectors';
 import { isAppActivation } from '../slices/device';
+import { selectIsJournalOpen } from '../slices/startup';
 import {
   audioSessionConfigured,
   oldestSessionSaved,
@@ -75,7 +76,7 @@ function registerSaveListener({ dispatch, getState, startListening }: ListenerCo
 
   startListening({
     predicate: (action, state, previousState) =>
-      state.startup.status === 'open' &&
+      selectIsJournalOpen(state) &&
       (state.timer.unsavedSessions.length > previousState.timer.unsavedSessions.length ||
         timerRecovered.match(action) ||
         sessionSaveRetried.match(action) ||

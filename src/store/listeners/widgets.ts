@@ -1,5 +1,6 @@
 import { WIDGET_UPDATE_OPTIONS, widgetsApi } from '../api/widgets';
 import { dataChanged } from '../events';
+import { selectIsJournalOpen } from '../slices/startup';
 import type { ListenerContext } from '../types';
 
 import { canChangeDisplayedStep } from './stepChange';
@@ -9,7 +10,7 @@ export function registerWidgetListeners({ startListening, dispatch }: ListenerCo
 
   startListening({
     predicate: (action, state, previousState) =>
-      state.startup.status === 'open' &&
+      selectIsJournalOpen(state) &&
       (canChangeDisplayedStep(action, state, previousState) ||
         (dataChanged.match(action) && action.payload.includes('Practice')) ||
         state.settings.targetMinutes !== previousState.settings.targetMinutes),

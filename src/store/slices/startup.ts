@@ -25,12 +25,13 @@ export const startupSlice = createSlice({
   },
   extraReducers: (builder) => builder.addCase(journalOpened, () => ({ status: 'open' })),
   selectors: {
+selectIsJournalOpen: (state) => state.status === 'open',
     selectIsKeyBackupFailing: (state) => state.status === 'open' && !!state.keyBackupError,
   },
 });
 
 export const { keyBackupFailed } = startupSlice.actions;
-export const { selectIsKeyBackupFailing } = startupSlice.selectors;
+export const { selectIsJournalOpen, selectIsKeyBackupFailing } = startupSlice.selectors;
 
 /** Resolves whether the journal is open. A failure is recorded in the slice. */
 export function openJournal(): AppThunk<Promise<boolean>> {

@@ -1,4 +1,4 @@
-/** The ways out of a journal that cannot be opened. Endpoints need an open one, so these are thunks. */
+/** Recovery from a journal that cannot be opened. Endpoints need an open one, so these are thunks. */
 import { parseRecoveryCode } from '../../domain/recoveryCode';
 import { readBackupFile, type EncryptedBackup } from '../../usecases/backupFile';
 import { openJournal } from '../slices/startup';
