@@ -7,7 +7,7 @@ import { listNotesOnDate } from './highlights';
 import { listSessionsOnDate } from './practiceSessions';
 import { findRow, selectIds } from './rows';
 
-export interface DayRecords {
+interface DayRecords {
   marks: StepDone[];
   /** The first mark on or after the date, which names the step that the user was on. */
   nextMark: StepDone | null;
@@ -68,7 +68,8 @@ function listEntryIdsBetween(
   startDate: LocalDate,
   endDate: LocalDate,
 ): Promise<string[]> {
-  return selectIds(sql, 
+  return selectIds(
+    sql,
     `SELECT id FROM journalEntry WHERE deletedAt IS NULL AND localDate BETWEEN ? AND ?
      ORDER BY localDate DESC, createdAt DESC`,
     [startDate, endDate],

@@ -2,7 +2,7 @@ import type { SqlConnection } from '../types/services/storage';
 
 import { getRow } from './rows';
 
-export interface CourseTotals {
+interface CourseTotals {
   stepCount: number;
   practisedSec: number;
   entryCount: number;

@@ -12,7 +12,9 @@ export function saveEntry(sql: SqlConnection, entry: JournalEntry): Promise<void
 }
 
 export async function getTaggedEntry(sql: SqlConnection, entryId: string): Promise<TaggedEntry> {
-  const entry = await findRow<JournalEntry>(sql, 'SELECT * FROM journalEntry WHERE id = ?', [entryId]);
+  const entry = await findRow<JournalEntry>(sql, 'SELECT * FROM journalEntry WHERE id = ?', [
+    entryId,
+  ]);
   if (!entry) throw new AppError('entryNotFound', `No journalEntry has id ${entryId}`);
   const tags = await listEntryTags(sql, entryId);
   return { ...entry, tagNames: tags.map(({ name }) => name) };

@@ -36,7 +36,7 @@ export async function insertImportedEntries(
   entries: readonly NewEntry[],
 ): Promise<number> {
   const insertedCount = await insertRowsIfAbsent(sql, 'journalEntry', ENTRY_COLUMNS, entries);
-const links = entries.flatMap(({ id, tagIds }) => tagIds.map((tagId) => [id, tagId]));
+  const links = entries.flatMap(({ id, tagIds }) => tagIds.map((tagId) => [id, tagId]));
   await sql.run(
     `INSERT INTO entryTag (entryId, tagId)
      SELECT link.value ->> 0, link.value ->> 1 FROM json_each(?) AS link

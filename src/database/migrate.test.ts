@@ -27,13 +27,13 @@ test('the error of a failed migration names its version', async () => {
   await expect(migrateDatabase(database, [...MIGRATIONS, FAILING_MIGRATION])).rejects.toThrow(
     `Migration ${MIGRATIONS.length + 1} failed`,
   );
-  });
+});
 
 test('a failed migration is rolled back', async () => {
-const database = await openTestDatabase();
-await Promise.allSettled([migrateDatabase(database, [...MIGRATIONS, FAILING_MIGRATION])]);
+  const database = await openTestDatabase();
+  await Promise.allSettled([migrateDatabase(database, [...MIGRATIONS, FAILING_MIGRATION])]);
 
-expect(await database.read(listSampleTables)).toEqual([]);
+  expect(await database.read(listSampleTables)).toEqual([]);
 });
 
 test('a database from a newer version is refused', async () => {

@@ -8,7 +8,7 @@ export interface PracticeSessionRow extends Omit<PracticeSession, 'completed'> {
   completed: number;
 }
 
-export interface PracticeTotal {
+interface PracticeTotal {
   practisedSec: number;
   sessionCount: number;
 }

@@ -43,11 +43,9 @@ export async function getReview(sql: SqlConnection, reviewStep: StepRef): Promis
 }
 
 /** Newest first. */
-export function listEarlierCycleEntryIds(
-  sql: SqlConnection,
-  step: StepRef,
-): Promise<string[]> {
-  return selectIds(sql, 
+export function listEarlierCycleEntryIds(sql: SqlConnection, step: StepRef): Promise<string[]> {
+  return selectIds(
+    sql,
     `SELECT id FROM journalEntry
      WHERE deletedAt IS NULL AND series = ? AND stepNumber = ?
        AND cycleNumber < (SELECT cycleNumber FROM progress)

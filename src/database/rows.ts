@@ -23,7 +23,11 @@ export async function getRow<Row>(
 }
 
 /** The `id` column of each row that `source` selects. */
-export async function selectIds(sql: SqlConnection, source: string, parameters?: SqlValue[]): Promise<string[]> {
+export async function selectIds(
+  sql: SqlConnection,
+  source: string,
+  parameters?: SqlValue[],
+): Promise<string[]> {
   const rows = await sql.getAll<{ id: string }>(source, parameters);
   return rows.map(({ id }) => id);
 }
@@ -58,7 +62,12 @@ export async function insertRowIfAbsent<Row extends ColumnValues<Row>>(
 }
 
 /** One statement that skips each row whose unique key is taken. Resolves the number inserted. */
-export function insertRowsIfAbsent<Row>(sql: SqlConnection, table: string, columns: readonly (keyof Row & string)[], rows: readonly Row[]): Promise<number> {
+export function insertRowsIfAbsent<Row>(
+  sql: SqlConnection,
+  table: string,
+  columns: readonly (keyof Row & string)[],
+  rows: readonly Row[],
+): Promise<number> {
   const placeholders = `(${columns.map(() => '?').join()})`;
   return sql.run(
     `INSERT INTO ${table} (${formatColumns(columns)})

@@ -27,12 +27,12 @@ const PURGE_STEP_PAGE_COUNT = 500;
 /** Kana, Han and Hangul. */
 const CJK_PATTERN = /[\u3005\u3040-\u30FF\u3400-\u9FFF\uAC00-\uD7AF\u{20000}-\u{3FFFF}]/gu;
 
-export interface IndexState extends SearchRevision {
+interface IndexState extends SearchRevision {
   /** 1 while trigrams of erased text remain in the index's segments. */
   hasErasedText: number;
 }
 
-export interface SearchHit {
+interface SearchHit {
   sourceId: string;
   /** Pass it to `findHits` to get the hits after this one. */
   cursor: number;

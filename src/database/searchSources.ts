@@ -5,7 +5,7 @@ import type { SqlConnection } from '../types/services/storage';
 
 import { getRow, selectIds } from './rows';
 
-export interface SearchChange extends SearchRevision {
+interface SearchChange extends SearchRevision {
   kind: SearchKind;
   sourceId: string;
   isErasure: number;

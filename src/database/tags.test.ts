@@ -21,14 +21,16 @@ test('findOrCreateTag resolves the existing tag for a name in another case', () 
     expect(tag.id).toBe('work');
   }));
 
-test('listTags counts no deleted entry', () => runWithTags(async (sql) => {
-await seedEntry(sql, { deletedAt: 1 }, ['job']);
+test('listTags counts no deleted entry', () =>
+  runWithTags(async (sql) => {
+    await seedEntry(sql, { deletedAt: 1 }, ['job']);
 
-expect(await listTags(sql)).toContainEqual({ id: 'job', name: 'job', entryCount: 0 });
-}));
+    expect(await listTags(sql)).toContainEqual({ id: 'job', name: 'job', entryCount: 0 });
+  }));
 
-test('listTags orders by entry count', () => runWithTags(async (sql) => {
-await seedEntry(sql, {}, ['work']);
+test('listTags orders by entry count', () =>
+  runWithTags(async (sql) => {
+    await seedEntry(sql, {}, ['work']);
 
     expect(await listTags(sql)).toEqual([
       { id: 'work', name: 'work', entryCount: 1 },

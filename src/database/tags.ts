@@ -5,7 +5,7 @@ import type { SqlConnection } from '../types/services/storage';
 
 import { findRow, insertRowIfAbsent } from './rows';
 
-export function findTagByName(sql: SqlConnection, name: string): Promise<Tag | null> {
+function findTagByName(sql: SqlConnection, name: string): Promise<Tag | null> {
   return findRow(sql, 'SELECT * FROM tag WHERE normalizedName = ?', [normalizeTagName(name)]);
 }
 

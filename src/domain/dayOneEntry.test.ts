@@ -58,4 +58,3 @@ test('ignores tags that are blank or not strings', () => {
     'long walks',
   ]);
 });
-

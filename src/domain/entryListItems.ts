@@ -14,8 +14,8 @@ export function buildEntryListItems(entries: EntrySummary[]): EntryListItem[] {
   for (const entry of entries) {
     const month = getMonthOf(entry.localDate);
     if (month !== previousMonth) {
-items.push({ type: 'month', key: month, firstDate: getFirstDateOf(month) });
-}
+      items.push({ type: 'month', key: month, firstDate: getFirstDateOf(month) });
+    }
     items.push({ type: 'entry', key: entry.id, entry });
     previousMonth = month;
   }

@@ -2,7 +2,7 @@ import { MS_PER_DAY } from '../constants/time';
 import { clamp } from '../utils/numbers';
 
 /** How long a deleted entry can be restored. */
-export const RETENTION_DAY_COUNT = 30;
+const RETENTION_DAY_COUNT = 30;
 
 /** Entries deleted at or before the returned time have expired. */
 export function getExpiryCutoffMs(nowMs: number): number {

@@ -1,7 +1,7 @@
 import { SYSTEM_FONT_LANGUAGES, type UiLanguage } from '../constants/languages';
 import type { PageLayout, PrintAssetName } from '../types/services/printing';
 
-export type FontDataUris = Record<Exclude<PrintAssetName, 'cover'>, string>;
+type FontDataUris = Record<Exclude<PrintAssetName, 'cover'>, string>;
 
 const TEXT_COLOR = '#2C2C2C';
 const SECONDARY_TEXT_COLOR = '#646862';

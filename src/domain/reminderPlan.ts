@@ -34,7 +34,7 @@ export interface ReminderPlanInput {
   practiceEndMs: number | null;
 }
 
-export interface PlannedReminder {
+interface PlannedReminder {
   /** Starts with `kind`, because a tapped notification reports only its id. */
   id: string;
   kind: ReminderKind;

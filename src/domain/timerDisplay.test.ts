@@ -7,4 +7,3 @@ test.each([
 ])('%i seconds in %s are formatted as %s', (durationSec, language, expectedText) => {
   expect(formatDuration(durationSec, new Intl.NumberFormat(language).format)).toBe(expectedText);
 });
-

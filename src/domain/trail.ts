@@ -15,7 +15,7 @@ export const PAINTING_HEIGHT = STAGE_COUNT * STAGE_HEIGHT;
 /** Tiles mounted on either side of the one at the centre of the viewport. */
 const TILE_OVERSCAN_COUNT = 2;
 
-export interface TrailMarker extends StepRef {
+interface TrailMarker extends StepRef {
   x: number;
   y: number;
 }

@@ -14,7 +14,7 @@ const TIMELINE_HORIZON_HOURS = 96;
 /** iOS renders all entries at once in 30 MB, each with a painting, so sky changes are limited. */
 const SKY_HORIZON_MS = 30 * MS_PER_HOUR;
 
-export interface WidgetTimelineInput {
+interface WidgetTimelineInput {
   progress: Progress;
   /** The practice of the day that `nowMs` counts for. */
   practisedSec: number;

@@ -6,7 +6,7 @@ import type { Step } from '../types/course';
 
 import { getStep } from './steps';
 
-export interface SearchableStep {
+interface SearchableStep {
   step: Step;
   title: string;
   text: string;

@@ -5,7 +5,7 @@ const MAX_OUTLINE_LENGTH = 8_000_000;
 const ROOT_DEPTH = 1;
 const ARRAY_DEPTH = 2;
 
-export interface JsonArrayParser {
+interface JsonArrayParser {
   /** Takes the next chunk of the document, and returns the array's objects that end in it. */
   parseChunk(chunk: string): unknown[];
   /** Returns the document with `null` in place of each object that `parseChunk` has returned. */

@@ -20,7 +20,7 @@ const STORED_METHOD = 0;
 const MAX_COMMENT_LENGTH = 0xffff;
 const MAX_RECORD_LENGTH = 64 * 1024 * 1024;
 
-export interface ZipMember {
+interface ZipMember {
   name: string;
   isCompressed: boolean;
   checksum: number;

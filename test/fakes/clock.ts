@@ -2,8 +2,6 @@ import type { Clock } from '../../src/types/services/system';
 
 import { createEmitter } from './emitter';
 
-export type FakeClock = ReturnType<typeof createFakeClock>;
-
 /** Time passes only through `advance` and `setTime`, independently of JavaScript timers. */
 export function createFakeClock(initialTime: string, areTimersRunning = () => true) {
   let nowMs = new Date(initialTime).getTime();

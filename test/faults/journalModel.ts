@@ -1,5 +1,5 @@
 /** What the journal should hold, in plain maps. Tags are identified by their lower-case name. */
-export interface ModelEntry {
+interface ModelEntry {
   id: string;
   localDate: string;
   text: string;

@@ -25,7 +25,7 @@ interface KillOptions {
   roundCount: number;
 }
 
-export interface KillRound {
+interface KillRound {
   wasJournalInTransaction: boolean;
   wasIndexInTransaction: boolean;
   violations: string[];

@@ -70,16 +70,16 @@ function postFromPage(type: string, payload?: unknown) {
 }
 
 test('a ready page receives initialHtml', async () => {
-renderEditor();
-await postFromPage('editor-ready');
+  renderEditor();
+  await postFromPage('editor-ready');
 
-expect(getInjectedScripts()).toContain('"html":"<p>Initial</p>"');
+  expect(getInjectedScripts()).toContain('"html":"<p>Initial</p>"');
 });
 
 test('loading initialHtml is not reported as an edit', async () => {
-const { props } = renderEditor();
-await postFromPage('editor-ready');
-await postFromPage('content-update');
+  const { props } = renderEditor();
+  await postFromPage('editor-ready');
+  await postFromPage('content-update');
 
   expect(props.onChangeHtml).not.toHaveBeenCalled();
 });

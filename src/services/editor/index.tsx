@@ -8,7 +8,9 @@ import { TentapEditor } from './TentapEditor';
 import { WebViewHost } from './WebViewHost';
 
 export function createEditor(): EditorService {
-  const loadFontCss = createFontCssLoader((moduleId) => readAssetBase64(Asset.fromModule(moduleId)));
+  const loadFontCss = createFontCssLoader((moduleId) =>
+    readAssetBase64(Asset.fromModule(moduleId)),
+  );
   return {
     RichTextEditor: (props) => (
       <TentapEditor {...props} PageHost={WebViewHost} loadFontCss={loadFontCss} />

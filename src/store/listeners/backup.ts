@@ -25,4 +25,3 @@ export function registerBackupListeners(context: ListenerContext): void {
     effect: () => deleteTemporaryBackups(services.files),
   });
 }
-

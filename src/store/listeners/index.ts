@@ -17,7 +17,7 @@ export function registerListeners(context: ListenerContext): void {
   registerCacheListeners(context);
   registerLanguageListeners(context);
   registerLockListeners(context);
-registerBackupListeners(context);
+  registerBackupListeners(context);
   registerTimerListeners(context);
   registerReminderListeners(context);
   registerWidgetListeners(context);

@@ -25,7 +25,7 @@ export const startupSlice = createSlice({
   },
   extraReducers: (builder) => builder.addCase(journalOpened, () => ({ status: 'open' })),
   selectors: {
-selectIsJournalOpen: (state) => state.status === 'open',
+    selectIsJournalOpen: (state) => state.status === 'open',
     selectIsKeyBackupFailing: (state) => state.status === 'open' && !!state.keyBackupError,
   },
 });

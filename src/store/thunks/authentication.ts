@@ -2,7 +2,7 @@ import { journalUnlocked, promptingChanged } from '../slices/lock';
 import type { AppThunk } from '../types';
 
 /** `noScreenLock` grants access: every prompt would fail, and lock the owner out for good. */
-export type AuthenticationResult = 'authenticated' | 'noScreenLock' | 'refused';
+type AuthenticationResult = 'authenticated' | 'noScreenLock' | 'refused';
 
 /** Prompts, and unlocks the journal unless refused. A call during another prompt is refused. */
 export function authenticateOwner(promptMessage: string): AppThunk<Promise<AuthenticationResult>> {
