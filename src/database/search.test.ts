@@ -81,7 +81,7 @@ test('results are ordered by date, then by time', async () => {
 
 test('the second page continues where the first ended', async () => {
   const { saveText, getPage } = await openSearch();
-  for (let day = 11; day <= 27; day += 1) {
+  for (let day = 11; day <= 20; day += 1) {
     await saveText(`day-${day}`, 'rain', { localDate: `2027-01-${day}` });
   }
   const { nextCursor } = await getPage('rain');

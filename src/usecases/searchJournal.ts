@@ -7,7 +7,9 @@ import type { SearchKind, SearchSource } from '../types/search';
 
 import type { SearchIndex } from './searchIndex';
 
-const PAGE_SIZE = 15;
+/** The first page is built again on every pause in typing, so it holds only one screenful. */
+const FIRST_PAGE_SIZE = 8;
+const LATER_PAGE_SIZE = 24;
 
 export interface SearchRequest {
   kind: SearchKind;
@@ -33,12 +35,13 @@ export async function searchJournal(
   const terms = parseSearchQuery(query);
   if (terms.length === 0) return { results: [], nextCursor: null };
 
+  const pageSize = cursor === null ? FIRST_PAGE_SIZE : LATER_PAGE_SIZE;
   const hits = await searchIndex.read((sql) =>
-    findHits(sql, { kind, terms, cursor }, PAGE_SIZE + 1),
+    findHits(sql, { kind, terms, cursor }, pageSize + 1),
   );
   if (hits.length === 0) return { results: [], nextCursor: null };
 
-  const sourceIds = hits.slice(0, PAGE_SIZE).map(({ sourceId }) => sourceId);
+  const sourceIds = hits.slice(0, pageSize).map(({ sourceId }) => sourceId);
   const sources = await database.read((sql) => listSources(sql, kind, sourceIds));
   return {
     results: sources.map(({ text, tagNames, ...fields }) => ({
@@ -46,6 +49,6 @@ export async function searchJournal(
       snippet: buildSnippet(text, terms),
       matchedTagNames: tagNames.filter((name) => containsAnyTerm(name, terms)),
     })),
-    nextCursor: hits.length > PAGE_SIZE ? (hits[PAGE_SIZE - 1]?.cursor ?? null) : null,
+    nextCursor: hits.length > pageSize ? (hits[pageSize - 1]?.cursor ?? null) : null,
   };
 }

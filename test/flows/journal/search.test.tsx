@@ -47,7 +47,7 @@ test('"Show more" adds the next page', async () => {
     },
   });
   await searchJournal(device, 'quiet');
-  expect(screen.getByText('ENTRIES · 15+')).toBeOnTheScreen();
+  expect(screen.getByText('ENTRIES · 8+')).toBeOnTheScreen();
   await press('Show more');
 
   expect(screen.getByText('ENTRIES · 20')).toBeOnTheScreen();
