@@ -27,7 +27,6 @@ interface KillOptions {
 
 interface KillRound {
   wasJournalInTransaction: boolean;
-  wasIndexInTransaction: boolean;
   violations: string[];
 }
 
@@ -78,9 +77,8 @@ async function inspectDevice(
   acknowledgedNumber: number,
 ): Promise<KillRound> {
   const device = createFixedKeyDevice(deviceDirectory);
-  const { documentDirectory, cacheDirectory } = device.files;
+  const { documentDirectory } = device.files;
   const wasJournalInTransaction = existsSync(`${documentDirectory}/journal/journal.db-journal`);
-  const wasIndexInTransaction = existsSync(`${cacheDirectory}/search/index.db-journal`);
   const storage = createStoreDependencies(device);
   try {
     const { database } = await storage.journal.open();
@@ -91,7 +89,7 @@ async function inspectDevice(
     );
     const violations = await listInconsistencies(storage);
     if (!hasExpectedContent) violations.push(`Unexpected entries after save ${acknowledgedNumber}`);
-    return { wasJournalInTransaction, wasIndexInTransaction, violations };
+    return { wasJournalInTransaction, violations };
   } finally {
     exitProcess(device);
   }

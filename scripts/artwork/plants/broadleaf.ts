@@ -82,7 +82,7 @@ const LIMB = {
 } as const;
 
 /** Lengths are fractions of the height of the plant. */
-export interface Species {
+interface Species {
   crownRadiusX: number;
   crownRadiusY: number;
   crownElevation: number;
