@@ -1,15 +1,16 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../components/common/Icon';
 import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
 import { ActiveTimerBar } from '../components/timer/ActiveTimerBar';
 import { useTheme } from '../contexts/ThemeContext';
-import { radii, sizes, spacing } from '../theme';
+import { MAX_DENSE_FONT_SCALE, radii, spacing } from '../theme';
 import type { TabParamList } from '../types/navigation';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 
 const TAB_ICONS = {
   Today: 'sunny',
@@ -21,7 +22,7 @@ const TAB_ICONS = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isNarrow = useWindowDimensions().width < sizes.regularScreenWidth;
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <View style={{ backgroundColor: colors.surface, paddingBottom: insets.bottom }}>
@@ -64,7 +65,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                 variant={isSelected ? 'captionStrong' : 'caption'}
                 color={color}
                 isCentered
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
               >
                 {t(`tabs.${name}`)}
               </Text>

@@ -13,9 +13,7 @@ import { RadioRow } from '../components/common/RadioRow';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { ScrollContent } from '../components/common/ScrollContent';
-import { SegmentedControl } from '../components/common/SegmentedControl';
 import { OnboardingFooter } from '../components/onboarding/OnboardingFooter';
-import { StepNumberField } from '../components/onboarding/StepNumberField';
 import { useTheme } from '../contexts/ThemeContext';
 import { isValidStep, STEP_COUNTS } from '../domain/course';
 import { formatStepLabel } from '../i18n/steps';
@@ -23,6 +21,8 @@ import { spacing } from '../theme';
 import type { Series, StepRef } from '../types/course';
 import type { RootScreenProps } from '../types/navigation';
 import { parseInteger } from '../utils/numbers';
+import { StepNumberField } from '../components/common/StepNumberField';
+import { SeriesControl } from '../components/common/SeriesControl';
 
 const FIRST_STEP: StepRef = { series: 'main', number: 1 };
 
@@ -75,11 +75,7 @@ export function StartingStepScreen({ navigation }: RootScreenProps<'StartingStep
           />
           {isResuming.value && (
             <View style={styles.details}>
-              <SegmentedControl
-                options={[
-                  { value: 'main', label: t('step.series.main') },
-                  { value: 'continuation', label: t('step.series.continuation') },
-                ]}
+              <SeriesControl
                 value={series.value}
                 onChange={series.onChange}
               />

@@ -63,6 +63,8 @@ export const READING_SCALES: Record<ReadingSize, number> = {
 
 /** The largest system font scale that fits in headers, bars and columns. */
 export const MAX_COMPACT_FONT_SCALE = 1.4;
+/** The limit where even that is too large, as in tab labels and weekday names. */
+export const MAX_DENSE_FONT_SCALE = 1.2;
 
 const TALL_SCRIPT_LINE_HEIGHT_RATIO = 1.6;
 

@@ -12,6 +12,8 @@ export const sizes = {
   regularScreenWidth: 360,
 } as const;
 
+export const opacities = { pressed: 0.7, disabled: 0.4 } as const;
+
 export const shadows = {
   card: '0px 2px 12px rgba(0, 0, 0, 0.06)',
   marker: '0px 1px 3px rgba(0, 0, 0, 0.35)',

@@ -4,9 +4,7 @@ import { toLocalDate } from '../../domain/localDate';
 import { useFormatters } from '../../hooks/useFormatters';
 
 import { DateTimePrompt, type DateTimePromptProps } from './DateTimePrompt';
-import { RowContent } from './RowContent';
-import { Touchable } from './Touchable';
-import { ValueBadge } from './ValueBadge';
+import { PickerRow } from './PickerRow';
 
 type DateTimeRowProps = Omit<DateTimePromptProps, 'onClose'>;
 
@@ -20,9 +18,7 @@ export function DateTimeRow(props: DateTimeRowProps): ReactNode {
 
   return (
     <>
-      <Touchable label={`${title}, ${valueText}`} onPress={() => setIsPromptOpen(true)}>
-        <RowContent title={title} accessory={<ValueBadge text={valueText} />} />
-      </Touchable>
+      <PickerRow title={title} valueText={valueText} onPress={() => setIsPromptOpen(true)} />
       {isPromptOpen && <DateTimePrompt {...props} onClose={() => setIsPromptOpen(false)} />}
     </>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
-import { radii, sizes, type ColorName } from '../../theme';
+import { opacities, radii, sizes, type ColorName } from '../../theme';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -54,5 +54,5 @@ export function IconButton({
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: opacities.disabled },
 });

@@ -1,10 +1,11 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 
 import { useHasLargeText } from '../../hooks/useHasLargeText';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
 import { Card, type CardProps } from './Card';
 import { Divider } from './Divider';
+import { ICON_ROW_TEXT_INSET } from './RowContent';
 
 interface ListGroupProps extends CardProps {
   /** Set to `false` when the rows have no icon tiles, so that dividers start at their text. */
@@ -14,7 +15,7 @@ interface ListGroupProps extends CardProps {
 /** A card with a divider between its direct children. */
 export function ListGroup({ hasIcons = true, children, ...props }: ListGroupProps): ReactNode {
   const hasLargeText = useHasLargeText();
-  const inset = hasIcons && !hasLargeText ? sizes.iconTile + spacing.md * 2 : spacing.lg;
+  const inset = hasIcons && !hasLargeText ? ICON_ROW_TEXT_INSET : spacing.lg;
 
   return (
     <Card {...props}>

@@ -14,7 +14,7 @@ import { durationsMs, type ColorName } from '../../theme';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-const FILL_TIMING = { duration: durationsMs.ring, easing: Easing.out(Easing.cubic) };
+export const RING_TIMING = { duration: durationsMs.ring, easing: Easing.out(Easing.cubic) };
 
 interface ProgressRingProps {
   /** From 0 to 1. */
@@ -47,7 +47,7 @@ export function ProgressRing({
     strokeDashoffset: circumference * (1 - animatedRatio.get()),
   }));
 
-  useEffect(() => animatedRatio.set(withTiming(ratio, FILL_TIMING)), [animatedRatio, ratio]);
+  useEffect(() => animatedRatio.set(withTiming(ratio, RING_TIMING)), [animatedRatio, ratio]);
 
   return (
     <ProgressRoot

@@ -9,6 +9,9 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 
+/** Where the text of a row with an icon starts, and so its divider. */
+export const ICON_ROW_TEXT_INSET = sizes.iconTile + spacing.md * 2;
+
 export interface RowContentProps {
   title: string;
   titleLanguage?: UiLanguage;

@@ -3,12 +3,11 @@ import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'r
 
 import type { UiLanguage } from '../../constants/languages';
 import { useTextLanguage } from '../../contexts/TextLanguageContext';
-import { getTextStyle, MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
+import { getTextStyle, MAX_COMPACT_FONT_SCALE, MAX_DENSE_FONT_SCALE, spacing } from '../../theme';
 
 import { Text } from './Text';
 
 const MAX_DISPLAY_LINE_COUNT = 2;
-const MAX_TITLE_FONT_SCALE = 1.2;
 
 interface SkyTitleProps {
   overline: string;
@@ -20,7 +19,7 @@ interface SkyTitleProps {
 /** A heading over the painted sky. A title of more than two lines steps down a size. */
 export function SkyTitle({ overline, title, titleLanguage, onLayout }: SkyTitleProps): ReactNode {
   const { language } = useTextLanguage();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_TITLE_FONT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_DENSE_FONT_SCALE);
   const [overflowingTitle, setOverflowingTitle] = useState<string | null>(null);
 
   function detectOverflow({ nativeEvent }: LayoutChangeEvent): void {
@@ -46,7 +45,7 @@ export function SkyTitle({ overline, title, titleLanguage, onLayout }: SkyTitleP
         color="onPainting"
         language={titleLanguage}
         isCentered
-        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
         textBreakStrategy="balanced"
         lineBreakStrategyIOS="standard"
         onLayout={detectOverflow}

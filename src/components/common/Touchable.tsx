@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { sizes } from '../../theme';
+import { opacities, sizes } from '../../theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** What a screen reader announces. */
@@ -32,5 +32,5 @@ export function Touchable({ label, role = 'button', style, ...props }: Touchable
 
 const styles = StyleSheet.create({
   target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
-  pressed: { opacity: 0.7 },
+  pressed: { opacity: opacities.pressed },
 });

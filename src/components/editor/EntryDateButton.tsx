@@ -6,7 +6,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { parseLocalDate } from '../../domain/localDate';
 import { useFormatters } from '../../hooks/useFormatters';
-import { spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
 import type { LocalDate } from '../../types/time';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -14,7 +14,6 @@ import { Touchable } from '../common/Touchable';
 
 /** Longer than the gap between keystrokes, so that "Saved" does not blink while the user types. */
 const SAVED_LABEL_DELAY_MS = 700;
-const MAX_FONT_SCALE = 1.4;
 
 interface EntryDateButtonProps {
   localDate: LocalDate;
@@ -38,7 +37,7 @@ export function EntryDateButton({
   return (
     <Touchable label={labelParts.join(', ')} onPress={() => onPress()} style={styles.button}>
       <View style={styles.row}>
-        <Text variant="label" isCentered maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.date}>
+        <Text variant="label" isCentered maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.date}>
           {formatDate(localDate, isThisYear ? 'shortWeekdayDate' : 'medium')}
         </Text>
         <Icon name="chevron-down" size={14} color="textSecondary" />
@@ -47,7 +46,7 @@ export function EntryDateButton({
         {isSaved && (
           <Animated.View entering={FadeIn.delay(SAVED_LABEL_DELAY_MS)} style={styles.row}>
             <Icon name="checkmark" size={13} color="textSecondary" />
-            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
               {t('editor.saved')}
             </Text>
           </Animated.View>
@@ -61,6 +60,6 @@ const styles = StyleSheet.create({
   button: { maxWidth: '100%', alignItems: 'center', paddingTop: spacing.sm },
   row: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   date: { flexShrink: 1 },
-  // Reserves the label's height at `MAX_FONT_SCALE`, so that the page below never moves.
+  // Reserves the label's height at `MAX_COMPACT_FONT_SCALE`, so that the page below never moves.
   status: { minHeight: spacing.xl },
 });

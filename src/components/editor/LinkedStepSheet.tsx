@@ -6,10 +6,9 @@ import { useSheet } from '../../hooks/useSheet';
 import { formatStepHeading } from '../../i18n/steps';
 import { spacing } from '../../theme';
 import type { Step } from '../../types/course';
-import { LanguageScope } from '../common/LanguageScope';
 import { Section } from '../common/Section';
 import { Sheet } from '../common/Sheet';
-import { Text } from '../common/Text';
+import { StepParagraphs } from '../reader/StepParagraphs';
 
 interface LinkedStepSheetProps {
   step: Step;
@@ -29,13 +28,7 @@ export function LinkedStepSheet({ step, onClose }: LinkedStepSheetProps): ReactN
     <Sheet controller={sheet} title={formatStepHeading(t, step)}>
       {parts.map(({ title, variant, paragraphs }) => (
         <Section key={variant} title={title}>
-          <LanguageScope language={step.language} style={styles.paragraphs}>
-            {paragraphs.map((paragraph, index) => (
-              <Text key={index} variant={variant} selectable>
-                {paragraph}
-              </Text>
-            ))}
-          </LanguageScope>
+          <StepParagraphs paragraphs={paragraphs} language={step.language} variant={variant} isSelectable style={styles.paragraphs} />
         </Section>
       ))}
     </Sheet>
@@ -43,5 +36,5 @@ export function LinkedStepSheet({ step, onClose }: LinkedStepSheetProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  paragraphs: { gap: spacing.md, paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+  paragraphs: {  paddingBottom: spacing.sm },
 });

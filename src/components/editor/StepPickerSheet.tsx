@@ -8,10 +8,10 @@ import { useStepLookup } from '../../hooks/useStepLookup';
 import type { StepRef } from '../../types/course';
 import { parseInteger } from '../../utils/numbers';
 import { Button } from '../common/Button';
-import { SegmentedControl } from '../common/SegmentedControl';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
-import { StepNumberField } from '../onboarding/StepNumberField';
+import { StepNumberField } from '../common/StepNumberField';
+import { SeriesControl } from '../common/SeriesControl';
 
 interface StepPickerSheetProps {
   onSelect: (step: StepRef) => void;
@@ -40,11 +40,7 @@ export function StepPickerSheet({ onSelect, onClose }: StepPickerSheetProps): Re
       footer={<Button label={t('common.done')} isDisabled={!step} onPress={confirmStep} />}
     >
       {progress.continuationUnlocked && (
-        <SegmentedControl
-          options={[
-            { value: 'main', label: t('step.series.main') },
-            { value: 'continuation', label: t('step.series.continuation') },
-          ]}
+        <SeriesControl
           value={series}
           onChange={setSeries}
         />

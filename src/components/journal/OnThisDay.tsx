@@ -9,11 +9,11 @@ import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
 import { radii, spacing } from '../../theme';
 import type { EntrySummary } from '../../types/records';
-import { Button } from '../common/Button';
 import { ErrorBanner } from '../common/ErrorBanner';
 import { Text } from '../common/Text';
 
 import { EntryCard } from './EntryCard';
+import { ShowMoreButton } from '../common/ShowMoreButton';
 
 const REVEALED_ENTRY_COUNT = 5;
 
@@ -47,9 +47,7 @@ export function OnThisDay({ onOpenEntry }: OnThisDayProps): ReactNode {
         </View>
       ))}
       {visibleCount < entries.length && (
-        <Button
-          label={t('common.showMore')}
-          variant="text"
+        <ShowMoreButton
           onPress={() => setVisibleCount(visibleCount + REVEALED_ENTRY_COUNT)}
           style={styles.button}
         />

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getAdjacentStep } from '../../domain/course';
 import { useProgress } from '../../hooks/useProgress';
 import { formatStepLabel } from '../../i18n/steps';
-import { spacing } from '../../theme';
+import { MAX_DENSE_FONT_SCALE, spacing } from '../../theme';
 import type { StepRef } from '../../types/course';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -29,7 +29,7 @@ export function AdjacentStepLink({ step, offset, onSelect }: AdjacentStepLinkPro
   return (
     <Touchable label={label} onPress={() => onSelect(target)} style={styles.link}>
       {offset < 0 && <Icon name="chevron-back" size={18} color="primary" />}
-      <Text variant="label" color="primary" maxFontSizeMultiplier={1.2} style={styles.label}>
+      <Text variant="label" color="primary" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE} style={styles.label}>
         {label}
       </Text>
       {offset > 0 && <Icon name="chevron-forward" size={18} color="primary" />}

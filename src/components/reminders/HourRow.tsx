@@ -1,11 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { RowContent } from '../common/RowContent';
-import { Touchable } from '../common/Touchable';
-import { ValueBadge } from '../common/ValueBadge';
 
 import { HourSheet, type HourSheetProps } from './HourSheet';
+import { PickerRow } from '../common/PickerRow';
 
 type HourRowProps = Omit<HourSheetProps, 'onClose'>;
 
@@ -16,9 +14,7 @@ export function HourRow(props: HourRowProps): ReactNode {
 
   return (
     <>
-      <Touchable label={`${props.title}, ${valueText}`} onPress={() => setIsSheetOpen(true)}>
-        <RowContent title={props.title} accessory={<ValueBadge text={valueText} />} />
-      </Touchable>
+      <PickerRow title={props.title} valueText={valueText} onPress={() => setIsSheetOpen(true)} />
       {isSheetOpen && <HourSheet {...props} onClose={() => setIsSheetOpen(false)} />}
     </>
   );

@@ -24,8 +24,8 @@ export function ReminderPreview({ time }: ReminderPreviewProps): ReactNode {
   const { colors } = useTheme();
   const { formatTimeOfDay } = useFormatters();
   const { displayedStep } = useProgress();
-  const getStep = useStepLookup();
-  const step = displayedStep && getStep(displayedStep);
+  const lookUpStep = useStepLookup();
+  const step = displayedStep && lookUpStep(displayedStep);
   const { title, body } = formatReminderText(t, 'morning', step);
   const { hour, minute } = parseReminderTime(time);
 

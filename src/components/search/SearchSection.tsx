@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import type { SearchResultList } from '../../hooks/useSearchResults';
-import { Button } from '../common/Button';
 import { Section } from '../common/Section';
+import { ShowMoreButton } from '../common/ShowMoreButton';
 
 interface SearchSectionProps {
   title: string;
@@ -23,7 +23,7 @@ export function SearchSection({ title, list, children }: SearchSectionProps): Re
     <Section title={`${title} · ${formatNumber(results.length)}${hasNextPage ? '+' : ''}`}>
       {children}
       {hasNextPage && (
-        <Button label={t('common.showMore')} variant="text" onPress={fetchNextPage} />
+        <ShowMoreButton onPress={fetchNextPage} />
       )}
     </Section>
   );

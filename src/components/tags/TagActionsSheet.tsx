@@ -33,7 +33,7 @@ export function TagActionsSheet({ tag, otherTags, onClose }: TagActionsSheetProp
   const [deleteTag] = useDeleteTagMutation();
   const [pageName, setPageName] = useState<'menu' | 'rename' | 'merge'>('menu');
   const [mergeTarget, setMergeTarget] = useState<TagSummary | null>(null);
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   function submitName(name: string): void {
     const conflictingTag = otherTags.find((otherTag) => isSameTagName(otherTag.name, name));
@@ -46,8 +46,8 @@ export function TagActionsSheet({ tag, otherTags, onClose }: TagActionsSheetProp
     mergeTags({ sourceId: tag.id, targetId }).unwrap().then(sheet.dismiss, showError);
   }
 
-  function confirmDelete(): void {
-    setIsConfirmingDelete(false);
+  function confirmDeletion(): void {
+    setIsConfirmingDeletion(false);
     deleteTag(tag.id).unwrap().then(sheet.dismiss, showError);
   }
 
@@ -73,7 +73,7 @@ export function TagActionsSheet({ tag, otherTags, onClose }: TagActionsSheetProp
             subtitle={t('tags.deleteDescription')}
             isDestructive
             accessory={null}
-            onPress={() => setIsConfirmingDelete(true)}
+            onPress={() => setIsConfirmingDeletion(true)}
           />
         </ListGroup>
       )}
@@ -89,15 +89,15 @@ export function TagActionsSheet({ tag, otherTags, onClose }: TagActionsSheetProp
           onCancel={() => setMergeTarget(null)}
         />
       )}
-      {isConfirmingDelete && (
+      {isConfirmingDeletion && (
         <Dialog
           icon="trash-outline"
           title={t('tags.deleteTitle', { name: tag.name })}
           message={t('tags.deleteMessage')}
           confirmLabel={t('common.delete')}
           isDestructive
-          onConfirm={confirmDelete}
-          onCancel={() => setIsConfirmingDelete(false)}
+          onConfirm={confirmDeletion}
+          onCancel={() => setIsConfirmingDeletion(false)}
         />
       )}
     </Sheet>

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useListTagsQuery } from '../../store/api/tags';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import type { TagSummary } from '../../types/journal';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
@@ -17,9 +17,10 @@ import { ListRow } from '../common/ListRow';
 import { LoadingPlaceholder } from '../common/LoadingPlaceholder';
 
 import { TagActionsSheet } from './TagActionsSheet';
+import { ICON_ROW_TEXT_INSET } from '../common/RowContent';
 
 function TagDivider(): ReactNode {
-  return <Divider inset={sizes.iconTile + spacing.md * 2} />;
+  return <Divider inset={ICON_ROW_TEXT_INSET} />;
 }
 
 export function TagList(): ReactNode {

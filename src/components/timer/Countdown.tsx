@@ -9,8 +9,8 @@ import Animated, {
 
 import { useTheme } from '../../contexts/ThemeContext';
 import { useTimerDisplay } from '../../hooks/useTimerDisplay';
-import { durationsMs, MAX_COMPACT_FONT_SCALE, radii, spacing } from '../../theme';
-import { ProgressRing } from '../common/ProgressRing';
+import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '../../theme';
+import { ProgressRing, RING_TIMING } from '../common/ProgressRing';
 import { Text } from '../common/Text';
 
 const MAX_DIAMETER = 256;
@@ -18,8 +18,6 @@ const MAX_DIAMETER_TO_SCREEN_HEIGHT_RATIO = 0.4;
 const STROKE_WIDTH = 4;
 const MARKER_DIAMETER = 16;
 
-/** Equal to the timing of `ProgressRing`, so that the marker stays on the end of the arc. */
-const MARKER_TIMING = { duration: durationsMs.ring, easing: Easing.out(Easing.cubic) };
 
 interface CountdownProps {
   plannedSec: number;
@@ -37,7 +35,7 @@ export function Countdown({ plannedSec }: CountdownProps): ReactNode {
   }));
 
   useEffect(
-    () => markerRatio.set(withTiming(remainingRatio, MARKER_TIMING)),
+    () => markerRatio.set(withTiming(remainingRatio, RING_TIMING)),
     [markerRatio, remainingRatio],
   );
 

@@ -9,7 +9,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { useIsSliderInverted } from '../../hooks/useIsSliderInverted';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectTimerPreferences, timerPreferencesChanged } from '../../store/slices/timer';
-import { radii, sizes, spacing } from '../../theme';
+import { opacities, radii, sizes, spacing } from '../../theme';
 import type { BackgroundSound, SoundSettings } from '../../types/timer';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -115,6 +115,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
   },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: opacities.disabled },
   slider: { flex: 1, height: sizes.touchTarget },
 });

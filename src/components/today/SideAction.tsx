@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
-import { MAX_COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '../../theme';
 import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 
 interface SideActionProps {
   icon: IconName;
@@ -15,7 +16,7 @@ interface SideActionProps {
 
 export function SideAction({ icon, label, onPress }: SideActionProps): ReactNode {
   const { colors } = useTheme();
-  const isNarrow = useWindowDimensions().width < sizes.regularScreenWidth;
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <Touchable

@@ -6,7 +6,7 @@ import Animated, { type AnimatedStyle } from 'react-native-reanimated';
 import { useTheme } from '../../contexts/ThemeContext';
 import { usePracticeToday } from '../../hooks/usePracticeToday';
 import { formatStepLabel } from '../../i18n/steps';
-import { MAX_COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, MAX_DENSE_FONT_SCALE, radii, sizes, spacing } from '../../theme';
 import type { Step } from '../../types/course';
 import { Icon } from '../common/Icon';
 import { ProgressRing } from '../common/ProgressRing';
@@ -17,7 +17,7 @@ const TITLE_PROPS = {
   color: 'onPainting',
   isCentered: true,
   numberOfLines: 1,
-  maxFontSizeMultiplier: 1.2,
+  maxFontSizeMultiplier: MAX_DENSE_FONT_SCALE,
 } as const;
 
 interface TodayHeaderProps {

@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useStepLookup } from '../../hooks/useStepLookup';
-import { shadows, spacing } from '../../theme';
+import { MAX_DENSE_FONT_SCALE, shadows, spacing } from '../../theme';
 import type { StepRef } from '../../types/course';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -45,14 +45,14 @@ export function PositionCard({ stepRef, positionText }: PositionCardProps): Reac
           </Text>
         </ProgressRing>
         <View style={styles.texts}>
-          <Text variant="overline" color="primary" maxFontSizeMultiplier={1.2}>
+          <Text variant="overline" color="primary" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
             {t('trail.status.current')}
           </Text>
           <Text
             variant="stepTitle"
             language={step.language}
             numberOfLines={hasLargeText ? 1 : 2}
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
           >
             {step.title}
           </Text>

@@ -10,12 +10,12 @@ import { findSteps, listSearchableSteps } from '../../i18n/stepSearch';
 import { useAppSelector } from '../../store/hooks';
 import { selectStepLanguage } from '../../store/selectors';
 import { spacing } from '../../theme';
-import { Button } from '../common/Button';
 import { IconDisc } from '../common/IconDisc';
 import { Introduction } from '../common/Introduction';
 import { ListGroup } from '../common/ListGroup';
 import { SnippetText } from '../common/SnippetText';
 import { StepRow } from '../reader/StepRow';
+import { ShowMoreButton } from '../common/ShowMoreButton';
 
 const PAGE_SIZE = 15;
 
@@ -62,9 +62,7 @@ export function StepSearchResults({ query, stageCount }: StepSearchResultsProps)
         ))}
       </ListGroup>
       {steps.length > visibleCount && (
-        <Button
-          label={t('common.showMore')}
-          variant="text"
+        <ShowMoreButton
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}

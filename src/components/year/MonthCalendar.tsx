@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   getAdjacentMonth,
@@ -14,13 +14,14 @@ import {
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppSelector } from '../../store/hooks';
 import { selectDeviceLocale, selectToday } from '../../store/selectors';
-import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, MAX_DENSE_FONT_SCALE, spacing } from '../../theme';
 import type { LocalDate } from '../../types/time';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 
 import { CalendarDay } from './CalendarDay';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 
 /** A language with longer weekday abbreviations gets their one-letter forms. */
 const MAX_WEEKDAY_LENGTH = 4;
@@ -44,7 +45,7 @@ export function MonthCalendar({
   const { formatDate } = useFormatters();
   const { firstWeekday } = useAppSelector(selectDeviceLocale);
   const today = useAppSelector(selectToday);
-  const isNarrow = useWindowDimensions().width < sizes.regularScreenWidth;
+  const isNarrow = useIsNarrowScreen();
   const weekdayDates = listWeekdayDates(firstWeekday);
   const hasLongWeekdays = weekdayDates.some(
     (date) => formatDate(date, 'weekday').length > MAX_WEEKDAY_LENGTH,
@@ -81,7 +82,7 @@ export function MonthCalendar({
             variant="caption"
             color="textSecondary"
             isCentered
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
             style={styles.cell}
           >
             {formatDate(date, hasLongWeekdays ? 'weekdayInitial' : 'weekday')}

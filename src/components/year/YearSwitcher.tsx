@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { useListActiveYearsQuery } from '../../store/api/year';
-import { spacing } from '../../theme';
+import { MAX_DENSE_FONT_SCALE, spacing } from '../../theme';
 import { Chip } from '../common/Chip';
 import { OptionSheet } from '../common/OptionSheet';
 
@@ -29,7 +29,7 @@ export function YearSwitcher({ year, currentYear, onChange }: YearSwitcherProps)
         label={`${t('year.chooseYear')}, ${formatYear(year)}`}
         endIcon="chevron-down"
         onPress={() => setIsSheetOpen(true)}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
         style={styles.chip}
       />
       {isSheetOpen && (

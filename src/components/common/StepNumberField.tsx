@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { parseInteger } from '../../utils/numbers';
-import { Stepper } from '../common/Stepper';
-import { Text } from '../common/Text';
-import { TextField } from '../common/TextField';
+import { Stepper } from './Stepper';
+import { Text } from './Text';
+import { TextField } from './TextField';
 
 interface StepNumberFieldProps {
   text: string;

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useListEntriesByIdQuery } from '../../store/api/reviews';
-import { Button } from '../common/Button';
 import { ErrorBanner } from '../common/ErrorBanner';
-import { EntryCard } from '../journal/EntryCard';
+import { EntryCard } from './EntryCard';
+import { ShowMoreButton } from '../common/ShowMoreButton';
 
 const PAGE_SIZE = 15;
 
@@ -38,9 +38,7 @@ export function EntryCards({ entryIds, isNested }: EntryCardsProps): ReactNode {
         />
       ))}
       {entries && entryIds.length > visibleCount && (
-        <Button
-          label={t('common.showMore')}
-          variant="text"
+        <ShowMoreButton
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
