@@ -10,9 +10,10 @@ import { createPreviewPrivacyServices } from './standIns/privacy';
 import { createPreviewReminderScheduler } from './standIns/reminderScheduler';
 import { rejectAfterShutdown } from './standIns/shutdown';
 import { sqlite } from './standIns/sqlite';
-import { createBrowserStorage, createPreviewSystem, type PreviewSystem } from './standIns/system';
+import { createPreviewSystem, type PreviewSystem } from './standIns/system';
 import { DateTimePicker, RootView, Switch } from './standIns/views';
-import { createPreviewWidgets } from './standIns/widgets';
+import { createFakeWidgets } from '../test/fakes/widgets';
+import { createBrowserStorage } from './standIns/storage';
 
 /** The app's services, with the extra controls of their stand-ins. */
 export interface PreviewDevice extends Services {
@@ -22,7 +23,7 @@ export interface PreviewDevice extends Services {
   locale: PreviewLocale;
   printing: ReturnType<typeof createPreviewPrinting>;
   reminderScheduler: ReturnType<typeof createPreviewReminderScheduler>;
-  widgets: ReturnType<typeof createPreviewWidgets>;
+  widgets: ReturnType<typeof createFakeWidgets>;
 }
 
 declare global {
@@ -57,6 +58,6 @@ export function createPreviewDevice(shutdownSignal: AbortSignal): PreviewDevice 
     settingsStorage: createBrowserStorage('settings', shutdownSignal),
     sqlite: rejectAfterShutdown(sqlite, shutdownSignal),
     views: { RootView, Switch, DateTimePicker },
-    widgets: createPreviewWidgets(system),
+    widgets: createFakeWidgets(system),
   };
 }

@@ -1,12 +1,11 @@
 import type { EditorBridge } from '@10play/tentap-editor';
-import { base64 } from '@scure/base';
-import { Asset } from 'expo-asset';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactNode } from 'react';
 import type WebView from 'react-native-webview';
 
 import { createFontCssLoader } from '../../src/services/editor/pageStyles';
 import { TentapEditor, type PageHostProps } from '../../src/services/editor/TentapEditor';
 import type { EditorService } from '../../src/types/services/editor';
+import { readAssetBase64 } from './assets';
 
 function runScript(frame: HTMLIFrameElement | null, source: string): void {
   const page = frame?.contentDocument;
@@ -68,10 +67,6 @@ function IframeHost({ editor, label, onMessage }: PageHostProps): ReactNode {
   );
 }
 
-async function readAssetBase64(moduleId: number): Promise<string> {
-  const response = await fetch(Asset.fromModule(moduleId).uri);
-  return base64.encode(new Uint8Array(await response.arrayBuffer()));
-}
 
 /** The app's own editor page and bridges, in an iframe instead of a WebView. */
 export function createPreviewEditor(): EditorService {

@@ -1,11 +1,10 @@
-import { base64 } from '@scure/base';
-import { Asset } from 'expo-asset';
 
 import { PRINT_ASSETS } from '../../src/services/printAssets';
 import type { PrintJob, PrintService } from '../../src/types/services/printing';
 
 import { files } from './files';
 import { printHtml } from './printDialog';
+import { readAssetBase64 } from './assets';
 
 interface PreviewPrinting extends PrintService {
   /** For the end-to-end tests, which render it with Chromium. */
@@ -20,9 +19,7 @@ export function createPreviewPrinting(): PreviewPrinting {
     supportsPageRule: true,
     async loadAsset(name) {
       const { moduleId, mimeType } = PRINT_ASSETS[name];
-      const response = await fetch(Asset.fromModule(moduleId).uri);
-      const bytes = new Uint8Array(await response.arrayBuffer());
-      return `data:${mimeType};base64,${base64.encode(bytes)}`;
+      return `data:${mimeType};base64,${await readAssetBase64(moduleId)}`;
     },
     async createPdf(job) {
       printing.lastJob = job;

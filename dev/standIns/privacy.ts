@@ -1,6 +1,7 @@
 import type { PrivacyServices } from '../../src/types/services/privacy';
 
-import { createBrowserStorage, type PreviewSystem } from './system';
+import { type PreviewSystem } from './system';
+import { createBrowserStorage } from './storage';
 
 export function createPreviewPrivacyServices(system: PreviewSystem): PrivacyServices {
   return {

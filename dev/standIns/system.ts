@@ -1,9 +1,7 @@
-import type { KeyValueStorage } from '../../src/types/services/storage';
 import type { AppLifecycle, AppStatus } from '../../src/types/services/system';
 import { createFakeLifecycle } from '../../test/fakes/lifecycle';
 
 import { createPreviewClock, type PreviewClock } from './clock';
-import { rejectAfterShutdown } from './shutdown';
 
 /** A system prompt that waits for its answer from the control panel. */
 export interface SystemPrompt {
@@ -41,11 +39,3 @@ export function createPreviewSystem(shutdownSignal: AbortSignal): PreviewSystem 
   return system;
 }
 
-export function createBrowserStorage(prefix: string, shutdownSignal: AbortSignal): KeyValueStorage {
-  const storage: KeyValueStorage = {
-    getItem: async (name) => localStorage.getItem(`${prefix}/${name}`),
-    setItem: async (name, value) => localStorage.setItem(`${prefix}/${name}`, value),
-    removeItem: async (name) => localStorage.removeItem(`${prefix}/${name}`),
-  };
-  return rejectAfterShutdown(storage, shutdownSignal);
-}
