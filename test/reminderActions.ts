@@ -5,18 +5,18 @@ import type { ReminderSettings } from '../src/types/reminders';
 
 import type { FakeDevice } from './fakes/device';
 import type { TimedNotification } from './fakes/reminderScheduler';
-import { killApp, renderApp } from './renderApp';
-import { flushUpdates, press } from './userActions';
+import { killApp, renderApp, type RenderAppOptions } from './renderApp';
+import { openSettingsRow } from './settingsActions';
+import { flushUpdates } from './userActions';
 
 export async function openReminders() {
-  await press('Settings');
-  await press(/^Reminders, /);
+  await openSettingsRow(/^Reminders, /);
 }
 
 /** Launches the app on Today, with the notification permission granted and `settings` applied. */
 export async function renderAppWithReminders(
   settings: Partial<ReminderSettings>,
-  options?: Parameters<typeof renderApp>[0],
+  options?: RenderAppOptions,
 ) {
   const app = await renderApp(options);
   app.device.reminderScheduler.permissionStatus = 'granted';

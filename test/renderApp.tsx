@@ -17,7 +17,7 @@ import { flushUpdates } from './userActions';
 /** redux-persist writes on a timer. */
 const PERSIST_DELAY_MS = 50;
 
-interface RenderAppOptions {
+export interface RenderAppOptions {
   device?: FakeDevice;
   /** The local time of a new device. */
   time?: string;

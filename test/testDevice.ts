@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -30,6 +30,14 @@ export function createTestDevice(time = DEFAULT_TIME) {
 export function moveToTimeZone(device: FakeDevice, timeZone: string) {
   setTimeZone(timeZone);
   device.locale.deviceLocale.timeZone = timeZone;
+}
+
+/** Makes the file picker return `content`. Like a file picked on Android, it has no extension. */
+export function setFileToPick(device: FakeDevice, content: string | Buffer) {
+  const path = join(createTemporaryDirectory(), '1042');
+  writeFileSync(path, content);
+  device.files.pathToPick = path;
+  return path;
 }
 
 export async function openTestDatabase(device = createTestDevice()) {

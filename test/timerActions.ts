@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { MS_PER_MINUTE } from '../src/constants/time';
+
 import type { FakeDevice } from './fakes/device';
 import { flushUpdates, press, setAppStatus } from './userActions';
 
@@ -46,6 +48,6 @@ export async function lockPhoneFor(device: FakeDevice, durationMs: number) {
 /** Leads from Today through a whole practice and back to Today. */
 export async function completePractice(device: FakeDevice, minutes: number) {
   await startPractice(minutes);
-  await advancePlayback(device, minutes * 60_000);
+  await advancePlayback(device, minutes * MS_PER_MINUTE);
   await press('Back to Today');
 }

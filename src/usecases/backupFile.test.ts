@@ -2,16 +2,15 @@ import {
   createBackupContent,
   createSeededDevice,
   PASSPHRASE,
-  prepareFileToPick,
   readDeviceFiles,
 } from '../../test/fixtures/privateJournal';
-import { createTestDevice } from '../../test/testDevice';
+import { createTestDevice, setFileToPick } from '../../test/testDevice';
 import { findProgress } from '../database/progress';
 
 import { readBackupFile } from './backupFile';
 
 async function readStepNumber(content: Buffer, passphrase: string, device = createTestDevice()) {
-  prepareFileToPick(device, content);
+  setFileToPick(device, content);
   let stepNumber;
   await readBackupFile(
     device,

@@ -1,16 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { highlightFirstParagraph, NOTE_LABEL } from '../highlightActions';
 import { renderApp } from '../renderApp';
 import { searchJournal } from '../searchActions';
 import { openReader } from '../trailActions';
-import { flushUpdates, press, typeText } from '../userActions';
+import { press, typeText } from '../userActions';
 
 let device;
 
 beforeEach(async () => {
   ({ device } = await renderApp({ progress: { currentNumber: 12 } }));
-  await flushUpdates(() => fireEvent(screen.getAllByTestId('paragraph')[0], 'longPress'));
-  await typeText('Add a note, if you like', 'Try this on the stairs');
+  await highlightFirstParagraph();
+  await typeText(NOTE_LABEL, 'Try this on the stairs');
   await press('Save');
 });
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { MS_PER_MINUTE } from '../../src/constants/time';
 import { seedPrivateJournal } from '../fixtures/privateJournal';
 import { openJournalTab } from '../journalActions';
 import { isSentinelRendered } from '../privacyActions';
@@ -18,7 +19,7 @@ test('after 2 minutes in the background the journal prompts, and cancelling keep
   expect(device.authenticator.promptCount).toBe(1);
 
   device.authenticator.isAccepting = false;
-  await backgroundAppFor(device, 120_000);
+  await backgroundAppFor(device, 2 * MS_PER_MINUTE);
   expect(device.authenticator.promptCount).toBe(2);
   expect(screen.getByText('Your journal is locked')).toBeOnTheScreen();
   expect(isSentinelRendered()).toBe(false);

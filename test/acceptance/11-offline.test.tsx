@@ -1,19 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildDayOneEntry } from '../fixtures/dayOne';
 import { exportText, printBook } from '../flows/export/exportActions';
 import { importEntries } from '../flows/import/importActions';
+import { highlightFirstParagraph, NOTE_LABEL } from '../highlightActions';
 import { writeEntry } from '../journalActions';
-import {
-  openSettingsRow,
-  pickBackupFile,
-  saveBackupFile,
-  searchJournal,
-  submitPassphrase,
-} from '../privacyActions';
+import { pickBackupFile, saveBackupFile, submitPassphrase } from '../privacyActions';
 import { relaunchApp, renderApp } from '../renderApp';
+import { searchJournal } from '../searchActions';
+import { openSettingsRow } from '../settingsActions';
 import { completePractice } from '../timerActions';
-import { flushUpdates, press, typeText } from '../userActions';
+import { press, typeText } from '../userActions';
 
 const callNetwork = jest.fn(() => {
   throw new TypeError('Network request failed');
@@ -37,8 +34,8 @@ test('in airplane mode every feature works for a day, and nothing calls the netw
   expect(screen.getByLabelText('5 of 15 minutes today')).toBeOnTheScreen();
 
   await writeEntry('A heron on the river', ['walks']);
-  await flushUpdates(() => fireEvent(screen.getAllByTestId('paragraph')[0], 'longPress'));
-  await typeText('Add a note, if you like', 'Still as a heron');
+  await highlightFirstParagraph();
+  await typeText(NOTE_LABEL, 'Still as a heron');
   await press('Save');
   await press('Mark done');
   expect(screen.getByText('Done for today')).toBeOnTheScreen();

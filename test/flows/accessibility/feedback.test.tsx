@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { renderApp } from '../../renderApp';
+import { openSettingsRow } from '../../settingsActions';
 import { createTestDevice } from '../../testDevice';
 import { press, typeText } from '../../userActions';
 
@@ -47,8 +48,7 @@ describe('a screen reader announces', () => {
 
   test('the error of a field', async () => {
     await renderApp();
-    await press('Settings');
-    await press('Backup file');
+    await openSettingsRow('Backup file');
     await typeText('Passphrase', 'seven quiet stones');
     await press('Save a backup file');
 
@@ -60,8 +60,7 @@ describe('a screen reader announces', () => {
   test('the title of a banner', async () => {
     const { device } = await renderApp();
     device.reminderScheduler.answerPrompt = async () => 'denied';
-    await press('Settings');
-    await press(/^Reminders/);
+    await openSettingsRow(/^Reminders/);
     await press('Morning', 'switch');
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(

@@ -1,5 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
+import { MS_PER_DAY, MS_PER_MINUTE } from '../../../src/constants/time';
 import type { SqlConnection } from '../../../src/types/services/storage';
 import { seedEntry } from '../../fixtures/records';
 import {
@@ -12,8 +13,6 @@ import {
 import { relaunchApp, renderApp } from '../../renderApp';
 import { advanceTime, backgroundAppFor, pickDateTime, press, typeText } from '../../userActions';
 import { listBookSections, printBook } from '../export/exportActions';
-
-const DAY_MS = 86_400_000;
 
 describe('changing the date of an entry', () => {
   async function openDatePicker() {
@@ -88,7 +87,7 @@ describe('Recently deleted', () => {
 
   test('shows the days that are left', async () => {
     const { device } = await deleteOnlyEntry();
-    await backgroundAppFor(device, 29 * DAY_MS);
+    await backgroundAppFor(device, 29 * MS_PER_DAY);
     await openJournalMenuItem('Recently deleted');
 
     expect(screen.getByText('1 day left')).toBeOnTheScreen();
@@ -154,7 +153,7 @@ describe('Recently deleted', () => {
 
   test('erases an entry after 30 days in the background', async () => {
     const { device } = await deleteOnlyEntry();
-    await backgroundAppFor(device, 30 * DAY_MS);
+    await backgroundAppFor(device, 30 * MS_PER_DAY);
 
     expect(await readEntries(device)).toEqual([]);
   });
@@ -164,7 +163,7 @@ describe('Recently deleted', () => {
     await openJournalMenuItem('Recently deleted');
     await press(/A quiet walk/);
     device.authenticator.isAccepting = false;
-    await backgroundAppFor(device, 120_000);
+    await backgroundAppFor(device, 2 * MS_PER_MINUTE);
 
     expect(screen.queryByText(/A quiet walk/, { includeHiddenElements: true })).toBeNull();
   });
@@ -197,7 +196,7 @@ describe('On this day', () => {
   test('is absent on the next day', async () => {
     const { device } = await renderApp({ seed: seedEarlierYears });
     await openJournalTab();
-    await backgroundAppFor(device, DAY_MS);
+    await backgroundAppFor(device, MS_PER_DAY);
 
     expect(screen.queryByTestId('on-this-day')).toBeNull();
   });
@@ -207,6 +206,7 @@ describe('On this day', () => {
     device.authenticator.isAccepting = false;
     await openJournalTab();
 
+    expect(screen.getByText('Your journal is locked')).toBeOnTheScreen();
     expect(screen.queryByText('Thaw')).toBeNull();
   });
 });

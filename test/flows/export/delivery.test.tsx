@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { MS_PER_MINUTE } from '../../../src/constants/time';
 import type { SqlConnection } from '../../../src/types/services/storage';
 import type { FakeDevice } from '../../fakes/device';
 import { seedEntry } from '../../fixtures/records';
@@ -90,7 +91,7 @@ test('a cancelled export shares nothing and leaves no file', async () => {
 test('a renderer that never finishes times out after five minutes', async () => {
   const { device } = await openExport({ seed });
   await startSlowExport(device);
-  await advanceTime(device, 5 * 60_000);
+  await advanceTime(device, 5 * MS_PER_MINUTE);
 
   expect(screen.getByRole('alert')).toHaveTextContent(/^This is too long for one PDF/);
 });
@@ -99,7 +100,7 @@ test('the share sheet stays closed when the journal locks during an export', asy
   const { device } = await openExport({ seed, lockOn: true });
   const finishRendering = await startSlowExport(device);
   device.authenticator.isAccepting = false;
-  await backgroundAppFor(device, 120_000);
+  await backgroundAppFor(device, 2 * MS_PER_MINUTE);
   await finishRendering();
 
   expect(device.files.sharedFiles).toEqual([]);

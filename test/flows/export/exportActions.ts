@@ -1,13 +1,13 @@
 import fs from 'node:fs';
 
 import type { FakeDevice } from '../../fakes/device';
-import { renderApp } from '../../renderApp';
+import { renderApp, type RenderAppOptions } from '../../renderApp';
+import { openSettingsRow } from '../../settingsActions';
 import { press } from '../../userActions';
 
-export async function openExport(options?: Parameters<typeof renderApp>[0]) {
+export async function openExport(options?: RenderAppOptions) {
   const app = await renderApp(options);
-  await press('Settings');
-  await press('Export');
+  await openSettingsRow('Export');
   return app;
 }
 

@@ -4,10 +4,10 @@ import { screen } from '@testing-library/react-native';
 
 import { buildDayOneEntry, buildDayOneJson, buildZip } from '../../fixtures/dayOne';
 import { seedEntry } from '../../fixtures/records';
-import { readTable } from '../../testDevice';
+import { readTable, setFileToPick } from '../../testDevice';
 import { press } from '../../userActions';
 
-import { chooseFile, importEntries, openImport, setFileToPick } from './importActions';
+import { chooseFile, importEntries, openImport } from './importActions';
 
 test('an entry keeps its formatting and punctuation, and has a source id but no step', async () => {
   const { device } = await openImport();

@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { MS_PER_MINUTE } from '../../../src/constants/time';
 import type { FakeDevice } from '../../fakes/device';
 import { buildDayOneEntry, buildDayOneJson } from '../../fixtures/dayOne';
-import { createTestDevice, readTable } from '../../testDevice';
+import { createTestDevice, readTable, setFileToPick } from '../../testDevice';
 import { advanceTime, backgroundAppFor, press } from '../../userActions';
 
-import { chooseFile, importEntries, openImport, setFileToPick } from './importActions';
+import { chooseFile, importEntries, openImport } from './importActions';
 
 const buildEntries = (length: number) =>
   Array.from({ length }, () => buildDayOneEntry({ tags: ['garden'] }));
@@ -110,7 +111,7 @@ test('reading a long file can be cancelled', async () => {
 test('the preview outlasts a lock', async () => {
   const { device } = await openImport({ lockOn: true });
   await chooseFile(device, buildDayOneJson(buildEntries(2)));
-  await backgroundAppFor(device, 120_000);
+  await backgroundAppFor(device, 2 * MS_PER_MINUTE);
 
   expect(device.authenticator.promptCount).toBe(2);
   expect(screen.getByRole('button', { name: 'Add 2 entries' })).toBeEnabled();

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { MS_PER_MINUTE } from '../../../src/constants/time';
 import { journalLocked } from '../../../src/store/slices/lock';
 import { settingsChanged } from '../../../src/store/slices/settings';
-import type { FakeDevice } from '../../fakes/device';
 import { seedEntry } from '../../fixtures/records';
 import {
   addTag,
@@ -15,7 +15,8 @@ import {
   typeEntryText,
   writeEntry,
 } from '../../journalActions';
-import { killApp, renderApp } from '../../renderApp';
+import { killApp, renderApp, type RenderAppOptions } from '../../renderApp';
+import { injectSqlFault, removeSqlFault } from '../../sqlFaults';
 import { readTable } from '../../testDevice';
 import {
   advanceTime,
@@ -26,24 +27,16 @@ import {
   typeText,
 } from '../../userActions';
 
-type AppOptions = Parameters<typeof renderApp>[0];
-
-async function openNewEntry(options?: AppOptions) {
+async function openNewEntry(options?: RenderAppOptions) {
   const app = await renderApp(options);
   await press('Write');
   return app;
 }
 
-async function openExistingEntry(options?: AppOptions) {
+async function openExistingEntry(options?: RenderAppOptions) {
   const app = await renderApp({ ...options, seed: (sql) => seedEntry(sql, { updatedAt: 1 }) });
   await openEntry(/A quiet walk/);
   return app;
-}
-
-function setDiskFull(device: FakeDevice, isFull: boolean) {
-  device.sqlite.beforeStatement = (source) => {
-    if (isFull && source.startsWith('INSERT')) throw new Error('database or disk is full');
-  };
 }
 
 describe('autosave', () => {
@@ -110,7 +103,7 @@ describe('autosave', () => {
     await press('Mark done');
     await press('Write');
     await typeEntryText('Before');
-    await advanceTime(device, 120_000);
+    await advanceTime(device, 2 * MS_PER_MINUTE);
     await typeEntryText('Before and after');
     await press('Back');
 
@@ -121,9 +114,10 @@ describe('autosave', () => {
 
   test('succeeds while the search index is unreadable', async () => {
     const { device } = await openNewEntry();
-    device.sqlite.beforeStatement = (_source, path) => {
-      if (path.startsWith(device.files.cacheDirectory)) throw new Error('file is not a database');
-    };
+    injectSqlFault(device, {
+      pathFragment: device.files.cacheDirectory,
+      message: 'file is not a database',
+    });
     await typeEntryText('First');
     await advanceTime(device, 10_000);
     await typeEntryText('First light');
@@ -188,9 +182,9 @@ describe('an entry without text', () => {
 });
 
 describe('on a full disk', () => {
-  async function typeOnFullDisk(options?: AppOptions) {
+  async function typeOnFullDisk(options?: RenderAppOptions) {
     const { device } = await openNewEntry(options);
-    setDiskFull(device, true);
+    injectSqlFault(device, { sqlFragment: 'INSERT' });
     await typeEntryText('First light');
     return device;
   }
@@ -205,7 +199,7 @@ describe('on a full disk', () => {
   test('the save is retried until it succeeds', async () => {
     const device = await typeOnFullDisk();
     await advanceTime(device, 4000);
-    setDiskFull(device, false);
+    removeSqlFault(device);
     await advanceTime(device, 2000);
 
     expect(await readEntries(device)).toMatchObject([{ bodyHtml: '<p>First light</p>' }]);
@@ -223,7 +217,7 @@ describe('on a full disk', () => {
   test('confirmed leaving discards the changes', async () => {
     const device = await typeOnFullDisk();
     await press('Back');
-    setDiskFull(device, false);
+    removeSqlFault(device);
     await press('Leave');
     await advanceTime(device, 4000);
 
@@ -233,7 +227,7 @@ describe('on a full disk', () => {
 
   test('the unsaved draft outlives the lock', async () => {
     const device = await typeOnFullDisk({ lockOn: true });
-    await backgroundAppFor(device, 120_000);
+    await backgroundAppFor(device, 2 * MS_PER_MINUTE);
 
     expect(device.authenticator.promptCount).toBe(2);
     expect(getEditorText()).toBe('First light');
@@ -242,7 +236,7 @@ describe('on a full disk', () => {
   test('a failed deletion is not applied by a later autosave', async () => {
     const device = await typeOnFullDisk();
     await deleteOpenEntry();
-    setDiskFull(device, false);
+    removeSqlFault(device);
     await advanceTime(device, 2000);
 
     expect(await readEntries(device)).toMatchObject([{ deletedAt: null }]);
@@ -268,7 +262,7 @@ describe('the lock', () => {
   ])('reopens the same %s entry after unlocking', async (_kind, openEditor) => {
     const { device } = await openEditor({ lockOn: true });
     await typeEntryText('First light');
-    await backgroundAppFor(device, 120_000);
+    await backgroundAppFor(device, 2 * MS_PER_MINUTE);
     await typeEntryText(`${getEditorText()}, then rain`);
     await press('Back');
 

@@ -1,8 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { MS_PER_MINUTE } from '../../../src/constants/time';
 import { saveHighlight } from '../../../src/database/highlights';
 import { buildHighlight } from '../../fixtures/records';
+import { highlightFirstParagraph, NOTE_LABEL } from '../../highlightActions';
 import { killApp, renderApp } from '../../renderApp';
+import { injectSqlFault } from '../../sqlFaults';
 import { moveToTimeZone, readTable } from '../../testDevice';
 import {
   advanceTime,
@@ -12,8 +15,6 @@ import {
   setAppStatus,
   typeText,
 } from '../../userActions';
-
-const NOTE_FIELD = 'Add a note, if you like';
 
 function renderFirstStep(highlights = [], options = {}) {
   return renderApp({
@@ -25,12 +26,9 @@ function renderFirstStep(highlights = [], options = {}) {
   });
 }
 
-const holdFirstParagraph = () =>
-  flushUpdates(() => fireEvent(screen.getAllByTestId('paragraph')[0], 'longPress'));
-
 test('a long press highlights the whole paragraph', async () => {
   await renderFirstStep();
-  await holdFirstParagraph();
+  await highlightFirstParagraph();
   await press('Close');
 
   expect(screen.getByTestId('highlight-yellow')).toHaveTextContent(/^A woman .* her hands\.$/);
@@ -49,7 +47,7 @@ test('an accessibility action highlights a paragraph', async () => {
 
 test('taps on two words narrow the highlight to the passage between them', async () => {
   await renderFirstStep();
-  await holdFirstParagraph();
+  await highlightFirstParagraph();
   fireEvent.press(screen.getByText('shopping.'));
   fireEvent.press(screen.getByText('two'));
   await press('Blue', 'radio');
@@ -60,8 +58,8 @@ test('taps on two words narrow the highlight to the passage between them', async
 
 test('closing the sheet keeps the typed note', async () => {
   const { device } = await renderFirstStep();
-  await holdFirstParagraph();
-  await typeText(NOTE_FIELD, 'Me too');
+  await highlightFirstParagraph();
+  await typeText(NOTE_LABEL, 'Me too');
   await press('Close');
 
   expect(await readTable(device, 'highlight')).toMatchObject([{ note: 'Me too' }]);
@@ -69,8 +67,8 @@ test('closing the sheet keeps the typed note', async () => {
 
 test('a note survives a kill in the background', async () => {
   const { device } = await renderFirstStep();
-  await holdFirstParagraph();
-  await typeText(NOTE_FIELD, 'Me too');
+  await highlightFirstParagraph();
+  await typeText(NOTE_LABEL, 'Me too');
   await setAppStatus(device, 'background');
   await killApp(device);
 
@@ -79,10 +77,10 @@ test('a note survives a kill in the background', async () => {
 
 test('the reload after a time-zone change waits until the open note is saved', async () => {
   const { device } = await renderFirstStep();
-  await holdFirstParagraph();
-  await typeText(NOTE_FIELD, 'Me too');
+  await highlightFirstParagraph();
+  await typeText(NOTE_LABEL, 'Me too');
   moveToTimeZone(device, 'Europe/Paris');
-  await advanceTime(device, 60_000);
+  await advanceTime(device, MS_PER_MINUTE);
   expect(device.lifecycle.reloadCount).toBe(0);
 
   await press('Save');
@@ -92,30 +90,28 @@ test('the reload after a time-zone change waits until the open note is saved', a
 
 test('a failed save keeps the sheet open with its text', async () => {
   const { device } = await renderFirstStep();
-  await holdFirstParagraph();
-  await typeText(NOTE_FIELD, 'Me too');
-  device.sqlite.beforeStatement = () => {
-    throw new Error('database or disk is full');
-  };
+  await highlightFirstParagraph();
+  await typeText(NOTE_LABEL, 'Me too');
+  injectSqlFault(device);
   await press('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/storage is full/);
-  expect(screen.getByLabelText(NOTE_FIELD)).toHaveDisplayValue('Me too');
+  expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Me too');
 });
 
 test('a note of 10,001 characters is refused and the earlier text kept', async () => {
   await renderFirstStep([{ note: 'Short' }]);
   await press('Margin note');
-  await typeText(NOTE_FIELD, 'a'.repeat(10_001));
+  await typeText(NOTE_LABEL, 'a'.repeat(10_001));
 
   expect(screen.getByRole('alert')).toHaveTextContent(/up to 10,000 characters/);
-  expect(screen.getByLabelText(NOTE_FIELD)).toHaveDisplayValue('Short');
+  expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Short');
 });
 
 test('a stored note of over 10,000 characters can be shortened', async () => {
   const { device } = await renderFirstStep([{ note: 'a'.repeat(12_000) }]);
   await press('Margin note');
-  await typeText(NOTE_FIELD, 'a'.repeat(11_000));
+  await typeText(NOTE_LABEL, 'a'.repeat(11_000));
   await press('Save');
 
   expect(await readTable(device, 'highlight')).toMatchObject([{ note: 'a'.repeat(11_000) }]);
@@ -123,8 +119,8 @@ test('a stored note of over 10,000 characters can be shortened', async () => {
 
 test('an overlapping highlight keeps both notes', async () => {
   await renderFirstStep([{ note: 'Inner' }]);
-  await holdFirstParagraph();
-  await typeText(NOTE_FIELD, 'Outer');
+  await highlightFirstParagraph();
+  await typeText(NOTE_LABEL, 'Outer');
   await press('Save');
 
   expect(screen.getAllByRole('button', { name: 'Margin note' })).toHaveLength(2);
@@ -133,7 +129,7 @@ test('an overlapping highlight keeps both notes', async () => {
 test('an edited note stays deleted', async () => {
   const { device } = await renderFirstStep([{ note: 'Old' }]);
   await press('Margin note');
-  await typeText(NOTE_FIELD, 'New');
+  await typeText(NOTE_LABEL, 'New');
   await press('Delete');
   await press('Delete');
 
@@ -177,11 +173,9 @@ test('unlocking from a margin note opens it', async () => {
 test('a note that cannot be saved survives a relock', async () => {
   const { device } = await renderFirstStep([{ note: 'Old' }], { lockOn: true });
   await press('Margin note');
-  await typeText(NOTE_FIELD, 'New');
-  device.sqlite.beforeStatement = (source) => {
-    if (source.startsWith('INSERT INTO highlight')) throw new Error('database or disk is full');
-  };
-  await backgroundAppFor(device, 60_000);
+  await typeText(NOTE_LABEL, 'New');
+  injectSqlFault(device, { sqlFragment: 'INSERT INTO highlight' });
+  await backgroundAppFor(device, MS_PER_MINUTE);
   expect(screen.queryByDisplayValue('New')).toBeNull();
   await press('Margin note');
 
@@ -192,7 +186,7 @@ test('an open note keeps its step past midnight', async () => {
   const { device } = await renderFirstStep([{ note: 'Old' }], { time: '2027-03-08T23:59' });
   await press('Mark done');
   await press('Margin note');
-  await advanceTime(device, 60_000);
+  await advanceTime(device, MS_PER_MINUTE);
   expect(screen.getByDisplayValue('Old')).toBeOnTheScreen();
   await press('Close');
 

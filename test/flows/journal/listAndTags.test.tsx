@@ -12,6 +12,7 @@ import {
   writeEntry,
 } from '../../journalActions';
 import { renderApp } from '../../renderApp';
+import { injectSqlFault, removeSqlFault } from '../../sqlFaults';
 import { readTable } from '../../testDevice';
 import { advanceTime, flushUpdates, press, typeText } from '../../userActions';
 
@@ -112,11 +113,9 @@ describe('the list', () => {
 
   test('can be loaded again after a failed read', async () => {
     const { device } = await renderApp({ seed: seedEntries });
-    device.sqlite.beforeStatement = (source) => {
-      if (source.includes('excerptHtml')) throw new Error('disk I/O error');
-    };
+    injectSqlFault(device, { sqlFragment: 'excerptHtml', message: 'disk I/O error' });
     await openJournalTab();
-    device.sqlite.beforeStatement = () => undefined;
+    removeSqlFault(device);
     await press('Try again');
 
     expect(listTexts()).toEqual(['Buds', 'Thaw', 'Frost']);

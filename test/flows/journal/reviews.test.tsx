@@ -56,14 +56,14 @@ test('a locked review shows its entries only after unlocking', async () => {
   expect(listEntryTexts()).toEqual([]);
   await press('Unlock to see what you wrote');
 
-  expect(listEntryTexts()).toHaveLength(2);
+  expect(listEntryTexts()).toEqual(['Entry: linked', 'Entry: unlinked']);
 });
 
 test("a stage's review is grouped by week", async () => {
   await renderReview(28);
   await press('Steps 1–7, 17 minutes · 2 entries');
 
-  expect(listEntryTexts()).toHaveLength(2);
+  expect(listEntryTexts()).toEqual(['Entry: linked', 'Entry: unlinked']);
 });
 
 test("the year's review is grouped by stage", async () => {

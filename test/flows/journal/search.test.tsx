@@ -7,13 +7,8 @@ import { buildHighlight, seedEntry } from '../../fixtures/records';
 import { getEditorText, readEntries, writeEntry } from '../../journalActions';
 import { killApp, launchApp, renderApp } from '../../renderApp';
 import { searchJournal } from '../../searchActions';
+import { injectSqlFault } from '../../sqlFaults';
 import { advanceTime, press } from '../../userActions';
-
-function breakIndex(device) {
-  device.sqlite.beforeStatement = (_source, path) => {
-    if (path.endsWith('index.db')) throw new Error('database or disk is full');
-  };
-}
 
 test('a result opens its entry', async () => {
   const { device } = await renderApp({ seed: seedEntry });
@@ -69,7 +64,7 @@ test('a query of 201 characters is refused', async () => {
 
 test('a failing index does not fail a save', async () => {
   const { device } = await renderApp();
-  breakIndex(device);
+  injectSqlFault(device, { pathFragment: 'index.db' });
   await writeEntry('A heron');
   await advanceTime(device, 5000);
 
@@ -78,7 +73,7 @@ test('a failing index does not fail a save', async () => {
 
 test('a failing index is reported by a search', async () => {
   const { device } = await renderApp({ seed: seedEntry });
-  breakIndex(device);
+  injectSqlFault(device, { pathFragment: 'index.db' });
   await searchJournal(device, 'quiet');
 
   expect(screen.getByText(/storage is full/)).toBeOnTheScreen();

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { STAGE_LOADERS } from '../../../content';
+import { MS_PER_MINUTE } from '../../../src/constants/time';
 import { getTranslator } from '../../../src/i18n';
 import { relaunchApp, renderApp } from '../../renderApp';
+import { openSettingsRow } from '../../settingsActions';
 import { createTestDevice } from '../../testDevice';
 import { advancePlayback } from '../../timerActions';
 import { press, typeText } from '../../userActions';
@@ -39,7 +41,7 @@ test('a whole day of practice in Arabic shows no English', async () => {
   await pressAndInspect('today.startPractice');
   await pressAndInspect('timer.begin');
   await pressAndInspect('timer.notificationOffer.decline');
-  await advancePlayback(device, 5 * 60_000);
+  await advancePlayback(device, 5 * MS_PER_MINUTE);
   latinWords.push(...listLatinWords());
   await pressAndInspect('timer.writeNow');
   await typeText(t('editor.body'), 'صباح هادئ');
@@ -59,8 +61,7 @@ test('numbers use the digits of the region', async () => {
 describe('after choosing Arabic for the interface', () => {
   beforeEach(async () => {
     await renderApp({ progress: { currentNumber: 1 } });
-    await press('Settings');
-    await press(/^Interface/);
+    await openSettingsRow(/^Interface/);
     await typeText('Find a language', 'arab');
     await press('العربية', 'radio');
   });

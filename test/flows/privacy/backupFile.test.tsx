@@ -2,6 +2,7 @@ import fs from 'node:fs';
 
 import { screen } from '@testing-library/react-native';
 
+import { MS_PER_MINUTE } from '../../../src/constants/time';
 import { openPassphraseConnection } from '../../../src/database/cipher';
 import { remindersRestored } from '../../../src/store/slices/reminders';
 import { timerPreferencesRestored } from '../../../src/store/slices/timer';
@@ -12,13 +13,10 @@ import {
   readDeviceFiles,
 } from '../../fixtures/privateJournal';
 import { seedEntry } from '../../fixtures/records';
-import {
-  openSettingsRow,
-  pickBackupFile,
-  saveBackupFile,
-  submitPassphrase,
-} from '../../privacyActions';
-import { killApp, renderApp } from '../../renderApp';
+import { pickBackupFile, saveBackupFile, submitPassphrase } from '../../privacyActions';
+import { killApp, renderApp, type RenderAppOptions } from '../../renderApp';
+import { openSettingsRow } from '../../settingsActions';
+import { injectSqlFault, removeSqlFault } from '../../sqlFaults';
 import { createTestDevice, readTable } from '../../testDevice';
 import { backgroundAppFor, flushUpdates, press } from '../../userActions';
 
@@ -31,10 +29,7 @@ beforeAll(async () => {
   backup = await createBackupContent(await createSeededDevice());
 });
 
-async function openRestoreSheet(
-  content: Buffer | string,
-  options?: Parameters<typeof renderApp>[0],
-) {
+async function openRestoreSheet(content: Buffer | string, options?: RenderAppOptions) {
   const app = await renderApp({ seed: seedEntry, ...options });
   await openSettingsRow('Backup file');
   await pickBackupFile(app.device, content);
@@ -75,17 +70,25 @@ describe('saving', () => {
     expect(device.files.sharedFiles).toEqual([]);
   });
 
-  test('reports a full disk, and succeeds on a retry', async () => {
+  async function saveOnFullDisk() {
     const { device } = await renderApp();
-    device.sqlite.beforeStatement = (source) => {
-      if (source.includes('sqlcipher_export')) throw new Error('database or disk is full');
-    };
+    injectSqlFault(device, { sqlFragment: 'sqlcipher_export' });
     await saveBackupFile(device);
+    return device;
+  }
+
+  test('reports a full disk', async () => {
+    await saveOnFullDisk();
+
     expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
     expect(screen.queryByText(/Last backup/)).not.toBeOnTheScreen();
+  });
 
-    device.sqlite.beforeStatement = () => undefined;
+  test('succeeds on a retry after a full disk', async () => {
+    const device = await saveOnFullDisk();
+    removeSqlFault(device);
     await press('Save a backup file');
+
     expect(device.files.sharedFiles).toHaveLength(1);
   });
 });
@@ -133,7 +136,7 @@ describe('restoring in Settings', () => {
     await press('Also switch to its step and settings', 'switch');
     await submitPassphrase();
     device.authenticator.isAccepting = false;
-    await backgroundAppFor(device, 60_000);
+    await backgroundAppFor(device, MS_PER_MINUTE);
 
     expect(screen.getByText('Your journal is locked')).toBeOnTheScreen();
     expect(await readTable(device, 'privacy')).toMatchObject([{ lockOn: 1 }]);
@@ -150,7 +153,7 @@ describe('restoring in Settings', () => {
 
   test('keeps the chosen file across a relock', async () => {
     const { device } = await openRestoreSheet(backup, { lockOn: true });
-    await backgroundAppFor(device, 120_000);
+    await backgroundAppFor(device, 2 * MS_PER_MINUTE);
     await submitPassphrase();
 
     expect(screen.getByText('Your journal is restored.')).toBeOnTheScreen();

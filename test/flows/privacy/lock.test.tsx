@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
+import { MS_PER_MINUTE } from '../../../src/constants/time';
 import { privateApi } from '../../../src/store/api/baseApis';
 import { SENTINEL, seedPrivateJournal } from '../../fixtures/privateJournal';
 import { getEditorText, openEntry, openJournalTab, typeEntryText } from '../../journalActions';
-import { isSentinelRendered, openSettingsRow, searchJournal } from '../../privacyActions';
+import { isSentinelRendered } from '../../privacyActions';
 import { renderAppWithReminders } from '../../reminderActions';
 import { relaunchApp, renderApp } from '../../renderApp';
+import { searchJournal } from '../../searchActions';
+import { openSettingsRow } from '../../settingsActions';
 import { backgroundAppFor, flushUpdates, press, setAppStatus } from '../../userActions';
 
 const STEP = { series: 'main', number: 40 };
@@ -88,7 +91,7 @@ describe('after an unlock', () => {
       const { device } = await renderUnlockedApp();
       await navigateTo(routeName);
       expect(screen.getAllByText(new RegExp(SENTINEL))).not.toEqual([]);
-      await backgroundAppFor(device, 60_000);
+      await backgroundAppFor(device, MS_PER_MINUTE);
 
       expect(isSentinelRendered()).toBe(false);
     },
@@ -99,7 +102,7 @@ describe('after an unlock', () => {
     await navigateTo('Reader');
     await press('Margin note');
     expect(screen.getByDisplayValue(`A note about ${SENTINEL}.`)).toBeOnTheScreen();
-    await backgroundAppFor(device, 60_000);
+    await backgroundAppFor(device, MS_PER_MINUTE);
 
     expect(isSentinelRendered()).toBe(false);
   });
@@ -107,7 +110,8 @@ describe('after an unlock', () => {
   test('relocking removes a search and its results from the screen and the store', async () => {
     const { device, store } = await renderUnlockedApp();
     await searchJournal(device, SENTINEL);
-    await backgroundAppFor(device, 60_000);
+    expect(screen.getByText(`A note about ${SENTINEL}.`)).toBeOnTheScreen();
+    await backgroundAppFor(device, MS_PER_MINUTE);
 
     expect(isSentinelRendered()).toBe(false);
     expect(JSON.stringify(store.getState())).not.toContain(SENTINEL);
@@ -116,7 +120,7 @@ describe('after an unlock', () => {
   test('going back from a relocked screen renders no writing', async () => {
     const { device } = await renderUnlockedApp();
     await openEntry(/An entry about/);
-    await backgroundAppFor(device, 60_000);
+    await backgroundAppFor(device, MS_PER_MINUTE);
     await flushUpdates(getRootNavigation().pop);
 
     expect(screen.getByRole('tab', { name: 'Journal' })).toBeSelected();
@@ -125,7 +129,7 @@ describe('after an unlock', () => {
 
   test('the widget’s deep link after a relock renders no writing', async () => {
     const { device } = await renderUnlockedApp();
-    await backgroundAppFor(device, 60_000);
+    await backgroundAppFor(device, MS_PER_MINUTE);
     await flushUpdates(device.widgets.tapWidget);
 
     expect(screen.getByText('Unlock to see what you wrote')).toBeOnTheScreen();
@@ -136,7 +140,7 @@ describe('after an unlock', () => {
     const { device } = await renderUnlockedApp();
     await press('Write');
     await typeEntryText('Half a thought');
-    await backgroundAppFor(device, 60_000);
+    await backgroundAppFor(device, MS_PER_MINUTE);
     device.authenticator.isAccepting = true;
     await press('Unlock');
 
@@ -151,7 +155,7 @@ describe('after an unlock', () => {
   });
 
   test.each([
-    ['an awake phone', 120_000, '2027-03-08T09:00:10'],
+    ['an awake phone', 2 * MS_PER_MINUTE, '2027-03-08T09:00:10'],
     ['a sleeping phone', 0, '2027-03-08T08:59'],
   ])('setting the clock back on %s does not extend it', async (_description, awakeMs, time) => {
     const { device } = await renderUnlockedApp();
@@ -195,7 +199,7 @@ describe('the prompt', () => {
     const { device } = await renderApp(LOCKED_OPTIONS);
     device.authenticator.authenticate = jest.fn(async () => {
       device.lifecycle.setStatus('background');
-      device.clock.advance(120_000);
+      device.clock.advance(2 * MS_PER_MINUTE);
       return true;
     });
     await openJournalTab();

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 
 import { screen } from '@testing-library/react-native';
 
+import { MS_PER_MINUTE } from '../../../src/constants/time';
 import type { FakeDevice } from '../../fakes/device';
 import {
   createBackupContent,
@@ -11,14 +12,10 @@ import {
   readDeviceFiles,
   SENTINEL,
 } from '../../fixtures/privateJournal';
-import {
-  openSettingsRow,
-  pickBackupFile,
-  saveBackupFile,
-  searchJournal,
-  submitPassphrase,
-} from '../../privacyActions';
+import { pickBackupFile, saveBackupFile, submitPassphrase } from '../../privacyActions';
 import { killApp, launchApp, relaunchApp, renderApp } from '../../renderApp';
+import { searchJournal } from '../../searchActions';
+import { openSettingsRow } from '../../settingsActions';
 import { runInJournal } from '../../testDevice';
 import { backgroundAppFor, press, typeText } from '../../userActions';
 
@@ -197,7 +194,7 @@ describe('after a fresh start', () => {
     await press('Settings');
     await press(/lock/i, 'switch');
     await press('Recover earlier journal');
-    await backgroundAppFor(device, 60_000);
+    await backgroundAppFor(device, MS_PER_MINUTE);
     await press('Backup file');
     await press('Back');
 

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { MS_PER_MINUTE } from '../../../src/constants/time';
 import {
   readAllRecords,
   readDeviceFiles,
@@ -7,10 +8,12 @@ import {
   SENTINEL,
 } from '../../fixtures/privateJournal';
 import { seedEntry } from '../../fixtures/records';
+import { highlightFirstParagraph } from '../../highlightActions';
 import { openJournalTab, writeEntry } from '../../journalActions';
-import { openSettingsRow, saveBackupFile } from '../../privacyActions';
+import { saveBackupFile } from '../../privacyActions';
 import { renderAppWithReminders } from '../../reminderActions';
 import { relaunchApp, renderApp } from '../../renderApp';
+import { openSettingsRow } from '../../settingsActions';
 import { createTestDevice, readTable } from '../../testDevice';
 import { advancePlayback, startPractice } from '../../timerActions';
 import { advanceTime, flushUpdates, press, typeText } from '../../userActions';
@@ -25,7 +28,7 @@ test('writing reaches no file, stored setting, notification or widget as plainte
     hourlyOn: true,
   });
   await writeEntry(SENTINEL, [SENTINEL]);
-  await flushUpdates(() => fireEvent(screen.getAllByTestId('paragraph')[0], 'longPress'));
+  await highlightFirstParagraph();
   await typeText(/note/i, SENTINEL);
   await press('Save');
   await press('Mark done');
@@ -177,10 +180,10 @@ describe('"Erase everything"', () => {
   test('discards a running practice', async () => {
     const { device } = await renderApp();
     await startPractice(5);
-    await advancePlayback(device, 60_000);
+    await advancePlayback(device, MS_PER_MINUTE);
     await flushUpdates(device.widgets.tapWidget);
     await eraseEverything();
-    await advancePlayback(device, 300_000);
+    await advancePlayback(device, 5 * MS_PER_MINUTE);
     await relaunchApp(device);
 
     expect(device.audio.playedBells).toHaveLength(1);

@@ -6,6 +6,7 @@ import {
   formatNotificationTime,
   renderAppWithReminders,
 } from '../../reminderActions';
+import { openSettingsRow } from '../../settingsActions';
 import { moveToTimeZone } from '../../testDevice';
 import { backgroundAppFor, flushUpdates, press } from '../../userActions';
 
@@ -72,8 +73,7 @@ test.each([
 test('with the day starting at 04:00, reminders carry the next step from 04:00', async () => {
   const { device } = await renderAppWithReminders({ hourlyOn: true, hourlyStart: 3, hourlyEnd: 4 });
   await press('Mark done');
-  await press('Settings');
-  await press(/^My day starts at/);
+  await openSettingsRow(/^My day starts at/);
   await press('04:00', 'radio');
   await closeAppUntil(device, '2027-03-09T08:00');
 

@@ -1,4 +1,5 @@
 import { TIMER_BELL_ID_PREFIX } from '../../../src/constants/notifications';
+import { MS_PER_MINUTE } from '../../../src/constants/time';
 import { remindersRestored } from '../../../src/store/slices/reminders';
 import { timerPreferencesRestored } from '../../../src/store/slices/timer';
 import type { FakeDevice } from '../../fakes/device';
@@ -57,7 +58,7 @@ test('a pause that moves the end past the hour drops that hour’s reminder', as
   const { device } = await renderAppWithReminders({ hourlyOn: true }, { time: '2027-03-08T09:54' });
   await startPractice(5);
   await press('Pause');
-  await advancePlayback(device, 120_000);
+  await advancePlayback(device, 2 * MS_PER_MINUTE);
   await press('Resume');
 
   expect(listReminderTimes(device)[0]).toBe('2027-03-08 11:00');

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { FakeDevice } from '../../fakes/device';
+import { highlightFirstParagraph, NOTE_LABEL } from '../../highlightActions';
 import {
   EDITOR_LABEL,
   getEditorText,
@@ -75,8 +76,8 @@ test('the evening reminder keeps an open editor under the new one', async () => 
 describe('the evening reminder with an open margin note', () => {
   beforeEach(async () => {
     const { device } = await renderAppWithReminders({ eveningOn: true });
-    await flushUpdates(() => fireEvent(screen.getAllByTestId('paragraph')[0], 'longPress'));
-    await typeText('Add a note, if you like', 'Half a note');
+    await highlightFirstParagraph();
+    await typeText(NOTE_LABEL, 'Half a note');
     await tapNotification(device);
   });
 

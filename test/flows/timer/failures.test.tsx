@@ -1,49 +1,60 @@
 import { screen } from '@testing-library/react-native';
 
+import { MS_PER_MINUTE } from '../../../src/constants/time';
 import type { FakeDevice } from '../../fakes/device';
 import { relaunchApp, renderApp } from '../../renderApp';
+import { injectSqlFault, removeSqlFault } from '../../sqlFaults';
 import { advancePlayback, lockPhoneFor, openTimer, startPractice } from '../../timerActions';
 import { advanceTime, backgroundAppFor, flushUpdates, press } from '../../userActions';
 
-import { MINUTE_MS, readSessions, renderRunningTimer } from './timerSetup';
+import { readSessions, renderRunningTimer } from './timerSetup';
 
 const AUDIO_ERROR_TEXT = 'The sound couldn’t be played.';
 const SAVE_ERROR_TEXT = 'Your practice isn’t saved yet';
 
-/** Makes each save of a session fail, and returns the function that removes the fault. */
-function injectSaveFault({ sqlite }: FakeDevice) {
-  sqlite.beforeStatement = (source) => {
-    if (source.includes('INSERT INTO practiceSession')) throw new Error('database or disk is full');
-  };
-  return () => {
-    sqlite.beforeStatement = () => undefined;
-  };
-}
-
 describe('an audio failure', () => {
-  test('at the start is shown, and the practice is still timed and saved', async () => {
-    const { device } = await renderApp();
-    device.audio.playError = new Error('Session activation failed');
-    await startPractice(5);
-    expect(screen.getByText(AUDIO_ERROR_TEXT)).toBeOnTheScreen();
+  describe('at the start', () => {
+    let device: FakeDevice;
 
-    await advanceTime(device, 5 * MINUTE_MS);
-    expect(await readSessions(device)).toMatchObject([{ actualSec: 300, completed: 1 }]);
+    beforeEach(async () => {
+      ({ device } = await renderApp());
+      device.audio.playError = new Error('Session activation failed');
+      await startPractice(5);
+    });
+
+    test('is shown', () => {
+      expect(screen.getByText(AUDIO_ERROR_TEXT)).toBeOnTheScreen();
+    });
+
+    test('still times and saves the practice', async () => {
+      await advanceTime(device, 5 * MS_PER_MINUTE);
+
+      expect(await readSessions(device)).toMatchObject([{ actualSec: 300, completed: 1 }]);
+    });
   });
 
-  test('on a locked phone is shown, and the practised time is saved', async () => {
-    const { device } = await renderRunningTimer();
-    await flushUpdates(() => device.audio.failPlayers(new Error('Decoder failed')));
-    await lockPhoneFor(device, 11 * MINUTE_MS);
+  describe('on a locked phone', () => {
+    let device: FakeDevice;
 
-    expect(screen.getByText(AUDIO_ERROR_TEXT)).toBeOnTheScreen();
-    expect(await readSessions(device)).toMatchObject([{ actualSec: 600 }]);
+    beforeEach(async () => {
+      ({ device } = await renderRunningTimer());
+      await flushUpdates(() => device.audio.failPlayers(new Error('Decoder failed')));
+      await lockPhoneFor(device, 11 * MS_PER_MINUTE);
+    });
+
+    test('is shown', () => {
+      expect(screen.getByText(AUDIO_ERROR_TEXT)).toBeOnTheScreen();
+    });
+
+    test('still saves the practised time', async () => {
+      expect(await readSessions(device)).toMatchObject([{ actualSec: 600 }]);
+    });
   });
 
   test('of the end bell leaves it to its notification', async () => {
     const { device, getDeliveredNotificationTimes } = await renderRunningTimer();
     device.audio.playError = new Error('Session activation failed');
-    await lockPhoneFor(device, 11 * MINUTE_MS);
+    await lockPhoneFor(device, 11 * MS_PER_MINUTE);
 
     expect(getDeliveredNotificationTimes()).toEqual([610]);
   });
@@ -52,7 +63,7 @@ describe('an audio failure', () => {
     const { device, getPlayedBellTimes } = await renderRunningTimer();
     await flushUpdates(() => device.audio.failPlayers(new Error('Decoder failed')));
     await press('Try again');
-    await lockPhoneFor(device, 11 * MINUTE_MS);
+    await lockPhoneFor(device, 11 * MS_PER_MINUTE);
 
     expect(screen.queryByText(AUDIO_ERROR_TEXT)).not.toBeOnTheScreen();
     expect(getPlayedBellTimes()).toEqual([600]);
@@ -66,7 +77,7 @@ describe('an audio failure', () => {
     expect(screen.getByText(AUDIO_ERROR_TEXT)).toBeOnTheScreen();
 
     await flushUpdates(device.audio.endCall);
-    await lockPhoneFor(device, MINUTE_MS);
+    await lockPhoneFor(device, MS_PER_MINUTE);
     expect(screen.queryByText(AUDIO_ERROR_TEXT)).not.toBeOnTheScreen();
   });
 
@@ -80,23 +91,33 @@ describe('an audio failure', () => {
   });
 });
 
-test('a notification failure is shown, and the bell still rings', async () => {
-  const { device } = await renderApp();
-  device.reminderScheduler.permissionStatus = 'granted';
-  device.reminderScheduler.scheduleError = new Error('Scheduling failed');
-  await startPractice(5);
-  expect(screen.getByText('The bell couldn’t be set as a notification.')).toBeOnTheScreen();
+describe('a notification failure', () => {
+  let device: FakeDevice;
 
-  await backgroundAppFor(device, 6 * MINUTE_MS);
-  expect(device.audio.playedBells.at(-1)?.sound).toBe('temple_bell');
+  beforeEach(async () => {
+    ({ device } = await renderApp());
+    device.reminderScheduler.permissionStatus = 'granted';
+    device.reminderScheduler.scheduleError = new Error('Scheduling failed');
+    await startPractice(5);
+  });
+
+  test('is shown', () => {
+    expect(screen.getByText('The bell couldn’t be set as a notification.')).toBeOnTheScreen();
+  });
+
+  test('still rings the bell', async () => {
+    await backgroundAppFor(device, 6 * MS_PER_MINUTE);
+
+    expect(device.audio.playedBells.at(-1)?.sound).toBe('temple_bell');
+  });
 });
 
 describe('a database failure', () => {
   async function renderFailedSave() {
     const { device } = await renderRunningTimer({ minutes: 5 });
-    const removeFault = injectSaveFault(device);
-    await lockPhoneFor(device, 5 * MINUTE_MS);
-    return { device, removeFault };
+    injectSqlFault(device, { sqlFragment: 'INSERT INTO practiceSession' });
+    await lockPhoneFor(device, 5 * MS_PER_MINUTE);
+    return device;
   }
 
   test('is shown with its cause', async () => {
@@ -115,8 +136,8 @@ describe('a database failure', () => {
   });
 
   test('keeps the session for "Try again"', async () => {
-    const { device, removeFault } = await renderFailedSave();
-    removeFault();
+    const device = await renderFailedSave();
+    removeSqlFault(device);
     await press('Try again');
 
     expect(await readSessions(device)).toMatchObject([{ actualSec: 300 }]);
@@ -124,11 +145,11 @@ describe('a database failure', () => {
   });
 
   test('keeps every unsaved session for the next launch', async () => {
-    const { device, removeFault } = await renderFailedSave();
+    const device = await renderFailedSave();
     await press('Back to Today');
     await startPractice(10);
-    await advancePlayback(device, 10 * MINUTE_MS);
-    removeFault();
+    await advancePlayback(device, 10 * MS_PER_MINUTE);
+    removeSqlFault(device);
     await relaunchApp(device);
 
     expect(await readSessions(device)).toMatchObject([{ actualSec: 300 }, { actualSec: 600 }]);

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { MS_PER_MINUTE, MS_PER_SECOND } from '../../../src/constants/time';
 import { selectPracticeEndMs } from '../../../src/store/slices/timer';
 import { relaunchApp } from '../../renderApp';
 import { advancePlayback, lockPhoneFor } from '../../timerActions';
 import { backgroundAppFor, flushUpdates, press, setAppStatus } from '../../userActions';
 
-import { MINUTE_MS, readSessions, renderRunningTimer, SECOND_MS } from './timerSetup';
+import { readSessions, renderRunningTimer } from './timerSetup';
 
 const EVERY_MINUTE = { intervalBell: 'small_chime', intervalMinutes: 1 } as const;
 
@@ -19,7 +20,7 @@ describe('bells', () => {
     // Status events are not aligned with the timer's seconds.
     device.clock.advance(240);
     await setAppStatus(device, 'background');
-    await advancePlayback(device, 25 * MINUTE_MS);
+    await advancePlayback(device, 25 * MS_PER_MINUTE);
 
     expect(getPlayedBellTimes()).toEqual([1200.24]);
   });
@@ -29,7 +30,7 @@ describe('bells', () => {
       minutes: 120,
       preferences: { startBell: 'gong', ...EVERY_MINUTE },
     });
-    await lockPhoneFor(device, 121 * MINUTE_MS);
+    await lockPhoneFor(device, 121 * MS_PER_MINUTE);
 
     expect(getPlayedBellTimes()).toEqual(Array.from({ length: 121 }, (_, minute) => minute * 60));
     expect(device.audio.playedBells.map(({ sound }) => sound)).toEqual([
@@ -45,7 +46,7 @@ describe('bells', () => {
       minutes: 5,
       preferences: { startBell: 'gong', startDelaySec: 15 },
     });
-    await lockPhoneFor(device, 6 * MINUTE_MS);
+    await lockPhoneFor(device, 6 * MS_PER_MINUTE);
 
     expect(getPlayedBellTimes()).toEqual([15, 315]);
   });
@@ -54,10 +55,10 @@ describe('bells', () => {
     const { device } = await renderRunningTimer({ minutes: 5, preferences: { sound: 'rain' } });
     await setAppStatus(device, 'background');
 
-    await advancePlayback(device, 5 * MINUTE_MS + 20 * SECOND_MS);
+    await advancePlayback(device, 5 * MS_PER_MINUTE + 20 * MS_PER_SECOND);
     expect(device.audio.getAudibleSounds()).toEqual({ temple_bell: 1 });
 
-    await advancePlayback(device, 5 * SECOND_MS);
+    await advancePlayback(device, 5 * MS_PER_SECOND);
     expect(device.audio.getPlayerCount()).toBe(0);
   });
 });
@@ -65,11 +66,11 @@ describe('bells', () => {
 describe('pause and stop', () => {
   test('a pause of 3 minutes moves the end by 3 minutes', async () => {
     const { device, getPlayedBellTimes } = await renderRunningTimer();
-    await lockPhoneFor(device, 4 * MINUTE_MS);
+    await lockPhoneFor(device, 4 * MS_PER_MINUTE);
     await press('Pause');
-    await lockPhoneFor(device, 3 * MINUTE_MS);
+    await lockPhoneFor(device, 3 * MS_PER_MINUTE);
     await press('Resume');
-    await lockPhoneFor(device, 7 * MINUTE_MS);
+    await lockPhoneFor(device, 7 * MS_PER_MINUTE);
 
     expect(getPlayedBellTimes()).toEqual([780]);
     expect(await readSessions(device)).toMatchObject([{ actualSec: 600, completed: 1 }]);
@@ -84,9 +85,9 @@ describe('pause and stop', () => {
 
   test('the end of reminder suppression moves on resuming, and not before', async () => {
     const { device, store } = await renderRunningTimer({ preferences: EVERY_MINUTE });
-    await lockPhoneFor(device, 4 * MINUTE_MS);
+    await lockPhoneFor(device, 4 * MS_PER_MINUTE);
     await press('Pause');
-    await lockPhoneFor(device, 3 * MINUTE_MS);
+    await lockPhoneFor(device, 3 * MS_PER_MINUTE);
     expect(selectPracticeEndMs(store.getState())).toBe(Date.parse('2027-03-08T09:10'));
 
     await press('Resume');
@@ -97,9 +98,9 @@ describe('pause and stop', () => {
     const { device, getPendingNotificationTimes } = await renderRunningTimer({
       preferences: { sound: 'rain', ...EVERY_MINUTE },
     });
-    await lockPhoneFor(device, 61 * SECOND_MS);
+    await lockPhoneFor(device, 61 * MS_PER_SECOND);
     await press('Stop');
-    await advancePlayback(device, 2 * SECOND_MS);
+    await advancePlayback(device, 2 * MS_PER_SECOND);
 
     expect(device.audio.getPlayerCount()).toBe(0);
     expect(getPendingNotificationTimes()).toEqual([]);
@@ -108,7 +109,7 @@ describe('pause and stop', () => {
   test('Stop during a pause releases every player at once', async () => {
     const { device } = await renderRunningTimer({ preferences: { sound: 'rain' } });
     await press('Pause');
-    await lockPhoneFor(device, MINUTE_MS);
+    await lockPhoneFor(device, MS_PER_MINUTE);
     await press('Stop');
 
     expect(device.audio.getPlayerCount()).toBe(0);
@@ -118,9 +119,9 @@ describe('pause and stop', () => {
 describe('a phone call', () => {
   test('pauses the timer', async () => {
     const { device } = await renderRunningTimer();
-    await lockPhoneFor(device, MINUTE_MS);
+    await lockPhoneFor(device, MS_PER_MINUTE);
     await flushUpdates(device.audio.startCall);
-    await lockPhoneFor(device, 20 * MINUTE_MS);
+    await lockPhoneFor(device, 20 * MS_PER_MINUTE);
 
     expect(screen.getByLabelText('9:00, Paused')).toBeOnTheScreen();
   });
@@ -128,9 +129,9 @@ describe('a phone call', () => {
   test('resumes the timer and its sound when it ends', async () => {
     const { device } = await renderRunningTimer({ preferences: { sound: 'rain' } });
     await flushUpdates(device.audio.startCall);
-    await lockPhoneFor(device, 2 * MINUTE_MS);
+    await lockPhoneFor(device, 2 * MS_PER_MINUTE);
     await flushUpdates(device.audio.endCall);
-    await lockPhoneFor(device, MINUTE_MS);
+    await lockPhoneFor(device, MS_PER_MINUTE);
 
     expect(screen.getByLabelText('9:00, of 10 minutes')).toBeOnTheScreen();
     expect(device.audio.getAudibleSounds()).toEqual({ rain: 0.5 });
@@ -141,7 +142,7 @@ describe('a phone call', () => {
     await press('Pause');
     await flushUpdates(device.audio.startCall);
     await flushUpdates(device.audio.endCall);
-    await lockPhoneFor(device, MINUTE_MS);
+    await lockPhoneFor(device, MS_PER_MINUTE);
 
     expect(screen.getByLabelText('10:00, Paused')).toBeOnTheScreen();
   });
@@ -152,7 +153,7 @@ describe('a phone call', () => {
     await press('Resume');
     await press('Pause');
     await flushUpdates(device.audio.endCall);
-    await lockPhoneFor(device, MINUTE_MS);
+    await lockPhoneFor(device, MS_PER_MINUTE);
 
     expect(screen.getByLabelText('10:00, Paused')).toBeOnTheScreen();
     expect(device.audio.getAudibleSounds()).toEqual({});
@@ -162,7 +163,7 @@ describe('a phone call', () => {
     const { device } = await renderRunningTimer();
     device.audio.areEventsDropped = true;
     await flushUpdates(device.audio.startCall);
-    await backgroundAppFor(device, MINUTE_MS);
+    await backgroundAppFor(device, MS_PER_MINUTE);
 
     expect(screen.getByText('Paused')).toBeOnTheScreen();
   });
@@ -173,14 +174,14 @@ describe('a suspended app', () => {
     const { device, getPendingNotificationTimes } = await renderRunningTimer({
       preferences: EVERY_MINUTE,
     });
-    await lockPhoneFor(device, MINUTE_MS);
+    await lockPhoneFor(device, MS_PER_MINUTE);
 
     expect(getPendingNotificationTimes()).toEqual([130, 190, 250, 310, 370, 430, 610]);
   });
 
   test('rings the end bell as a notification, and does not play it again', async () => {
     const { device, getPlayedBellTimes } = await renderRunningTimer();
-    await backgroundAppFor(device, 15 * MINUTE_MS);
+    await backgroundAppFor(device, 15 * MS_PER_MINUTE);
 
     expect(device.reminderScheduler.getDeliveredItems()).toMatchObject([
       { title: 'Practice complete', body: 'Step 40', channel: { sound: 'temple_bell.wav' } },
@@ -194,8 +195,8 @@ describe('a suspended app', () => {
   ])('rings once when it resumes $lateSec seconds after the end', async (testCase) => {
     const { device, getPlayedBellTimes, getDeliveredNotificationTimes } =
       await renderRunningTimer();
-    await backgroundAppFor(device, 10 * MINUTE_MS + testCase.lateSec * SECOND_MS);
-    await advancePlayback(device, MINUTE_MS);
+    await backgroundAppFor(device, 10 * MS_PER_MINUTE + testCase.lateSec * MS_PER_SECOND);
+    await advancePlayback(device, MS_PER_MINUTE);
 
     expect(getPlayedBellTimes()).toEqual(testCase.expectedPlayed);
     expect(getDeliveredNotificationTimes()).toEqual(testCase.expectedDelivered);
@@ -206,7 +207,7 @@ describe('a suspended app', () => {
       permission: 'denied',
       preferences: EVERY_MINUTE,
     });
-    await backgroundAppFor(device, 15 * MINUTE_MS);
+    await backgroundAppFor(device, 15 * MS_PER_MINUTE);
 
     expect(device.audio.playedBells).toMatchObject([{ sound: 'temple_bell' }]);
   });
@@ -215,7 +216,7 @@ describe('a suspended app', () => {
 describe('a killed app', () => {
   test('saves one session of the planned length for its start date three days later', async () => {
     const { device } = await renderRunningTimer();
-    await lockPhoneFor(device, 2 * MINUTE_MS);
+    await lockPhoneFor(device, 2 * MS_PER_MINUTE);
     await relaunchApp(device, '2027-03-11T09:00');
     await relaunchApp(device);
 
@@ -226,7 +227,7 @@ describe('a killed app', () => {
   test('does not count the time after a call paused it in the background', async () => {
     const { device } = await renderRunningTimer();
     await setAppStatus(device, 'background');
-    await advancePlayback(device, 2 * MINUTE_MS);
+    await advancePlayback(device, 2 * MS_PER_MINUTE);
     await flushUpdates(device.audio.startCall);
     await relaunchApp(device, '2027-03-11T09:00');
 
@@ -249,9 +250,9 @@ describe('a killed app', () => {
 
   test('keeps the whole minutes of overtime before the kill', async () => {
     const { device } = await renderRunningTimer({ minutes: 5 });
-    await lockPhoneFor(device, 5 * MINUTE_MS);
+    await lockPhoneFor(device, 5 * MS_PER_MINUTE);
     await press('Keep sitting');
-    await lockPhoneFor(device, 2.5 * MINUTE_MS);
+    await lockPhoneFor(device, 2.5 * MS_PER_MINUTE);
     await relaunchApp(device, '2027-03-11T09:00');
 
     expect(await readSessions(device)).toMatchObject([{ actualSec: 420 }]);
@@ -261,9 +262,9 @@ describe('a killed app', () => {
 describe('Keep sitting', () => {
   test('extends the same session', async () => {
     const { device } = await renderRunningTimer({ minutes: 5 });
-    await lockPhoneFor(device, 6 * MINUTE_MS);
+    await lockPhoneFor(device, 6 * MS_PER_MINUTE);
     await press('Keep sitting');
-    await lockPhoneFor(device, 4 * MINUTE_MS);
+    await lockPhoneFor(device, 4 * MS_PER_MINUTE);
     expect(screen.getByLabelText('9:00, Still sitting')).toBeOnTheScreen();
 
     await press('Stop');
@@ -274,9 +275,9 @@ describe('Keep sitting', () => {
 
   test('ends with a bell at 120 minutes in all', async () => {
     const { device, getPlayedBellTimes } = await renderRunningTimer({ minutes: 5 });
-    await lockPhoneFor(device, 5 * MINUTE_MS);
+    await lockPhoneFor(device, 5 * MS_PER_MINUTE);
     await press('Keep sitting');
-    await lockPhoneFor(device, 120 * MINUTE_MS);
+    await lockPhoneFor(device, 120 * MS_PER_MINUTE);
 
     expect(getPlayedBellTimes()).toEqual([300, 7200]);
     expect(screen.getByText('120 quiet minutes')).toBeOnTheScreen();

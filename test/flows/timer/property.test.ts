@@ -3,6 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import fc from 'fast-check';
 
+import { MS_PER_SECOND } from '../../../src/constants/time';
 import { getStore, type AppStore } from '../../../src/store/createStore';
 import { selectIsPracticeActive, timerPreferencesChanged } from '../../../src/store/slices/timer';
 import {
@@ -88,7 +89,7 @@ async function launchStore(device: FakeDevice) {
 
 /** Applies `event`, and returns the store of the process that runs afterwards. */
 async function applyEvent(device: FakeDevice, store: AppStore, { type, durationSec }: TimerEvent) {
-  const durationMs = durationSec * 1000;
+  const durationMs = durationSec * MS_PER_SECOND;
   if (type === 'kill') {
     exitProcess(device);
     device.clock.advance(durationMs);
@@ -124,7 +125,7 @@ async function runScenario({ minutes, startDelaySec, isPermissionGranted, events
 
   const bells = [...device.audio.playedBells, ...device.reminderScheduler.getDeliveredItems()];
   const result = {
-    bellTimesSec: bells.map(({ timeMs }) => (timeMs - beginMs) / 1000),
+    bellTimesSec: bells.map(({ timeMs }) => (timeMs - beginMs) / MS_PER_SECOND),
     sessions: await readTable(device, 'practiceSession'),
     isActive: selectIsPracticeActive(store.getState()),
     playerCount: device.audio.getPlayerCount(),

@@ -1,12 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { MS_PER_MINUTE, MS_PER_SECOND } from '../../../src/constants/time';
 import { getStep } from '../../../src/i18n/steps';
 import { readEntries, typeEntryText } from '../../journalActions';
 import { relaunchApp, renderApp } from '../../renderApp';
 import { advancePlayback, lockPhoneFor, openTimer, setDuration } from '../../timerActions';
 import { flushUpdates, press, setAppStatus } from '../../userActions';
 
-import { MINUTE_MS, readSessions, renderRunningTimer, SECOND_MS } from './timerSetup';
+import { readSessions, renderRunningTimer } from './timerSetup';
 
 const STEP_40 = getStep({ series: 'main', number: 40 }, 'en');
 
@@ -39,7 +40,7 @@ describe('setup', () => {
     await press(/^End bell/);
     await press('Gong', 'radio');
     await press('Small chime', 'radio');
-    await advancePlayback(device, 2 * SECOND_MS);
+    await advancePlayback(device, 2 * MS_PER_SECOND);
 
     expect(device.audio.getAudibleSounds()).toEqual({ small_chime: 1 });
   });
@@ -48,10 +49,10 @@ describe('setup', () => {
     const { device } = await renderSetup();
     await press('Birds', 'radio');
     await setVolume(80);
-    await advancePlayback(device, 3 * SECOND_MS);
+    await advancePlayback(device, 3 * MS_PER_SECOND);
     expect(device.audio.getAudibleSounds()).toEqual({ birds: 0.8 });
 
-    await advancePlayback(device, 7 * SECOND_MS);
+    await advancePlayback(device, 7 * MS_PER_SECOND);
     expect(device.audio.getPlayerCount()).toBe(0);
   });
 
@@ -59,7 +60,7 @@ describe('setup', () => {
     const { device } = await renderSetup();
     await press('Wind', 'radio');
     await press('Close');
-    await advancePlayback(device, 2 * SECOND_MS);
+    await advancePlayback(device, 2 * MS_PER_SECOND);
 
     expect(device.audio.getPlayerCount()).toBe(0);
   });
@@ -116,7 +117,7 @@ describe('the offer of bell notifications', () => {
 describe('a running timer', () => {
   test('counts down the start delay first', async () => {
     const { device } = await renderRunningTimer({ preferences: { startDelaySec: 30 } });
-    await lockPhoneFor(device, 10 * SECOND_MS);
+    await lockPhoneFor(device, 10 * MS_PER_SECOND);
 
     expect(screen.getByLabelText('0:20, Settle in')).toBeOnTheScreen();
   });
@@ -130,27 +131,27 @@ describe('a running timer', () => {
 
   test('cross-fades to another background sound', async () => {
     const { device } = await renderRunningTimer({ preferences: { sound: 'rain', volume: 1 } });
-    await advancePlayback(device, 5 * SECOND_MS);
+    await advancePlayback(device, 5 * MS_PER_SECOND);
     await press('Sound, Rain');
     await press('Wind', 'radio');
 
-    await advancePlayback(device, SECOND_MS);
+    await advancePlayback(device, MS_PER_SECOND);
     expect(device.audio.getAudibleSounds()).toEqual({ rain: 0.5, wind: 0.625 });
 
-    await advancePlayback(device, SECOND_MS);
+    await advancePlayback(device, MS_PER_SECOND);
     expect(device.audio.getAudibleSounds()).toEqual({ wind: 1 });
   });
 
   test('counts for the date on which it began', async () => {
     const { device } = await renderRunningTimer({ time: '2027-03-08T23:55' });
-    await lockPhoneFor(device, 10 * MINUTE_MS);
+    await lockPhoneFor(device, 10 * MS_PER_MINUTE);
 
     expect(await readSessions(device)).toMatchObject([{ localDate: '2027-03-08' }]);
   });
 
   test('ends with a summary and the total of the day', async () => {
     const { device } = await renderRunningTimer();
-    await advancePlayback(device, 10 * MINUTE_MS);
+    await advancePlayback(device, 10 * MS_PER_MINUTE);
 
     expect(screen.getByText('10 quiet minutes')).toBeOnTheScreen();
     expect(screen.getByText('10 of 15 minutes today')).toBeOnTheScreen();
@@ -159,7 +160,7 @@ describe('a running timer', () => {
 
 test('"Write now" links the entry to the step and the practice', async () => {
   const { device } = await renderRunningTimer({ minutes: 5 });
-  await advancePlayback(device, 5 * MINUTE_MS);
+  await advancePlayback(device, 5 * MS_PER_MINUTE);
   await press('Write now');
   await typeEntryText('The rain slowed.');
   await press('Back');
@@ -172,7 +173,7 @@ describe('a hidden timer', () => {
   test('keeps counting in a bar that leads back to it', async () => {
     const { device } = await renderRunningTimer();
     await press('Hide the timer');
-    await lockPhoneFor(device, MINUTE_MS);
+    await lockPhoneFor(device, MS_PER_MINUTE);
     expect(screen.getByText('9:00')).toBeOnTheScreen();
 
     await press('Return to the timer');
@@ -182,7 +183,7 @@ describe('a hidden timer', () => {
   test('offers "Write now" above the tabs when it finishes', async () => {
     const { device } = await renderRunningTimer({ minutes: 5 });
     await press('Hide the timer');
-    await advancePlayback(device, 5 * MINUTE_MS);
+    await advancePlayback(device, 5 * MS_PER_MINUTE);
 
     expect(screen.getByText('Practice saved')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Write now' })).toBeOnTheScreen();
@@ -191,7 +192,7 @@ describe('a hidden timer', () => {
   test('does not replace the next setup with its summary', async () => {
     const { device } = await renderRunningTimer({ minutes: 5 });
     await press('Hide the timer');
-    await advancePlayback(device, 5 * MINUTE_MS);
+    await advancePlayback(device, 5 * MS_PER_MINUTE);
     await openTimer();
 
     expect(screen.getByRole('button', { name: 'Begin' })).toBeOnTheScreen();

@@ -1,3 +1,4 @@
+import { MS_PER_SECOND } from '../../../src/constants/time';
 import { timerPreferencesChanged } from '../../../src/store/slices/timer';
 import type { PracticeSession } from '../../../src/types/records';
 import type { PermissionStatus } from '../../../src/types/services/reminderScheduler';
@@ -7,9 +8,6 @@ import { renderApp } from '../../renderApp';
 import { readTable } from '../../testDevice';
 import { startPractice } from '../../timerActions';
 import { flushUpdates } from '../../userActions';
-
-export const SECOND_MS = 1000;
-export const MINUTE_MS = 60_000;
 
 interface RunningTimerOptions {
   minutes?: number;
@@ -33,7 +31,7 @@ export async function renderRunningTimer(options: RunningTimerOptions = {}) {
   await startPractice(minutes);
 
   const beginMs = device.clock.getNowMs();
-  const toSeconds = ({ timeMs }: { timeMs: number }) => (timeMs - beginMs) / SECOND_MS;
+  const toSeconds = ({ timeMs }: { timeMs: number }) => (timeMs - beginMs) / MS_PER_SECOND;
   // Each function returns times in seconds since Begin was pressed.
   return {
     device,

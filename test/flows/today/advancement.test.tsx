@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
+import { MS_PER_HOUR, MS_PER_MINUTE } from '../../../src/constants/time';
 import { savePracticeSession } from '../../../src/database/practiceSessions';
 import { buildSession } from '../../fixtures/records';
 import { relaunchApp, renderApp } from '../../renderApp';
+import { injectSqlFault } from '../../sqlFaults';
 import { moveToTimeZone, readTable } from '../../testDevice';
 import { advanceTime, backgroundAppFor, press } from '../../userActions';
-
-const HOUR_MS = 3_600_000;
 
 test('a step marked done stays visible until midnight', async () => {
   const { device } = await renderApp({ time: '2027-03-08T23:00' });
   await press('Mark done');
-  await advanceTime(device, 59 * 60_000);
+  await advanceTime(device, 59 * MS_PER_MINUTE);
 
   expect(screen.getByText('STEP 40 · FOREST')).toBeOnTheScreen();
   expect(screen.getByText('Step 41 will be here tomorrow.')).toBeOnTheScreen();
@@ -20,7 +20,7 @@ test('a step marked done stays visible until midnight', async () => {
 test('the next step appears at midnight while the app stays open', async () => {
   const { device } = await renderApp({ time: '2027-03-08T23:59' });
   await press('Mark done');
-  await advanceTime(device, 60_000);
+  await advanceTime(device, MS_PER_MINUTE);
 
   expect(screen.getByText('STEP 41 · FOREST')).toBeOnTheScreen();
 });
@@ -44,7 +44,7 @@ test('travelling west keeps the done step on screen', async () => {
 test('a time-zone change reloads the runtime', async () => {
   const { device } = await renderApp();
   moveToTimeZone(device, 'Asia/Tokyo');
-  await backgroundAppFor(device, 12 * HOUR_MS);
+  await backgroundAppFor(device, 12 * MS_PER_HOUR);
   await advanceTime(device, 1000);
 
   expect(device.lifecycle.reloadCount).toBe(1);
@@ -54,7 +54,7 @@ test('the reload after a time-zone change waits until the open screen is left', 
   const { device } = await renderApp();
   await press('Settings');
   moveToTimeZone(device, 'Asia/Tokyo');
-  await backgroundAppFor(device, 12 * HOUR_MS);
+  await backgroundAppFor(device, 12 * MS_PER_HOUR);
   await advanceTime(device, 1000);
   expect(device.lifecycle.reloadCount).toBe(0);
 
@@ -65,9 +65,7 @@ test('the reload after a time-zone change waits until the open screen is left', 
 
 test('a failed mark is shown and changes nothing', async () => {
   const { device } = await renderApp();
-  device.sqlite.beforeStatement = (source) => {
-    if (source.startsWith('INSERT INTO progress')) throw new Error('database or disk is full');
-  };
+  injectSqlFault(device, { sqlFragment: 'INSERT INTO progress' });
   await press('Mark done');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/storage is full/);
@@ -82,14 +80,14 @@ test('the ring is capped at 100% while its label shows the true minutes', async 
 
 test('the ring empties on the next day', async () => {
   const { device } = await renderApp({ seed: (sql) => savePracticeSession(sql, buildSession()) });
-  await backgroundAppFor(device, 24 * HOUR_MS);
+  await backgroundAppFor(device, 24 * MS_PER_HOUR);
 
   expect(screen.getByLabelText('0 of 15 minutes today')).toBeOnTheScreen();
 });
 
 test('the painting follows the clock', async () => {
   const { device } = await renderApp({ time: '2027-03-08T16:59' });
-  await advanceTime(device, 60_000);
+  await advanceTime(device, MS_PER_MINUTE);
 
   expect(screen.getByTestId('painting-dusk', { includeHiddenElements: true })).toBeOnTheScreen();
 });

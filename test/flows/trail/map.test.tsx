@@ -2,8 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { relaunchApp, renderApp } from '../../renderApp';
+import { openSettingsRow } from '../../settingsActions';
 import { readTable } from '../../testDevice';
 import {
+  findStep,
   listAllMarkerLabels,
   listMarkerLabels,
   openReader,
@@ -79,6 +81,16 @@ test('the overview lists the steps of a stage', async () => {
   expect(screen.getByLabelText(/^Step 7, .*, Passed · Review$/)).toBeOnTheScreen();
 });
 
+test.each(['190', '١٩٠', 'find what you MEAN', 'brother cancelled speech'])(
+  'the query %j finds step 190 first',
+  async (query) => {
+    await renderApp();
+    await findStep(query);
+
+    expect(screen.getAllByLabelText(/^Step \d+,/)[0]).toHaveAccessibleName(/^Step 190,/);
+  },
+);
+
 test('a marked step is done on the next day', async () => {
   const { device } = await renderApp();
   await press('Mark done');
@@ -91,8 +103,7 @@ test('a marked step is done on the next day', async () => {
 test('a second cycle starts with an empty map', async () => {
   await renderApp({ progress: { currentNumber: 3 } });
   await press('Mark done');
-  await press('Settings');
-  await press(/^Restart from Step 1/);
+  await openSettingsRow(/^Restart from Step 1/);
   await press('Begin again');
   await press('Trail', 'tab');
 

@@ -8,15 +8,11 @@ import type { SqlConnection } from '../../../src/types/services/storage';
 import { buildSession } from '../../fixtures/records';
 import { closeAppUntil } from '../../reminderActions';
 import { renderApp } from '../../renderApp';
+import { openSettingsRow } from '../../settingsActions';
 import { flushUpdates, press } from '../../userActions';
 
 const seedSixMinutes = (sql: SqlConnection) =>
   savePracticeSession(sql, buildSession({ plannedSec: 360, actualSec: 360 }));
-
-async function openWidgetHelp() {
-  await press('Settings');
-  await press('Widgets');
-}
 
 afterEach(() => void jest.replaceProperty(Platform, 'OS', 'ios'));
 
@@ -119,7 +115,7 @@ test('a tap opens Today from a screen above another tab', async () => {
 
 test('the help screen previews today’s step and ring', async () => {
   await renderApp({ seed: seedSixMinutes });
-  await openWidgetHelp();
+  await openSettingsRow('Widgets');
 
   expect(screen.getAllByText('Your mood is choosing the evidence')).toHaveLength(3);
   expect(screen.getByLabelText('6 of 15 minutes today')).toBeOnTheScreen();
@@ -142,7 +138,7 @@ test('a failed update can be retried from the help screen', async () => {
   device.widgets.publishError = new Error('Simulated failure');
   await flushUpdates(() => store.dispatch(settingsChanged({ targetMinutes: 20 })));
   device.widgets.publishError = null;
-  await openWidgetHelp();
+  await openSettingsRow('Widgets');
   await press('Try again');
 
   expect(device.widgets.getCurrentEntry()?.ring?.targetText).toBe('of 20 min');

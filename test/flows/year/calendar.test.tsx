@@ -46,10 +46,10 @@ test('days from an earlier cycle keep their dots', async () => {
 });
 
 test.each([
-  ['a margin note', (sql) => saveHighlight(sql, buildHighlight({ note: 'Yes' })), 1],
-  ['a highlight without a note', (sql) => saveHighlight(sql, buildHighlight()), 0],
-  ['a deleted entry', (sql) => seedEntry(sql, { deletedAt: Date.parse('2027-03-08') }), 0],
-])('%s counts as written days: %#', async (_description, seed, expectedCount) => {
+  ['a margin note', 1, (sql) => saveHighlight(sql, buildHighlight({ note: 'Yes' }))],
+  ['a highlight without a note', 0, (sql) => saveHighlight(sql, buildHighlight())],
+  ['a deleted entry', 0, (sql) => seedEntry(sql, { deletedAt: Date.parse('2027-03-08') })],
+])('%s counts as written days: %i', async (_description, expectedCount, seed) => {
   await renderApp({ seed });
   await press('Year', 'tab');
 

@@ -3,13 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { savePracticeSession } from '../../../src/database/practiceSessions';
 import { buildSession } from '../../fixtures/records';
 import { renderApp } from '../../renderApp';
+import { openSettingsRow } from '../../settingsActions';
 import { press } from '../../userActions';
 
 const READING_PATTERN = /^A woman gets on a bus/;
 
 async function chooseSetting(rowName, optionName) {
-  await press('Settings');
-  await press(rowName);
+  await openSettingsRow(rowName);
   await press(optionName, 'radio');
 }
 
@@ -39,21 +39,4 @@ test('the reading size enlarges the step text', async () => {
   await press('Back');
 
   expect(screen.getByText(READING_PATTERN)).toHaveStyle({ fontSize: 24 });
-});
-
-test('About says that the translations are model-made', async () => {
-  await renderApp();
-  await press('Settings');
-  await press('About Daycairn');
-
-  expect(screen.getByText(/model-made and have not been reviewed/)).toBeOnTheScreen();
-});
-
-test('About leads to the licences', async () => {
-  await renderApp();
-  await press('Settings');
-  await press('About Daycairn');
-  await press('Open-source licences');
-
-  expect(screen.getByText('react-native')).toBeOnTheScreen();
 });

@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { seedEntry } from '../../fixtures/records';
 import { relaunchApp, renderApp } from '../../renderApp';
+import { openSettingsRow } from '../../settingsActions';
 import { readTable } from '../../testDevice';
 import { advanceTime, press, setAppStatus } from '../../userActions';
 
 test('a new daily target survives a kill in the background', async () => {
   const { device } = await renderApp();
-  await press('Settings');
-  await press(/^Daily target/);
+  await openSettingsRow(/^Daily target/);
   await press('20 minutes', 'radio');
   await setAppStatus(device, 'background');
   await relaunchApp(device);
@@ -18,16 +18,14 @@ test('a new daily target survives a kill in the background', async () => {
 
 test('the daily target cannot go under 5 minutes', async () => {
   await renderApp({ settings: { targetMinutes: 5 } });
-  await press('Settings');
-  await press(/^Daily target/);
+  await openSettingsRow(/^Daily target/);
 
   expect(screen.getByRole('button', { name: 'Decrease' })).toBeDisabled();
 });
 
 test('a restart shows step 1 and keeps the journal', async () => {
   const { device } = await renderApp({ seed: seedEntry });
-  await press('Settings');
-  await press(/^Restart from Step 1/);
+  await openSettingsRow(/^Restart from Step 1/);
   await press('Begin again');
 
   expect(screen.getByText('STEP 1 · VALLEY MEADOW')).toBeOnTheScreen();
@@ -36,8 +34,7 @@ test('a restart shows step 1 and keeps the journal', async () => {
 
 test('a cancelled restart changes nothing', async () => {
   const { device } = await renderApp();
-  await press('Settings');
-  await press(/^Restart from Step 1/);
+  await openSettingsRow(/^Restart from Step 1/);
   await press('Cancel');
 
   expect(await readTable(device, 'progress')).toMatchObject([{ currentNumber: 40 }]);
@@ -46,8 +43,7 @@ test('a cancelled restart changes nothing', async () => {
 test('a restart skips the cycle numbers of restored records', async () => {
   const seed = (sql) => seedEntry(sql, { stepNumber: 1, cycleNumber: 2 });
   const { device } = await renderApp({ seed });
-  await press('Settings');
-  await press(/^Restart from Step 1/);
+  await openSettingsRow(/^Restart from Step 1/);
   await press('Begin again');
 
   expect(await readTable(device, 'progress')).toMatchObject([{ cycleNumber: 3 }]);
@@ -71,8 +67,7 @@ describe('after a launch that could not read the settings', () => {
 
   test('a changed setting is stored', async () => {
     const device = await relaunchWithReadError();
-    await press('Settings');
-    await press(/^Daily target/);
+    await openSettingsRow(/^Daily target/);
     await press('20 minutes', 'radio');
     await advanceTime(device, 1000);
     const { store } = await relaunchApp(device);
@@ -85,8 +80,7 @@ describe('after a setting could not be stored', () => {
   let device;
   beforeEach(async () => {
     ({ device } = await renderApp());
-    await press('Settings');
-    await press(/^Daily target/);
+    await openSettingsRow(/^Daily target/);
     device.settingsStorage.error = new Error('database or disk is full');
     await press('20 minutes', 'radio');
     await advanceTime(device, 1000);
