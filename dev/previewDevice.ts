@@ -1,4 +1,5 @@
 import type { Services } from '../src/types/services';
+import { createFakeWidgets } from '../test/fakes/widgets';
 
 import { createPreviewAudio } from './standIns/audio';
 import { createPreviewEditor } from './standIns/editor';
@@ -10,10 +11,9 @@ import { createPreviewPrivacyServices } from './standIns/privacy';
 import { createPreviewReminderScheduler } from './standIns/reminderScheduler';
 import { rejectAfterShutdown } from './standIns/shutdown';
 import { sqlite } from './standIns/sqlite';
+import { createBrowserStorage } from './standIns/storage';
 import { createPreviewSystem, type PreviewSystem } from './standIns/system';
 import { DateTimePicker, RootView, Switch } from './standIns/views';
-import { createFakeWidgets } from '../test/fakes/widgets';
-import { createBrowserStorage } from './standIns/storage';
 
 /** The app's services, with the extra controls of their stand-ins. */
 export interface PreviewDevice extends Services {

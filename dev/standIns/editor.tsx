@@ -5,6 +5,7 @@ import type WebView from 'react-native-webview';
 import { createFontCssLoader } from '../../src/services/editor/pageStyles';
 import { TentapEditor, type PageHostProps } from '../../src/services/editor/TentapEditor';
 import type { EditorService } from '../../src/types/services/editor';
+
 import { readAssetBase64 } from './assets';
 
 function runScript(frame: HTMLIFrameElement | null, source: string): void {
@@ -66,7 +67,6 @@ function IframeHost({ editor, label, onMessage }: PageHostProps): ReactNode {
     />
   );
 }
-
 
 /** The app's own editor page and bridges, in an iframe instead of a WebView. */
 export function createPreviewEditor(): EditorService {

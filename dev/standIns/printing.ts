@@ -1,10 +1,9 @@
-
 import { PRINT_ASSETS } from '../../src/services/printAssets';
 import type { PrintJob, PrintService } from '../../src/types/services/printing';
 
+import { readAssetBase64 } from './assets';
 import { files } from './files';
 import { printHtml } from './printDialog';
-import { readAssetBase64 } from './assets';
 
 interface PreviewPrinting extends PrintService {
   /** For the end-to-end tests, which render it with Chromium. */

@@ -1,7 +1,7 @@
 import type { PrivacyServices } from '../../src/types/services/privacy';
 
-import { type PreviewSystem } from './system';
 import { createBrowserStorage } from './storage';
+import type { PreviewSystem } from './system';
 
 export function createPreviewPrivacyServices(system: PreviewSystem): PrivacyServices {
   return {

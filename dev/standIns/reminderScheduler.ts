@@ -5,7 +5,7 @@ import type { PreviewSystem } from './system';
 
 const PERMISSION_ITEM_NAME = 'notificationPermission';
 
-export type PreviewReminderScheduler = ReturnType<typeof createFakeReminderScheduler> & {
+type PreviewReminderScheduler = ReturnType<typeof createFakeReminderScheduler> & {
   /** Leaves the app, changes the permission in the phone's settings, and returns. */
   changePermissionInSettings(isGranted: boolean): void;
 };

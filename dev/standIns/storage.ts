@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '../../src/types/services/storage';
+
 import { rejectAfterShutdown } from './shutdown';
 
 export function createBrowserStorage(prefix: string, shutdownSignal: AbortSignal): KeyValueStorage {

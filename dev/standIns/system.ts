@@ -38,4 +38,3 @@ export function createPreviewSystem(shutdownSignal: AbortSignal): PreviewSystem 
   };
   return system;
 }
-

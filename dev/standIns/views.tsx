@@ -50,7 +50,6 @@ export function DateTimePicker(props: DateTimePickerProps): ReactNode {
       aria-label={props.label}
       required
       defaultValue={lightFormat(props.value, pattern)}
-      min={props.minimumDate && lightFormat(props.minimumDate, pattern)}
       max={props.maximumDate && lightFormat(props.maximumDate, pattern)}
       style={{ colorScheme: props.isDark ? 'dark' : 'light' }}
       onChange={({ target }) => {

@@ -67,7 +67,7 @@ export function pressRow(page: Page, title: string) {
 }
 
 /** Waits for a commit, for the `onLayout` handlers that it triggers, and for their commit. */
-export function waitForLayout(page: Page) {
+function waitForLayout(page: Page) {
   return page.evaluate(async () => {
     for (let frameIndex = 0; frameIndex < 3; frameIndex += 1) {
       await new Promise(requestAnimationFrame);

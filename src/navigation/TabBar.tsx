@@ -8,9 +8,9 @@ import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
 import { ActiveTimerBar } from '../components/timer/ActiveTimerBar';
 import { useTheme } from '../contexts/ThemeContext';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { MAX_DENSE_FONT_SCALE, radii, spacing } from '../theme';
 import type { TabParamList } from '../types/navigation';
-import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 
 const TAB_ICONS = {
   Today: 'sunny',

@@ -13,6 +13,8 @@ import { RadioRow } from '../components/common/RadioRow';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { ScrollContent } from '../components/common/ScrollContent';
+import { SeriesControl } from '../components/common/SeriesControl';
+import { StepNumberField } from '../components/common/StepNumberField';
 import { OnboardingFooter } from '../components/onboarding/OnboardingFooter';
 import { useTheme } from '../contexts/ThemeContext';
 import { isValidStep, STEP_COUNTS } from '../domain/course';
@@ -21,8 +23,6 @@ import { spacing } from '../theme';
 import type { Series, StepRef } from '../types/course';
 import type { RootScreenProps } from '../types/navigation';
 import { parseInteger } from '../utils/numbers';
-import { StepNumberField } from '../components/common/StepNumberField';
-import { SeriesControl } from '../components/common/SeriesControl';
 
 const FIRST_STEP: StepRef = { series: 'main', number: 1 };
 
@@ -75,10 +75,7 @@ export function StartingStepScreen({ navigation }: RootScreenProps<'StartingStep
           />
           {isResuming.value && (
             <View style={styles.details}>
-              <SeriesControl
-                value={series.value}
-                onChange={series.onChange}
-              />
+              <SeriesControl value={series.value} onChange={series.onChange} />
               <StepNumberField
                 text={numberText.value}
                 stepCount={STEP_COUNTS[series.value]}

@@ -16,7 +16,6 @@ export interface DateTimePromptProps {
   title: string;
   mode: 'date' | 'time';
   value: Date;
-  minimumDate?: Date;
   maximumDate?: Date;
   onChange: (value: Date) => void;
   onClose: () => void;

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import { radii, spacing } from '../../theme';
 
-import { Text } from './Text';
 import { RowContent } from './RowContent';
+import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface PickerRowProps {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { UiLanguage } from '../../constants/languages';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';

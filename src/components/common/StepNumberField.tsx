@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { parseInteger } from '../../utils/numbers';
+
 import { Stepper } from './Stepper';
 import { Text } from './Text';
 import { TextField } from './TextField';

@@ -10,7 +10,7 @@ import {
 
 import { opacities, sizes } from '../../theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** What a screen reader announces. */
   label: string;
   role?: Role;

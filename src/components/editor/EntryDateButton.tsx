@@ -37,7 +37,12 @@ export function EntryDateButton({
   return (
     <Touchable label={labelParts.join(', ')} onPress={() => onPress()} style={styles.button}>
       <View style={styles.row}>
-        <Text variant="label" isCentered maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.date}>
+        <Text
+          variant="label"
+          isCentered
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.date}
+        >
           {formatDate(localDate, isThisYear ? 'shortWeekdayDate' : 'medium')}
         </Text>
         <Icon name="chevron-down" size={14} color="textSecondary" />
@@ -46,7 +51,11 @@ export function EntryDateButton({
         {isSaved && (
           <Animated.View entering={FadeIn.delay(SAVED_LABEL_DELAY_MS)} style={styles.row}>
             <Icon name="checkmark" size={13} color="textSecondary" />
-            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {t('editor.saved')}
             </Text>
           </Animated.View>

@@ -28,7 +28,13 @@ export function LinkedStepSheet({ step, onClose }: LinkedStepSheetProps): ReactN
     <Sheet controller={sheet} title={formatStepHeading(t, step)}>
       {parts.map(({ title, variant, paragraphs }) => (
         <Section key={variant} title={title}>
-          <StepParagraphs paragraphs={paragraphs} language={step.language} variant={variant} isSelectable style={styles.paragraphs} />
+          <StepParagraphs
+            paragraphs={paragraphs}
+            language={step.language}
+            variant={variant}
+            isSelectable
+            style={styles.paragraphs}
+          />
         </Section>
       ))}
     </Sheet>
@@ -36,5 +42,5 @@ export function LinkedStepSheet({ step, onClose }: LinkedStepSheetProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  paragraphs: {  paddingBottom: spacing.sm },
+  paragraphs: { paddingBottom: spacing.sm },
 });

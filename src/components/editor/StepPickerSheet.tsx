@@ -8,10 +8,10 @@ import { useStepLookup } from '../../hooks/useStepLookup';
 import type { StepRef } from '../../types/course';
 import { parseInteger } from '../../utils/numbers';
 import { Button } from '../common/Button';
-import { Sheet } from '../common/Sheet';
-import { Text } from '../common/Text';
-import { StepNumberField } from '../common/StepNumberField';
 import { SeriesControl } from '../common/SeriesControl';
+import { Sheet } from '../common/Sheet';
+import { StepNumberField } from '../common/StepNumberField';
+import { Text } from '../common/Text';
 
 interface StepPickerSheetProps {
   onSelect: (step: StepRef) => void;
@@ -39,12 +39,7 @@ export function StepPickerSheet({ onSelect, onClose }: StepPickerSheetProps): Re
       title={t('editor.linkStep')}
       footer={<Button label={t('common.done')} isDisabled={!step} onPress={confirmStep} />}
     >
-      {progress.continuationUnlocked && (
-        <SeriesControl
-          value={series}
-          onChange={setSeries}
-        />
-      )}
+      {progress.continuationUnlocked && <SeriesControl value={series} onChange={setSeries} />}
       <StepNumberField
         text={numberText}
         stepCount={STEP_COUNTS[series]}

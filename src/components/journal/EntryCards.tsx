@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useListEntriesByIdQuery } from '../../store/api/reviews';
 import { ErrorBanner } from '../common/ErrorBanner';
-import { EntryCard } from './EntryCard';
 import { ShowMoreButton } from '../common/ShowMoreButton';
+
+import { EntryCard } from './EntryCard';
 
 const PAGE_SIZE = 15;
 
@@ -17,7 +17,6 @@ interface EntryCardsProps {
 
 /** Entries inside another scrolling view, a page at a time. */
 export function EntryCards({ entryIds, isNested }: EntryCardsProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const {
@@ -38,9 +37,7 @@ export function EntryCards({ entryIds, isNested }: EntryCardsProps): ReactNode {
         />
       ))}
       {entries && entryIds.length > visibleCount && (
-        <ShowMoreButton
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
+        <ShowMoreButton onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
       )}
     </View>
   );

@@ -10,10 +10,10 @@ import { selectToday } from '../../store/selectors';
 import { radii, spacing } from '../../theme';
 import type { EntrySummary } from '../../types/records';
 import { ErrorBanner } from '../common/ErrorBanner';
+import { ShowMoreButton } from '../common/ShowMoreButton';
 import { Text } from '../common/Text';
 
 import { EntryCard } from './EntryCard';
-import { ShowMoreButton } from '../common/ShowMoreButton';
 
 const REVEALED_ENTRY_COUNT = 5;
 

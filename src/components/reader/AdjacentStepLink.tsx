@@ -29,7 +29,12 @@ export function AdjacentStepLink({ step, offset, onSelect }: AdjacentStepLinkPro
   return (
     <Touchable label={label} onPress={() => onSelect(target)} style={styles.link}>
       {offset < 0 && <Icon name="chevron-back" size={18} color="primary" />}
-      <Text variant="label" color="primary" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE} style={styles.label}>
+      <Text
+        variant="label"
+        color="primary"
+        maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
       {offset > 0 && <Icon name="chevron-forward" size={18} color="primary" />}

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useListEarlierCycleEntryIdsQuery } from '../../store/api/reviews';
 import type { StepRef } from '../../types/course';
+import { EntryCards } from '../journal/EntryCards';
 
 import { WritingPart } from './WritingPart';
-import { EntryCards } from '../journal/EntryCards';
 
 interface EarlierCycleEntriesProps {
   step: StepRef;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { spacing } from '../../theme';
 import type { StepLanguage } from '../../constants/languages';
+import { spacing } from '../../theme';
 import { LanguageScope } from '../common/LanguageScope';
 import { Text } from '../common/Text';
 
@@ -15,7 +15,13 @@ interface StepParagraphsProps {
 }
 
 /** A step's reading or practice in a sheet, without highlights. */
-export function StepParagraphs({ paragraphs, language, variant, isSelectable, style }: StepParagraphsProps): ReactNode {
+export function StepParagraphs({
+  paragraphs,
+  language,
+  variant,
+  isSelectable,
+  style,
+}: StepParagraphsProps): ReactNode {
   return (
     <LanguageScope language={language} style={[styles.paragraphs, style]}>
       {paragraphs.map((paragraph, index) => (

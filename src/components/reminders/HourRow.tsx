@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { PickerRow } from '../common/PickerRow';
 
 import { HourSheet, type HourSheetProps } from './HourSheet';
-import { PickerRow } from '../common/PickerRow';
 
 type HourRowProps = Omit<HourSheetProps, 'onClose'>;
 

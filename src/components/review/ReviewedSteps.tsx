@@ -6,9 +6,9 @@ import { toDisplayMinutes } from '../../domain/practiceRing';
 import { sumReviewedSteps, type ReviewedStep } from '../../domain/review';
 import { spacing } from '../../theme';
 import { Divider } from '../common/Divider';
+import { EntryCards } from '../journal/EntryCards';
 import { StepRow } from '../reader/StepRow';
 import { WritingPart } from '../reader/WritingPart';
-import { EntryCards } from '../journal/EntryCards';
 
 interface ReviewedStepsProps {
   steps: ReviewedStep[];

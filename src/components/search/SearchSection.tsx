@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import type { SearchResultList } from '../../hooks/useSearchResults';
@@ -14,7 +13,6 @@ interface SearchSectionProps {
 
 /** Each kind of result pages on its own, so that a long list never buries the one after it. */
 export function SearchSection({ title, list, children }: SearchSectionProps): ReactNode {
-  const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { results, hasNextPage, fetchNextPage } = list;
   if (results.length === 0) return null;
@@ -22,9 +20,7 @@ export function SearchSection({ title, list, children }: SearchSectionProps): Re
   return (
     <Section title={`${title} · ${formatNumber(results.length)}${hasNextPage ? '+' : ''}`}>
       {children}
-      {hasNextPage && (
-        <ShowMoreButton onPress={fetchNextPage} />
-      )}
+      {hasNextPage && <ShowMoreButton onPress={fetchNextPage} />}
     </Section>
   );
 }

@@ -15,9 +15,9 @@ import { IconButton } from '../common/IconButton';
 import { IconDisc } from '../common/IconDisc';
 import { ListRow } from '../common/ListRow';
 import { LoadingPlaceholder } from '../common/LoadingPlaceholder';
+import { ICON_ROW_TEXT_INSET } from '../common/RowContent';
 
 import { TagActionsSheet } from './TagActionsSheet';
-import { ICON_ROW_TEXT_INSET } from '../common/RowContent';
 
 function TagDivider(): ReactNode {
   return <Divider inset={ICON_ROW_TEXT_INSET} />;

@@ -1,11 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { useTheme } from '../../contexts/ThemeContext';
 import { useTimerDisplay } from '../../hooks/useTimerDisplay';
@@ -17,7 +12,6 @@ const MAX_DIAMETER = 256;
 const MAX_DIAMETER_TO_SCREEN_HEIGHT_RATIO = 0.4;
 const STROKE_WIDTH = 4;
 const MARKER_DIAMETER = 16;
-
 
 interface CountdownProps {
   plannedSec: number;

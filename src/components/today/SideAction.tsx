@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '../../theme';
 import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 
 interface SideActionProps {
   icon: IconName;

@@ -13,9 +13,9 @@ import { spacing } from '../../theme';
 import { IconDisc } from '../common/IconDisc';
 import { Introduction } from '../common/Introduction';
 import { ListGroup } from '../common/ListGroup';
+import { ShowMoreButton } from '../common/ShowMoreButton';
 import { SnippetText } from '../common/SnippetText';
 import { StepRow } from '../reader/StepRow';
-import { ShowMoreButton } from '../common/ShowMoreButton';
 
 const PAGE_SIZE = 15;
 
@@ -62,9 +62,7 @@ export function StepSearchResults({ query, stageCount }: StepSearchResultsProps)
         ))}
       </ListGroup>
       {steps.length > visibleCount && (
-        <ShowMoreButton
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
+        <ShowMoreButton onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
       )}
     </>
   );

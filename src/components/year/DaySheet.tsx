@@ -17,10 +17,10 @@ import { Section } from '../common/Section';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { HighlightCard } from '../highlights/HighlightCard';
+import { EntryCards } from '../journal/EntryCards';
 
 import { DayPractice } from './DayPractice';
 import { SessionSheet } from './SessionSheet';
-import { EntryCards } from '../journal/EntryCards';
 
 interface DaySheetProps {
   date: LocalDate;

@@ -12,6 +12,7 @@ import {
   type Month,
 } from '../../domain/calendar';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useAppSelector } from '../../store/hooks';
 import { selectDeviceLocale, selectToday } from '../../store/selectors';
 import { MAX_COMPACT_FONT_SCALE, MAX_DENSE_FONT_SCALE, spacing } from '../../theme';
@@ -21,7 +22,6 @@ import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 
 import { CalendarDay } from './CalendarDay';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 
 /** A language with longer weekday abbreviations gets their one-letter forms. */
 const MAX_WEEKDAY_LENGTH = 4;

@@ -8,11 +8,11 @@ import type { LocalDate } from '../../types/time';
 import { ErrorState } from '../common/ErrorState';
 import { ScrollContent } from '../common/ScrollContent';
 import { Section } from '../common/Section';
+import { EntryCards } from '../journal/EntryCards';
 
 import { ActivityStatistics } from './ActivityStatistics';
 import { DaySheet } from './DaySheet';
 import { MonthCalendar } from './MonthCalendar';
-import { EntryCards } from '../journal/EntryCards';
 
 interface MonthDetailsProps {
   month: Month;
