@@ -44,6 +44,7 @@ function createPlatformProject(platform, testMatch) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1GB',
   projects: [

@@ -7,12 +7,11 @@ import { Platform, StyleSheet } from 'react-native';
 import type { DateTimePickerProps } from '../types/services/views';
 
 function AndroidPicker(props: DateTimePickerProps): ReactNode {
-  const { mode, value, minimumDate, maximumDate } = props;
+  const { mode, value, maximumDate } = props;
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode,
       value,
-      minimumDate,
       maximumDate,
       is24Hour: props.uses24HourClock,
       onValueChange: (_event, date) => props.onValueChange(date),
@@ -35,7 +34,6 @@ function IosPicker(props: DateTimePickerProps): ReactNode {
       mode={props.mode}
       display={props.mode === 'date' ? 'inline' : 'spinner'}
       value={props.value}
-      minimumDate={props.minimumDate}
       maximumDate={props.maximumDate}
       // An explicit locale would override the phone's 12- or 24-hour setting.
       locale={props.mode === 'date' ? props.locale : undefined}

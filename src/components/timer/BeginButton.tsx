@@ -7,7 +7,7 @@ import { useToast } from '../../contexts/ToastContext';
 import { useProgress } from '../../hooks/useProgress';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { bellNotificationsOffered, selectTimerPreferences } from '../../store/slices/timer';
-import { startPractice } from '../../store/timerThunks';
+import { startPractice } from '../../store/thunks/timer';
 import type { StepRef } from '../../types/course';
 import { getBellChannel } from '../../usecases/timer/bellNotifications';
 import { Button } from '../common/Button';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsPracticeActive } from '../../store/slices/timer';
-import { configureAudioSession } from '../../store/timerThunks';
+import { configureAudioSession } from '../../store/thunks/timer';
 import { Banner } from '../common/Banner';
 
 export function SoundErrorBanner(): ReactNode {

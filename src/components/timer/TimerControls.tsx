@@ -6,7 +6,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectTimerPreferences, selectTimerStatus } from '../../store/slices/timer';
-import { pausePractice, resumePractice, stopPractice } from '../../store/timerThunks';
+import { pausePractice, resumePractice, stopPractice } from '../../store/thunks/timer';
 
 import { SOUND_ICONS } from './soundIcons';
 import { SoundSheet } from './SoundSheet';

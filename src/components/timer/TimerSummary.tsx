@@ -10,7 +10,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { formatStepLabel } from '../../i18n/steps';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectHasUnsavedSessions } from '../../store/slices/timer';
-import { extendPractice } from '../../store/timerThunks';
+import { extendPractice } from '../../store/thunks/timer';
 import { spacing } from '../../theme';
 import type { Timer } from '../../types/timer';
 import { Button } from '../common/Button';

@@ -26,7 +26,7 @@ import {
   configureAudioSession,
   pausePractice,
   resumePractice,
-} from '../timerThunks';
+} from '../thunks/timer';
 import type { ListenerContext } from '../types';
 
 function startTimerEngine({ services, dispatch, getState, startListening }: ListenerContext): void {

@@ -14,7 +14,6 @@ export interface DateTimePickerProps {
   mode: 'date' | 'time';
   label: string;
   value: Date;
-  minimumDate?: Date;
   maximumDate?: Date;
   locale: string;
   uses24HourClock: boolean;

@@ -11,7 +11,7 @@ import {
   resumePractice,
   startPractice,
   stopPractice,
-} from '../../../src/store/timerThunks';
+} from '../../../src/store/thunks/timer';
 import { exitProcess, type FakeDevice } from '../../fakes/device';
 import { createTestDevice, readTable } from '../../testDevice';
 

@@ -1,8 +1,7 @@
-import { MS_PER_SECOND } from '../constants/time';
-import { advanceTimer } from '../domain/timer';
-import type { PauseReason, TimerPlan } from '../types/timer';
-
-import { getToday } from './selectors';
+import { MS_PER_SECOND } from '../../constants/time';
+import { advanceTimer } from '../../domain/timer';
+import type { PauseReason, TimerPlan } from '../../types/timer';
+import { getToday } from '../selectors';
 import {
   audioSessionConfigured,
   selectTimer,
@@ -14,8 +13,8 @@ import {
   timerResumed,
   timerStarted,
   timerStopped,
-} from './slices/timer';
-import type { AppThunk } from './types';
+} from '../slices/timer';
+import type { AppThunk } from '../types';
 
 /** On success, the timer engine starts any player or notification that is missing. */
 export function configureAudioSession(): AppThunk<Promise<void>> {
