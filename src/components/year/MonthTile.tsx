@@ -83,6 +83,8 @@ export function MonthTile({ month, days }: MonthTileProps): ReactNode {
     >
       <Text
         variant="captionStrong"
+        numberOfLines={1}
+        adjustsFontSizeToFit
         color={month > currentMonth ? 'textSecondary' : 'textPrimary'}
         maxFontSizeMultiplier={hasLargeText ? 1.6 : 1.1}
       >
