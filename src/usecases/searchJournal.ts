@@ -8,7 +8,7 @@ import type { SearchKind, SearchSource } from '../types/search';
 import type { SearchIndex } from './searchIndex';
 
 /** The first page is built again on every pause in typing, so it holds only one screenful. */
-const FIRST_PAGE_SIZE = 8;
+export const FIRST_PAGE_SIZE = 8;
 const LATER_PAGE_SIZE = 24;
 
 export interface SearchRequest {
