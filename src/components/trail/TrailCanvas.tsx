@@ -37,6 +37,8 @@ export function TrailCanvas({ scale, topY, centerTileIndex }: TrailCanvasProps):
     <View
       style={[
         styles.canvas,
+        // A right-to-left layout can swap `left` and `right`, which would move the markers.
+        { direction: 'ltr' },
         { height: (PAINTING_HEIGHT - topY) * scale, backgroundColor: colors.accent },
       ]}
     >
@@ -73,7 +75,6 @@ export function TrailCanvas({ scale, topY, centerTileIndex }: TrailCanvasProps):
 }
 
 const styles = StyleSheet.create({
-  // React Native can swap `left` and `right` in a right-to-left layout, which would move the markers.
-  canvas: { direction: 'ltr', overflow: 'hidden' },
+  canvas: { overflow: 'hidden' },
   tile: { position: 'absolute', width: '100%' },
 });
