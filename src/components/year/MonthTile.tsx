@@ -83,10 +83,9 @@ export function MonthTile({ month, days }: MonthTileProps): ReactNode {
     >
       <Text
         variant="captionStrong"
-        numberOfLines={1}
-        adjustsFontSizeToFit
         color={month > currentMonth ? 'textSecondary' : 'textPrimary'}
         maxFontSizeMultiplier={hasLargeText ? 1.6 : 1.1}
+        style={styles.name}
       >
         {name}
       </Text>
@@ -111,6 +110,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
   },
   wide: { width: '50%' },
+  // On a 320 pt screen, the longest Greek month names need the tile's end padding.
+  name: { marginEnd: -spacing.md },
   grid: { aspectRatio: GRID.width / GRID.height },
   mirrored: { transform: [{ scaleX: -1 }] },
 });
